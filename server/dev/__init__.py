@@ -1,0 +1,1 @@
+"""Development and test tooling. The production entries never import this package."""

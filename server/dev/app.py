@@ -1,0 +1,27 @@
+"""The production application with stand-ins passed in and the development routes added."""
+
+from dataclasses import replace
+
+from apiflask import APIFlask
+from flask_cors import CORS
+
+from dev import account_routes, inbox_routes
+from dev.inbox import InboxMailGateway
+from dev.logins import LoginCodeGenerator
+from dev.settings import DevSettings
+from tallyday import create_app
+from tallyday.gateways import create_gateways
+
+
+def create_dev_app(settings: DevSettings) -> APIFlask:
+    gateways = replace(
+        create_gateways(settings),
+        mail=InboxMailGateway(),
+        code_generator=LoginCodeGenerator(),
+    )
+    app = create_app(settings, gateways)
+    app.register_blueprint(account_routes.blueprint)
+    app.register_blueprint(inbox_routes.blueprint)
+    # Metro serves the browser preview from another port.
+    CORS(app, origins=[r"^http://(localhost|127\.0\.0\.1):\d+$"])
+    return app

@@ -1,0 +1,22 @@
+"""A fictional hair studio with a year of data around a given time."""
+
+from datetime import datetime, timedelta
+from random import Random
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from dev.demo.appointments import create_appointments
+from dev.demo.business import DemoBusiness
+from dev.demo.clients import create_clients
+from dev.demo.studio import create_studio
+from tallyday.sync.writer import open_user_writer
+
+
+def create_demo_business(user_id: UUID, time_zone: str, now: datetime) -> None:
+    with open_user_writer(user_id) as writer:
+        writer.user.plan = "paid"
+        writer.user.plan_expires_at = now + timedelta(days=300)
+        business = DemoBusiness(writer, now.astimezone(ZoneInfo(time_zone)), Random(1))
+        create_studio(business)
+        create_clients(business)
+        create_appointments(business)

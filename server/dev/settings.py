@@ -1,0 +1,27 @@
+"""Settings with defaults for a development machine, which needs only PostgreSQL."""
+
+from pydantic import HttpUrl, SecretStr
+
+from tallyday.settings import Settings
+
+# Tables of the development tooling are in their own schema, where Alembic does not see them.
+DEV_SCHEMA = "dev"
+
+
+class DevSettings(Settings):
+    database_url: str = "postgresql:///tallyday"
+    redis_url: str = "redis://localhost"
+    secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
+    public_base_url: HttpUrl = HttpUrl("http://localhost:8000")
+    sign_in_ip_rate_limit: str = "10000 per hour"
+    mail_server: str = "localhost"
+    mail_default_sender: str = "Tallyday <hello@tallyday.example>"
+
+    @property
+    def broker_url(self) -> str:
+        url = self.sqlalchemy_url.update_query_dict({"options": f"-csearch_path={DEV_SCHEMA}"})
+        return f"sqla+{url.render_as_string(hide_password=False)}"
+
+    @property
+    def rate_limit_storage_url(self) -> str:
+        return "memory://"

@@ -1,0 +1,470 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("plan", sa.Text(), nullable=False),
+        sa.Column("plan_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("telegram_chat_id", sa.Text(), nullable=True),
+        sa.Column("booking_slug", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("booking_slug", name=op.f("uq_users_booking_slug")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_telegram_chat_id"), "users", ["telegram_chat_id"], unique=False)
+    op.create_table(
+        "accounts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("opening_balance_minor", sa.BigInteger(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_accounts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_accounts")),
+    )
+    op.create_index(
+        op.f("ix_accounts_user_id_revision"), "accounts", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "appointments",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("service_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("service_prices_minor", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("reminder_status", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_appointments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_user_id_client_id"),
+        "appointments",
+        ["user_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_user_id_created_at"),
+        "appointments",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_user_id_revision"),
+        "appointments",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_user_id_start_at"),
+        "appointments",
+        ["user_id", "start_at"],
+        unique=False,
+    )
+    op.create_table(
+        "categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("default_for", sa.Text(), nullable=True),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.BigInteger(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_categories_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_categories")),
+    )
+    op.create_index(
+        op.f("ix_categories_user_id_revision"), "categories", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "clients",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phones", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("telegram_username", sa.Text(), nullable=True),
+        sa.Column("telegram_chat_id", sa.Text(), nullable=True),
+        sa.Column("birthday", sa.Text(), nullable=True),
+        sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("contact_ref", sa.Text(), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_clients_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_clients")),
+    )
+    op.create_index(
+        op.f("ix_clients_user_id_revision"), "clients", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_expires_at"), "device_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "documents",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_name", sa.Text(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_documents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_client_id"), "documents", ["user_id", "client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_created_at"),
+        "documents",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_revision"), "documents", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("auto", sa.Boolean(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_user_id_revision"), "messages", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "places",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.BigInteger(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_places_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_places")),
+    )
+    op.create_index(
+        op.f("ix_places_user_id_revision"), "places", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "products",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("sale_price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("low_stock_qty", sa.Text(), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_products_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_user_id_revision"), "products", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column("business_address", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("base_currency", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_profiles")),
+    )
+    op.create_index(
+        op.f("ix_profiles_user_id_revision"), "profiles", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "projects",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.BigInteger(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_projects_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_projects")),
+    )
+    op.create_index(
+        op.f("ix_projects_user_id_revision"), "projects", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "schedule_overrides",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("working_intervals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_schedule_overrides_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_schedule_overrides")),
+    )
+    op.create_index(
+        op.f("ix_schedule_overrides_user_id_end_date"),
+        "schedule_overrides",
+        ["user_id", "end_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_schedule_overrides_user_id_revision"),
+        "schedule_overrides",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "services",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.BigInteger(), nullable=False),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_services_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_services")),
+    )
+    op.create_index(
+        op.f("ix_services_user_id_revision"), "services", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("row_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tombstones_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "table_name", "row_id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_tombstones_user_id_revision"), "tombstones", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "transactions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("usd_rate", sa.Text(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("account_amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("to_account_id", sa.Uuid(), nullable=True),
+        sa.Column("to_amount_minor", sa.BigInteger(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("splits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_transactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_transactions")),
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_client_id"),
+        "transactions",
+        ["user_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_user_id_revision"),
+        "transactions",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "work_schedules",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("weekly_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("slot_step_min", sa.BigInteger(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_work_schedules_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_work_schedules")),
+    )
+    op.create_index(
+        op.f("ix_work_schedules_user_id_revision"),
+        "work_schedules",
+        ["user_id", "revision"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_work_schedules_user_id_revision"), table_name="work_schedules")
+    op.drop_table("work_schedules")
+    op.drop_index(op.f("ix_transactions_user_id_revision"), table_name="transactions")
+    op.drop_index(op.f("ix_transactions_user_id_client_id"), table_name="transactions")
+    op.drop_table("transactions")
+    op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
+    op.drop_table("tombstones")
+    op.drop_index(op.f("ix_services_user_id_revision"), table_name="services")
+    op.drop_table("services")
+    op.drop_index(op.f("ix_schedule_overrides_user_id_revision"), table_name="schedule_overrides")
+    op.drop_index(op.f("ix_schedule_overrides_user_id_end_date"), table_name="schedule_overrides")
+    op.drop_table("schedule_overrides")
+    op.drop_index(op.f("ix_projects_user_id_revision"), table_name="projects")
+    op.drop_table("projects")
+    op.drop_index(op.f("ix_profiles_user_id_revision"), table_name="profiles")
+    op.drop_table("profiles")
+    op.drop_index(op.f("ix_products_user_id_revision"), table_name="products")
+    op.drop_table("products")
+    op.drop_index(op.f("ix_places_user_id_revision"), table_name="places")
+    op.drop_table("places")
+    op.drop_index(op.f("ix_messages_user_id_revision"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_documents_user_id_revision"), table_name="documents")
+    op.drop_index(op.f("ix_documents_user_id_created_at"), table_name="documents")
+    op.drop_index(op.f("ix_documents_user_id_client_id"), table_name="documents")
+    op.drop_table("documents")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_index(op.f("ix_device_sessions_expires_at"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_clients_user_id_revision"), table_name="clients")
+    op.drop_table("clients")
+    op.drop_index(op.f("ix_categories_user_id_revision"), table_name="categories")
+    op.drop_table("categories")
+    op.drop_index(op.f("ix_appointments_user_id_start_at"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_user_id_revision"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_user_id_created_at"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_user_id_client_id"), table_name="appointments")
+    op.drop_table("appointments")
+    op.drop_index(op.f("ix_accounts_user_id_revision"), table_name="accounts")
+    op.drop_table("accounts")
+    op.drop_index(op.f("ix_users_telegram_chat_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")

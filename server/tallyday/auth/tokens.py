@@ -1,0 +1,72 @@
+"""Authentication of requests by JWT."""
+
+from collections.abc import Callable
+from typing import Any, cast
+from uuid import UUID
+
+import flask_jwt_extended
+from apiflask import APIBlueprint
+from flask_jwt_extended import JWTManager, get_jwt, jwt_required
+from sqlalchemy import select
+
+from tallyday.clock import get_current_time
+from tallyday.errors import ErrorResult
+from tallyday.extensions import db
+from tallyday.models.users import DeviceSession, User
+
+SESSION_ID_CLAIM = "sid"
+
+Claims = dict[str, Any]
+View = Callable[..., Any]
+
+jwt_manager = JWTManager()
+
+
+def require_access_token(blueprint: APIBlueprint) -> Callable[[View], View]:
+    """Protect a view of `blueprint`, and mark it as protected in the OpenAPI file."""
+    return lambda view: blueprint.doc(security="AccessToken")(jwt_required()(view))
+
+
+def require_refresh_token(blueprint: APIBlueprint) -> Callable[[View], View]:
+    return lambda view: blueprint.doc(security="RefreshToken")(jwt_required(refresh=True)(view))
+
+
+def require_any_token(blueprint: APIBlueprint) -> Callable[[View], View]:
+    document_view = blueprint.doc(security=["AccessToken", "RefreshToken"])
+    return lambda view: document_view(jwt_required(verify_type=False)(view))
+
+
+def get_current_user() -> User:
+    return cast(User, flask_jwt_extended.get_current_user())
+
+
+def get_current_session_id() -> UUID:
+    return UUID(get_jwt()[SESSION_ID_CLAIM])
+
+
+@jwt_manager.user_lookup_loader
+def load_session_user(_header: Claims, claims: Claims) -> User | None:
+    return db.session.scalar(
+        select(User)
+        .join(DeviceSession)
+        .where(
+            DeviceSession.id == UUID(claims[SESSION_ID_CLAIM]),
+            DeviceSession.expires_at > get_current_time(),
+        )
+    )
+
+
+@jwt_manager.unauthorized_loader
+@jwt_manager.invalid_token_loader
+def render_unauthorized(detail: str) -> ErrorResult:
+    return {"error": "unauthorized", "detail": detail}, 401
+
+
+@jwt_manager.expired_token_loader
+def render_expired_token(_header: Claims, _claims: Claims) -> ErrorResult:
+    return {"error": "unauthorized", "detail": "token has expired"}, 401
+
+
+@jwt_manager.user_lookup_error_loader
+def render_ended_session(_header: Claims, _claims: Claims) -> ErrorResult:
+    return {"error": "unauthorized", "detail": "session is revoked or expired"}, 401

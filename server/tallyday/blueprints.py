@@ -1,0 +1,11 @@
+"""Every blueprint that the application serves."""
+
+from tallyday.accounts import routes as account_routes
+from tallyday.auth import routes as auth_routes
+from tallyday.sync import routes as sync_routes
+
+BLUEPRINTS = [
+    account_routes.blueprint,
+    auth_routes.blueprint,
+    sync_routes.blueprint,
+]

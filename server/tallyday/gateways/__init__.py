@@ -1,0 +1,20 @@
+"""The server's external dependencies, which an entry point passes to create_app."""
+
+from dataclasses import dataclass
+
+from tallyday.gateways.mail import MailGateway, SmtpMailGateway
+from tallyday.gateways.sign_in_codes import CodeGenerator, RandomCodeGenerator
+from tallyday.settings import Settings
+
+
+@dataclass(frozen=True)
+class Gateways:
+    mail: MailGateway
+    code_generator: CodeGenerator
+
+
+def create_gateways(settings: Settings) -> Gateways:
+    return Gateways(
+        mail=SmtpMailGateway(settings),
+        code_generator=RandomCodeGenerator(),
+    )

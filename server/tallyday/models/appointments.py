@@ -1,0 +1,29 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
+
+from tallyday.models.base import JsonList, JsonObject, SyncedModel
+
+
+class Appointment(SyncedModel):
+    __tablename__ = "appointments"
+
+    client_id: Mapped[UUID]
+    schedule_id: Mapped[UUID]
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime]
+    service_ids: Mapped[JsonList]
+    service_prices_minor: Mapped[JsonObject]
+    price_minor: Mapped[int]
+    currency: Mapped[str]
+    status: Mapped[str]
+    source: Mapped[str]
+    reminder_status: Mapped[str]
+    note: Mapped[str]
+
+
+Index(None, Appointment.user_id, Appointment.start_at)
+Index(None, Appointment.user_id, Appointment.created_at)
+Index(None, Appointment.user_id, Appointment.client_id)

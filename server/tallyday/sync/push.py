@@ -1,0 +1,51 @@
+"""Applies a batch of pushed ops."""
+
+from collections import defaultdict
+from datetime import timedelta
+from uuid import UUID
+
+from tallyday.clock import format_instant, get_current_time
+from tallyday.errors import ApiError
+from tallyday.models.clients import Client
+from tallyday.sync.client_deletion import delete_or_archive_clients
+from tallyday.sync.ops import OpRejectedError, Upsert, parse_op
+from tallyday.sync.schemas import PushResponse, RejectedOp, SyncOp
+from tallyday.sync.upserts import apply_upserts
+from tallyday.sync.writer import Model, open_user_writer
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+
+def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
+    upserts: list[Upsert] = []
+    deleted_ids: dict[Model, set[UUID]] = defaultdict(set)
+    rejections: list[RejectedOp] = []
+    for op in ops:
+        try:
+            parsed_op = parse_op(op, user_id)
+        except OpRejectedError as error:
+            rejections.append(error.build_rejection(op))
+            continue
+        if isinstance(parsed_op, Upsert):
+            upserts.append(parsed_op)
+        else:
+            deleted_ids[parsed_op.table.model].add(parsed_op.row_id)
+    check_clock_skew(upserts)
+
+    # Deletes win in any order, so they run first and free room under the document limit.
+    # Clients are deleted last, when the batch has moved or removed their history.
+    deleted_client_ids = deleted_ids.pop(Client, set())
+    with open_user_writer(user_id) as writer:
+        for model, row_ids in deleted_ids.items():
+            writer.delete_rows(model, row_ids)
+        rejections += apply_upserts(writer, upserts)
+        if deleted_client_ids:
+            delete_or_archive_clients(writer, deleted_client_ids)
+    return PushResponse(rejected_ops=rejections, server_time=get_current_time())
+
+
+def check_clock_skew(upserts: list[Upsert]) -> None:
+    now = get_current_time()
+    if any(upsert.updated_at > now + MAX_CLOCK_SKEW for upsert in upserts):
+        detail = "updated_at is more than 5 minutes after server_time"
+        raise ApiError(409, "clock_skew", detail, server_time=format_instant(now))

@@ -1,0 +1,39 @@
+"""The synced tables. Push, pull and the writer are generic over this list."""
+
+from tallyday.models.appointments import Appointment
+from tallyday.models.clients import Client
+from tallyday.models.finance import Account, Category, Place, Project, Transaction
+from tallyday.models.messaging import Message
+from tallyday.models.schedules import ScheduleOverride, WorkSchedule
+from tallyday.models.services import Service
+from tallyday.models.stock import Document, Product
+from tallyday.models.users import Profile
+from tallyday.sync.rows.appointments import AppointmentRow
+from tallyday.sync.rows.clients import ClientRow
+from tallyday.sync.rows.finance import AccountRow, CategoryRow, TransactionRow, TreeNodeRow
+from tallyday.sync.rows.messaging import MessageRow
+from tallyday.sync.rows.profiles import ProfileRow
+from tallyday.sync.rows.schedules import ScheduleOverrideRow, WorkScheduleRow
+from tallyday.sync.rows.services import ServiceRow
+from tallyday.sync.rows.stock import DocumentRow, ProductRow
+from tallyday.sync.synced_table import SyncedTable
+
+SYNCED_TABLES = [
+    SyncedTable(Profile, ProfileRow, is_singleton=True),
+    SyncedTable(WorkSchedule, WorkScheduleRow),
+    SyncedTable(ScheduleOverride, ScheduleOverrideRow),
+    SyncedTable(Client, ClientRow, server_owned_columns={"telegram_chat_id"}),
+    SyncedTable(Service, ServiceRow),
+    SyncedTable(Appointment, AppointmentRow, server_owned_columns={"reminder_status"}),
+    SyncedTable(Product, ProductRow, is_archive_only=True),
+    SyncedTable(Document, DocumentRow),
+    SyncedTable(Account, AccountRow, is_archive_only=True),
+    SyncedTable(Category, CategoryRow),
+    SyncedTable(Project, TreeNodeRow),
+    SyncedTable(Place, TreeNodeRow),
+    SyncedTable(Transaction, TransactionRow),
+    SyncedTable(Message, MessageRow, server_owned_columns={"auto", "status", "error"}),
+]
+
+TABLES_BY_NAME = {table.name: table for table in SYNCED_TABLES}
+TABLES_BY_MODEL = {table.model: table for table in SYNCED_TABLES}

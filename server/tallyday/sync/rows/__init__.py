@@ -1,0 +1,1 @@
+"""Schemas of the synced rows, one module per domain."""

@@ -1,0 +1,32 @@
+from datetime import timedelta
+from typing import Literal, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from tallyday.field_types import AmountMinor, CurrencyCode, Instant, LongText
+from tallyday.sync.rows.base import SyncedRow
+
+# The bound lets a range query use the index on start_at alone.
+MAX_APPOINTMENT_DURATION = timedelta(hours=24)
+
+
+class AppointmentRow(SyncedRow):
+    client_id: UUID
+    schedule_id: UUID
+    start_at: Instant
+    end_at: Instant
+    service_ids: list[UUID] = Field(max_length=50)
+    service_prices_minor: dict[UUID, AmountMinor] = Field(default={}, max_length=50)
+    price_minor: AmountMinor
+    currency: CurrencyCode
+    status: Literal["booked", "pending_online", "completed", "no_show", "cancelled"] = "booked"
+    source: Literal["app", "online"] = "app"
+    reminder_status: Literal["none", "queued", "sent", "failed"] = "none"
+    note: LongText = ""
+
+    @model_validator(mode="after")
+    def validate_duration(self) -> Self:
+        if not timedelta(0) < self.end_at - self.start_at <= MAX_APPOINTMENT_DURATION:
+            raise ValueError("end_at must be after start_at, by at most 24 hours")
+        return self

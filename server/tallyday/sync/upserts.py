@@ -1,0 +1,64 @@
+"""Last-writer-wins merging of pushed rows."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from pydantic import ValidationError
+
+from tallyday.errors import describe_validation_error
+from tallyday.sync.document_limit import FREE_DOCUMENT_LIMIT, DocumentQuota, is_limited_document
+from tallyday.sync.ops import OpRejectedError, Upsert
+from tallyday.sync.schemas import RejectedOp
+from tallyday.sync.synced_table import Row, SyncedTable
+from tallyday.sync.writer import UserWriter
+
+
+class TableBatch:
+    """Merges one table's upserts in memory, between one bulk read and one bulk write."""
+
+    def __init__(self, writer: UserWriter, table: SyncedTable, row_ids: set[UUID]) -> None:
+        self.current_rows = writer.load_rows(table.model, row_ids)
+        self.deleted_ids = writer.find_deleted_ids(table.model, row_ids)
+        self.changed_rows: dict[UUID, Row] = {}
+
+    def apply_upsert(self, upsert: Upsert, quota: DocumentQuota) -> None:
+        current_row = self.current_rows.get(upsert.row_id)
+        is_stale = current_row is not None and upsert.updated_at <= current_row["updated_at"]
+        if is_stale or upsert.row_id in self.deleted_ids:
+            return
+        row = merge_row(current_row, upsert)
+        is_new_document = current_row is None and is_limited_document(upsert.table.model, row)
+        if is_new_document and not quota.reserve_document(row["created_at"]):
+            detail = f"the month of created_at already has {FREE_DOCUMENT_LIMIT} documents"
+            raise OpRejectedError("over_limit", detail)
+        self.current_rows[upsert.row_id] = self.changed_rows[upsert.row_id] = row
+
+
+def merge_row(current_row: Row | None, upsert: Upsert) -> Row:
+    """Overlay the pushed values on `current_row`, so omitted columns keep their stored values."""
+    values = {**(current_row or {}), **upsert.values, "id": upsert.row_id}
+    if current_row is not None:
+        values["created_at"] = current_row["created_at"]
+    try:
+        return upsert.table.validate_row(values)
+    except ValidationError as error:
+        raise OpRejectedError("invalid", describe_validation_error(error)) from error
+
+
+def apply_upserts(writer: UserWriter, upserts: list[Upsert]) -> list[RejectedOp]:
+    ids_by_table: dict[SyncedTable, set[UUID]] = defaultdict(set)
+    for upsert in upserts:
+        ids_by_table[upsert.table].add(upsert.row_id)
+    batches = {table: TableBatch(writer, table, ids) for table, ids in ids_by_table.items()}
+
+    quota = DocumentQuota(writer.user)
+    rejections = []
+    for upsert in upserts:
+        try:
+            batches[upsert.table].apply_upsert(upsert, quota)
+        except OpRejectedError as error:
+            rejections.append(error.build_rejection(upsert.op))
+
+    for table, batch in batches.items():
+        writer.store_rows(table.model, batch.changed_rows.values())
+    return rejections

@@ -1,0 +1,8 @@
+"""Production API entry: `gunicorn tallyday.wsgi:app`."""
+
+from tallyday import create_app
+from tallyday.gateways import create_gateways
+from tallyday.settings import Settings
+
+settings = Settings()
+app = create_app(settings, create_gateways(settings))
