@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import type { Dependencies } from '@/hooks/use-dependencies';
+
+import { appLifecycle } from './app-lifecycle';
+import { backgroundTask } from './background-task';
+import { startCrashReporter } from './crash-reporter';
+import { DateTimePicker } from './date-time-picker';
+import { getDeviceLocale } from './device-locale';
+import { network } from './network';
+import { secureStorage } from './secure-storage';
+import { databaseFiles } from './sqlite';
+
+export function createDeviceDependencies(apiUrl: string): Dependencies {
+  return {
+    apiUrl,
+    appLifecycle,
+    backgroundTask,
+    databaseFiles,
+    DateTimePicker,
+    generateId: randomUUID,
+    getDeviceLocale,
+    network,
+    reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
+    secureStorage,
+    settingsStorage: AsyncStorage,
+  };
+}

@@ -1,0 +1,55 @@
+const path = require('node:path');
+
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#2B5138';
+const APPLICATION_ID = 'app.tallyday';
+
+/**
+ * @param {import('expo/config').ConfigContext} context
+ * @returns {import('expo/config').ExpoConfig}
+ */
+module.exports = function createAppConfig({ projectRoot }) {
+  // Expo resolves paths from projectRoot, which is dev/ for a development build.
+  const resolvePath = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
+
+  return {
+    name: 'Tallyday',
+    slug: 'tallyday',
+    scheme: 'tallyday',
+    version,
+    platforms: ['android', 'ios'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolvePath('assets/icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: resolvePath('assets/adaptive-icon.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+      blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    },
+    plugins: [
+      'expo-background-task',
+      'expo-localization',
+      'expo-sqlite',
+      ['expo-secure-store', { configureAndroidBackup: false }],
+      [
+        'expo-splash-screen',
+        { image: resolvePath('assets/splash.png'), imageWidth: 200, backgroundColor: BRAND_COLOR },
+      ],
+      '@react-native-community/datetimepicker',
+      // The plugin uploads source maps, and fails a release build that has no credentials.
+      ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+    ],
+    experiments: { reactCompiler: true },
+    extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+  };
+};

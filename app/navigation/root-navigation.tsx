@@ -1,0 +1,39 @@
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { appointmentRoutes } from '@/app/appointments/routes';
+import { clientRoutes } from '@/app/clients/routes';
+import { buildNavigationTheme } from '@/app/providers/library-themes';
+import { serviceRoutes } from '@/app/services/routes';
+import { syncRoutes } from '@/app/sync/routes';
+import { OverlayHost } from '@/components/ui/overlay-host';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Tabs } from './tabs';
+
+const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Tabs',
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
+  screens: {
+    Tabs,
+    ...appointmentRoutes,
+    ...clientRoutes,
+    ...serviceRoutes,
+    ...syncRoutes,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation
+  interface RootNavigator extends RootStackType {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function RootNavigation(): ReactElement {
+  return <Navigation theme={buildNavigationTheme(useTheme())} />;
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { CalendarScreen } from '@/app/calendar/calendar-screen';
+import { CatalogScreen } from '@/app/catalog/catalog-screen';
+import { ClientsScreen } from '@/app/clients/clients-screen';
+import { MoreScreen } from '@/app/settings/more-screen';
+
+import { TabBar } from './tab-bar';
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Calendar: CalendarScreen,
+    Clients: ClientsScreen,
+    Catalog: CatalogScreen,
+    More: MoreScreen,
+  },
+});

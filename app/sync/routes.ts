@@ -1,0 +1,3 @@
+import { SyncScreen } from './sync-screen';
+
+export const syncRoutes = { Sync: SyncScreen };

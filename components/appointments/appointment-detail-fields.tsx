@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { FormSelectField } from '@/components/ui/select-field';
+import { Row } from '@/components/ui/stack';
+import { FormAmountField, FormTextField } from '@/components/ui/text-field';
+import { useSchedules } from '@/hooks/schedules/use-schedules';
+import type { AppointmentFormValues } from '@/lib/appointments/appointment-form';
+
+export function AppointmentDetailFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<AppointmentFormValues>();
+  const [currency, scheduleId] = useWatch({ control, name: ['currency', 'schedule_id'] });
+  const { data: schedules = [] } = useSchedules();
+  const scheduleOptions = schedules
+    .filter(({ id, archived }) => !archived || id === scheduleId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <Section title={t('common.details')}>
+      <Card>
+        <Row gap="sm" align="flex-start">
+          <FormTextField
+            fill
+            control={control}
+            name="duration"
+            label={t('common.duration.label')}
+            suffix={t('common.duration.unit')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+          <FormAmountField
+            fill
+            control={control}
+            name="price"
+            label={t('common.price')}
+            currency={currency}
+          />
+        </Row>
+        <FormSelectField
+          control={control}
+          name="schedule_id"
+          label={t('appointments.schedule')}
+          options={scheduleOptions}
+        />
+        <FormTextField control={control} name="note" label={t('common.note')} multiline />
+      </Card>
+    </Section>
+  );
+}

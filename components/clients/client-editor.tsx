@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EditorScreen } from '@/components/ui/editor-screen';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { FormTextField } from '@/components/ui/text-field';
+import { useEditorForm } from '@/hooks/forms/use-editor-form';
+import { useProfile } from '@/hooks/use-profile';
+import { useWorkspace } from '@/hooks/use-workspace';
+import {
+  buildClientFormValues,
+  createClientSchema,
+  MAX_PHONE_COUNT,
+} from '@/lib/clients/client-form';
+import { type Client, clients } from '@/lib/db/schema/clients';
+
+interface ClientEditorProps {
+  title: string;
+  client: Client | null;
+}
+
+export function ClientEditor({ title, client }: ClientEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const { region } = useProfile();
+  const editor = useEditorForm({
+    schema: createClientSchema(region),
+    defaultValues: buildClientFormValues(client ?? {}, region),
+    onSave: (input) => store.write((writer) => writer.saveRow(clients, client?.id, input)),
+  });
+  const { control } = editor.form;
+  const phones = useFieldArray({ control, name: 'phones' });
+
+  return (
+    <EditorScreen title={title} editor={editor}>
+      <Section title={t('clients.contactSection')}>
+        <Card>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('common.name')}
+            autoCapitalize="words"
+            autoFocus={!client}
+          />
+          {phones.fields.map((phone, index) => (
+            <FormTextField
+              key={phone.id}
+              control={control}
+              name={`phones.${index}.text`}
+              label={t('clients.phone', { count: index + 1 })}
+              inputMode="tel"
+            />
+          ))}
+          <Row>
+            <Button
+              variant="text"
+              compact
+              icon="plus"
+              label={t('clients.addPhone')}
+              disabled={phones.fields.length >= MAX_PHONE_COUNT}
+              onPress={() => phones.append({ text: '' })}
+            />
+          </Row>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('clients.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Card>
+      </Section>
+      <Section title={t('common.details')}>
+        <Card>
+          <FormTextField control={control} name="note" label={t('common.note')} multiline />
+        </Card>
+      </Section>
+    </EditorScreen>
+  );
+}

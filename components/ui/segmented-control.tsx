@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { SegmentedButtons } from 'react-native-paper';
+
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+
+/** Labels up to this length get equal widths; a longer one gets a proportionally wider segment. */
+const EQUAL_WIDTH_LABEL_LENGTH = 10;
+
+interface SegmentedControlProps<Value extends string> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <SegmentedButtons
+      value={value}
+      onValueChange={onChange}
+      density="small"
+      style={styles.track}
+      buttons={options.map((option) => ({
+        ...option,
+        checkedColor: colors.onPrimary,
+        uncheckedColor: colors.secondaryText,
+        hitSlop: { top: SPACING.xs, bottom: SPACING.xs },
+        labelStyle: styles.label,
+        style: [
+          styles.segment,
+          option.value === value && styles.selectedSegment,
+          { flex: Math.max(option.label.length, EQUAL_WIDTH_LABEL_LENGTH) },
+        ],
+      }))}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  // Paper sets each corner of the outer segments, so each must be overridden.
+  segment: {
+    minWidth: 0,
+    overflow: 'hidden',
+    borderWidth: 0,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+    borderBottomLeftRadius: RADIUS.control,
+    borderBottomRightRadius: RADIUS.control,
+  },
+  selectedSegment: { backgroundColor: colors.primary },
+  label: { ...TYPOGRAPHY.control, maxWidth: 400, marginHorizontal: -SPACING.md },
+}));

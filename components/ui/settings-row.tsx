@@ -1,0 +1,89 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { SIZES, SPACING } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface RowLabelProps {
+  title: string;
+  icon?: IconName;
+  description?: string;
+  destructive?: boolean;
+}
+
+function RowLabel({ icon, title, description, destructive }: RowLabelProps): ReactElement {
+  return (
+    <>
+      {icon && <IconTile icon={icon} color={destructive ? 'error' : 'primary'} />}
+      <Column style={styles.label}>
+        <Text variant="rowTitle" color={destructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="secondaryText">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+    </>
+  );
+}
+
+export interface SettingsRowProps extends RowLabelProps {
+  value?: string;
+  showsChevron?: boolean;
+  onPress: () => void;
+}
+
+export function SettingsRow({
+  value,
+  showsChevron = true,
+  onPress,
+  ...label
+}: SettingsRowProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityLabel={compact([label.title, value]).join(', ')}
+      accessibilityHint={label.description}
+      onPress={() => onPress()}
+    >
+      <Row gap="md" style={styles.row}>
+        <RowLabel {...label} />
+        {value ? (
+          <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {showsChevron && <Icon name="chevron-right" color="secondaryText" />}
+      </Row>
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowLabelProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProps): ReactElement {
+  return (
+    <Row gap="md" style={styles.row}>
+      <RowLabel {...label} />
+      <Switch aria-label={label.title} value={value} onValueChange={onChange} disabled={disabled} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.button, paddingVertical: SPACING.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '50%', marginRight: -SPACING.sm },
+});

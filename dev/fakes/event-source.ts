@@ -1,0 +1,15 @@
+import type { Unsubscribe } from '@/lib/ports/background';
+
+/** The listeners of one platform event, which a test emits. */
+export class FakeEventSource<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  readonly subscribe = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  emit(event: Event): void {
+    this.listeners.forEach((listener) => listener(event));
+  }
+}

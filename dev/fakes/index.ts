@@ -1,0 +1,35 @@
+import type { Ports } from '@/lib/ports';
+
+import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
+import { MemoryStorage } from './memory-storage';
+
+/** In-memory ports without platform imports, shared by the browser preview and Jest. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- inferred as FakePorts
+export function createFakePorts() {
+  return {
+    appLifecycle: new FakeAppLifecycle(),
+    backgroundTask: new FakeBackgroundTask(),
+    generateId: (): string => crypto.randomUUID(),
+    getDeviceLocale: () => ({
+      locale: 'en-US',
+      region: 'US',
+      currency: 'USD',
+      timeZone: 'America/New_York',
+      uses24HourClock: false,
+      firstWeekday: 0,
+    }),
+    network: new FakeNetwork(),
+    reportError: console.error,
+    secureStorage: new MemoryStorage(),
+    settingsStorage: new MemoryStorage(),
+  } satisfies Omit<Ports, 'apiUrl' | 'databaseFiles'>;
+}
+
+export type FakePorts = ReturnType<typeof createFakePorts>;
+
+declare global {
+  interface Window {
+    fakePorts: FakePorts;
+    configureFakePorts?: (ports: FakePorts) => void;
+  }
+}

@@ -1,0 +1,13 @@
+import Constants from 'expo-constants';
+
+import { createDeviceDependencies } from '@/adapters';
+import { registerApp } from '@/app/register-app';
+
+import { buildDevApiUrl } from './api-url';
+
+const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+
+// On a phone, only what needs an external account is replaced.
+registerApp({
+  ...createDeviceDependencies(buildDevApiUrl(metroUrl.hostname)),
+});

@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { appLifecycle } from '@/adapters/app-lifecycle';
+import { databaseFiles } from '@/adapters/sqlite';
+import { registerApp } from '@/app/register-app';
+
+import { buildDevApiUrl } from './api-url';
+import { createFakePorts } from './fakes';
+import { browserNetwork, getBrowserLocale } from './preview/browser-ports';
+import { PreviewDateTimePicker } from './preview/preview-date-time-picker';
+
+const fakePorts = createFakePorts();
+
+// End-to-end tests configure and inspect the fakes through these globals.
+window.fakePorts = fakePorts;
+window.configureFakePorts?.(fakePorts);
+
+registerApp({
+  ...fakePorts,
+  // The test server serves the exported preview and the API from one origin.
+  apiUrl: __DEV__ ? buildDevApiUrl(location.hostname) : location.origin,
+  appLifecycle,
+  databaseFiles,
+  DateTimePicker: PreviewDateTimePicker,
+  getDeviceLocale: getBrowserLocale,
+  network: browserNetwork,
+  secureStorage: AsyncStorage,
+  settingsStorage: AsyncStorage,
+});

@@ -1,0 +1,229 @@
+CREATE TABLE `appointment_services` (
+	`appointment_id` text NOT NULL,
+	`service_id` text NOT NULL,
+	PRIMARY KEY(`appointment_id`, `service_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `appointment_services_service` ON `appointment_services` (`service_id`);--> statement-breakpoint
+CREATE TABLE `appointments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`client_id` text NOT NULL,
+	`schedule_id` text NOT NULL,
+	`start_at` text NOT NULL,
+	`end_at` text NOT NULL,
+	`service_ids` text NOT NULL,
+	`service_prices_minor` text NOT NULL,
+	`price_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`status` text DEFAULT 'booked' NOT NULL,
+	`source` text DEFAULT 'app' NOT NULL,
+	`reminder_status` text DEFAULT 'none' NOT NULL,
+	`note` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `appointments_start` ON `appointments` (`start_at`);--> statement-breakpoint
+CREATE INDEX `appointments_client` ON `appointments` (`client_id`,`start_at`);--> statement-breakpoint
+CREATE INDEX `appointments_created` ON `appointments` (`created_at`);--> statement-breakpoint
+CREATE TABLE `client_search_tokens` (
+	`token` text NOT NULL,
+	`client_id` text NOT NULL,
+	PRIMARY KEY(`token`, `client_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `client_search_tokens_client` ON `client_search_tokens` (`client_id`);--> statement-breakpoint
+CREATE TABLE `clients` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`name` text NOT NULL,
+	`phones` text DEFAULT '[]' NOT NULL,
+	`email` text,
+	`telegram_username` text,
+	`telegram_chat_id` text,
+	`birthday` text,
+	`reminders_enabled` integer DEFAULT true NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	`contact_ref` text,
+	`normalized_name` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `clients_name` ON `clients` (`archived`,`normalized_name`);--> statement-breakpoint
+CREATE TABLE `accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`name` text NOT NULL,
+	`currency` text NOT NULL,
+	`opening_balance_minor` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `categories` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`parent_id` text,
+	`name` text NOT NULL,
+	`sort_order` integer DEFAULT 0 NOT NULL,
+	`kind` text NOT NULL,
+	`default_for` text
+);
+--> statement-breakpoint
+CREATE TABLE `places` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`parent_id` text,
+	`name` text NOT NULL,
+	`sort_order` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`parent_id` text,
+	`name` text NOT NULL,
+	`sort_order` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `transactions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`type` text NOT NULL,
+	`scope` text DEFAULT 'business' NOT NULL,
+	`date` text NOT NULL,
+	`currency` text NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`usd_rate` text,
+	`account_id` text NOT NULL,
+	`account_amount_minor` integer NOT NULL,
+	`to_account_id` text,
+	`to_amount_minor` integer,
+	`client_id` text,
+	`document_id` text,
+	`appointment_id` text,
+	`splits` text NOT NULL,
+	`note` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `transactions_date` ON `transactions` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `transactions_client` ON `transactions` (`client_id`,`date`);--> statement-breakpoint
+CREATE INDEX `transactions_document` ON `transactions` (`document_id`);--> statement-breakpoint
+CREATE INDEX `transactions_appointment` ON `transactions` (`appointment_id`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`client_id` text NOT NULL,
+	`appointment_id` text,
+	`channel` text NOT NULL,
+	`body` text NOT NULL,
+	`auto` integer DEFAULT false NOT NULL,
+	`status` text DEFAULT 'opened_external' NOT NULL,
+	`error` text
+);
+--> statement-breakpoint
+CREATE INDEX `messages_client` ON `messages` (`client_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `messages_appointment` ON `messages` (`appointment_id`);--> statement-breakpoint
+CREATE INDEX `messages_created` ON `messages` (`created_at`);--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`business_name` text DEFAULT '' NOT NULL,
+	`business_address` text DEFAULT '' NOT NULL,
+	`time_zone` text NOT NULL,
+	`region` text NOT NULL,
+	`locale` text NOT NULL,
+	`base_currency` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `schedule_overrides` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`schedule_id` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	`working_intervals` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `schedule_overrides_end_date` ON `schedule_overrides` (`end_date`);--> statement-breakpoint
+CREATE TABLE `work_schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`name` text NOT NULL,
+	`weekly_hours` text NOT NULL,
+	`slot_step_min` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `services` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`name` text NOT NULL,
+	`price_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`duration_min` integer NOT NULL,
+	`color` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`kind` text NOT NULL,
+	`client_id` text,
+	`supplier_name` text DEFAULT '' NOT NULL,
+	`appointment_id` text,
+	`date` text NOT NULL,
+	`currency` text NOT NULL,
+	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `documents_client` ON `documents` (`client_id`,`date`);--> statement-breakpoint
+CREATE INDEX `documents_created` ON `documents` (`created_at`);--> statement-breakpoint
+CREATE TABLE `products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`archived` integer DEFAULT false NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`sale_price_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`low_stock_qty` text
+);
+--> statement-breakpoint
+CREATE TABLE `sync_ops` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`table` text NOT NULL,
+	`row_id` text NOT NULL,
+	`op` text NOT NULL,
+	`payload` text,
+	`created_at` text NOT NULL,
+	`error` text,
+	`error_detail` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sync_ops_row` ON `sync_ops` (`table`,`row_id`);--> statement-breakpoint
+CREATE INDEX `sync_ops_error` ON `sync_ops` (`error`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` integer DEFAULT 0 NOT NULL,
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
+	`schema_signature` text NOT NULL,
+	`user` text NOT NULL,
+	`last_synced_at` text
+);

@@ -1,0 +1,27 @@
+import { fillField, getText, openTab, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+
+test('services of a new account', async ({ page, openApp }) => {
+  await openApp();
+  await openTab(page, 'Catalog');
+  await expect(getText(page, 'No services yet')).toBeVisible();
+  await captureScreen(page, 'services-empty');
+  await pressButton(page, 'Add service');
+  await fillField(page, 'Duration', '2');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'services-editor-invalid');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'services-editor-discard');
+});
+
+test('services of the demo business', async ({ page, openDemoApp }) => {
+  await openDemoApp();
+  await openTab(page, 'Catalog');
+  await expect(getText(page, 'Haircut')).toBeVisible();
+  await captureScreen(page, 'services-list');
+  await pressButton(page, /^Color/);
+  await captureScreen(page, 'services-editor');
+  await pressButton(page, /^Currency:/);
+  await captureScreen(page, 'services-editor-currency');
+});

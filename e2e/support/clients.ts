@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, openTab, pressButton, saveEditor } from './app';
+
+/** Ends on the Clients tab. */
+export async function createClient(page: Page, name: string, phone = '') {
+  await openTab(page, 'Clients');
+  await pressButton(page, 'New client');
+  await fillField(page, 'Name', name);
+  await fillField(page, 'Phone', phone);
+  await saveEditor(page);
+}
+
+export async function pickClient(page: Page, name: string) {
+  await pressButton(page, /^Client:/);
+  await page.getByRole('dialog').getByRole('textbox').fill(name);
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}

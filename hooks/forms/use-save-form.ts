@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useRunAction } from '@/hooks/use-run-action';
+
+export interface SaveFormOptions<Values extends FieldValues, Output> {
+  schema: z.ZodType<Output, Values>;
+  defaultValues: NoInfer<Values>;
+  /** A rejection is shown to the owner, and the input is kept. */
+  onSave: (output: Output) => Promise<unknown>;
+}
+
+export interface SaveForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  save: () => Promise<void>;
+  isSaving: boolean;
+  isSaved: boolean;
+}
+
+/** A validated form that saves successfully at most once. */
+export function useSaveForm<Values extends FieldValues, Output>(
+  options: SaveFormOptions<Values, Output>,
+): SaveForm<Values, Output> {
+  const runAction = useRunAction();
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(options.schema),
+    defaultValues: options.defaultValues as DefaultValues<Values>,
+  });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const [isSaved, setIsSaved] = useState(false);
+  // A second tap can arrive before the render that disables Save.
+  const isSaveLocked = useRef(false);
+
+  async function saveOutput(output: Output): Promise<void> {
+    if (isSaveLocked.current) return;
+    isSaveLocked.current = true;
+    const hasSucceeded = await runAction(() => options.onSave(output));
+    isSaveLocked.current = hasSucceeded;
+    setIsSaved(hasSucceeded);
+  }
+
+  return {
+    form,
+    save: () => form.handleSubmit(saveOutput)(),
+    isSaving: isSubmitting || isSaved,
+    isSaved,
+  };
+}

@@ -1,0 +1,40 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify',
+  '@formatjs',
+  'd3-',
+  'internmap',
+  'react-error-boundary',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{benchmarks,constants,dev,lib}/**/*.test.ts'],
+      transform: { '\\.[jt]sx?$': expoPreset.transform['\\.[jt]sx?$'] },
+    },
+    {
+      ...sharedConfig,
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/{adapters,app,components,hooks,modules,widgets}/**/*.test.{ts,tsx}'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/native-setup.js'],
+    },
+  ],
+};

@@ -1,0 +1,52 @@
+import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+
+import type { DatabaseFiles, SqliteConnection } from '@/lib/ports/sqlite';
+
+export type Db = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+export interface Database {
+  db: Db;
+  /** Inside `callback`, use only the handle that it receives: the outer `db` would deadlock. */
+  runTransaction<Result>(callback: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+function wrapConnection(connection: SqliteConnection): Database {
+  // One mutex keeps reads from running inside another caller's open transaction.
+  const mutex = new Mutex();
+  const runStatement: RemoteCallback = async (statement, parameters, method) => {
+    const rows = await connection.runStatement(statement, parameters);
+    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+  };
+  const unlockedDb = drizzle(runStatement);
+
+  return {
+    db: drizzle((...statement) => mutex.runExclusive(() => runStatement(...statement))),
+    runTransaction: (callback) => mutex.runExclusive(() => unlockedDb.transaction(callback)),
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
+
+/** Applies each pending migration in its own transaction. `user_version` counts the applied ones. */
+async function migrateDatabase(database: Database, migrations: string[]): Promise<void> {
+  const [appliedCount] = await database.db.get<[number]>(sql`PRAGMA user_version`);
+  for (const [index, migration] of migrations.entries()) {
+    if (index < appliedCount) continue;
+    await database.runTransaction(async (db) => {
+      for (const statement of migration.split('--> statement-breakpoint')) {
+        await db.run(sql.raw(statement));
+      }
+      await db.run(sql.raw(`PRAGMA user_version = ${index + 1}`));
+    });
+  }
+}
+
+export async function openDatabase(files: DatabaseFiles, fileName: string): Promise<Database> {
+  const database = wrapConnection(await files.open(fileName));
+  await database.db.run(sql`PRAGMA journal_mode = WAL`);
+  await migrateDatabase(database, files.migrations);
+  return database;
+}

@@ -1,0 +1,44 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ApiSchemas } from '@/lib/api/types';
+import { syncedColumns } from '@/lib/db/synced-columns';
+
+type ApiRow = ApiSchemas['PullResponse.AppointmentRow'];
+export type AppointmentStatus = ApiRow['status'];
+
+export const appointments = sqliteTable(
+  'appointments',
+  {
+    ...syncedColumns,
+    client_id: text().notNull(),
+    schedule_id: text().notNull(),
+    start_at: text().notNull(),
+    end_at: text().notNull(),
+    service_ids: text({ mode: 'json' }).$type<string[]>().notNull(),
+    /** Each service's price when it was booked, by service id. */
+    service_prices_minor: text({ mode: 'json' }).$type<Record<string, number>>().notNull(),
+    price_minor: integer().notNull(),
+    currency: text().notNull(),
+    status: text().$type<AppointmentStatus>().notNull().default('booked'),
+    source: text().$type<ApiRow['source']>().notNull().default('app'),
+    reminder_status: text().$type<ApiRow['reminder_status']>().notNull().default('none'),
+    note: text().notNull().default(''),
+  },
+  (table) => [
+    index('appointments_start').on(table.start_at),
+    index('appointments_client').on(table.client_id, table.start_at),
+    index('appointments_created').on(table.created_at),
+  ],
+);
+
+/** Derived from appointments.service_ids. */
+export const appointmentServices = sqliteTable(
+  'appointment_services',
+  { appointment_id: text().notNull(), service_id: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.appointment_id, table.service_id] }),
+    index('appointment_services_service').on(table.service_id),
+  ],
+);
+
+export type Appointment = typeof appointments.$inferSelect;

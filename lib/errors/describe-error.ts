@@ -1,0 +1,22 @@
+import { ApiError } from '@/lib/api/api-error';
+import { t } from '@/lib/i18n';
+import { en } from '@/locales/en';
+
+import { UserFacingError } from './user-facing-error';
+
+function isTranslatedCode(code: string): code is keyof typeof en.errors.api {
+  return code in en.errors.api;
+}
+
+/** Returns the owner's words for `error`, without codes, ids or stack traces. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  if (error instanceof ApiError) {
+    return t(`errors.api.${isTranslatedCode(error.code) ? error.code : 'internal_error'}`);
+  }
+  return t('errors.unexpected');
+}
+
+export function isUnexpectedError(error: unknown): boolean {
+  return !(error instanceof UserFacingError || error instanceof ApiError);
+}

@@ -1,0 +1,18 @@
+import type { AppLifecycle, BackgroundTask, Network } from './background';
+import type { DeviceLocale } from './device-locale';
+import type { KeyValueStorage } from './key-value-storage';
+import type { DatabaseFiles } from './sqlite';
+
+/** The device capabilities that an entry point passes to the app. */
+export interface Ports {
+  apiUrl: string;
+  appLifecycle: AppLifecycle;
+  backgroundTask: BackgroundTask;
+  databaseFiles: DatabaseFiles;
+  generateId: () => string;
+  getDeviceLocale: () => DeviceLocale;
+  network: Network;
+  reportError: (error: unknown) => void;
+  secureStorage: KeyValueStorage;
+  settingsStorage: KeyValueStorage;
+}

@@ -1,0 +1,12 @@
+export interface SqliteConnection {
+  /** Runs one statement and returns its rows, each as an array of column values. */
+  runStatement(sql: string, parameters: unknown[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseFiles {
+  /** The SQL of each migration in drizzle/, oldest first. */
+  migrations: string[];
+  open(fileName: string): Promise<SqliteConnection>;
+  delete(fileName: string): Promise<void>;
+}

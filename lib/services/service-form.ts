@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { Service } from '@/lib/db/schema/services';
+import { createIntegerField, nameField, readAmountField } from '@/lib/forms/fields';
+import { formatAmountInput } from '@/lib/money/amount-text';
+
+export const MIN_DURATION_MIN = 5;
+const MAX_SERVICE_DURATION_MIN = 720;
+
+export interface ServiceFormValues {
+  name: string;
+  price: string;
+  currency: string;
+  duration_min: string;
+  color: string;
+}
+
+export type ServiceInput = Pick<
+  Service,
+  'name' | 'price_minor' | 'currency' | 'duration_min' | 'color'
+>;
+
+export function buildServiceFormValues(service: Service, locale: string): ServiceFormValues {
+  return {
+    name: service.name,
+    price: formatAmountInput(service.price_minor, service.currency, locale),
+    currency: service.currency,
+    duration_min: String(service.duration_min),
+    color: service.color,
+  };
+}
+
+export function createServiceSchema(locale: string): z.ZodType<ServiceInput, ServiceFormValues> {
+  return z
+    .object({
+      name: nameField,
+      price: z.string(),
+      currency: z.string(),
+      duration_min: createIntegerField(MIN_DURATION_MIN, MAX_SERVICE_DURATION_MIN),
+      color: z.string(),
+    })
+    .transform(({ price, ...values }, context) => ({
+      ...values,
+      price_minor: readAmountField(context, {
+        text: price,
+        currency: values.currency,
+        locale,
+        path: ['price'],
+      }),
+    }));
+}

@@ -1,0 +1,77 @@
+import { and, count, eq, getTableName, type SQL } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import type { Db } from '@/lib/db/database';
+import { type SyncOp, syncOps } from '@/lib/db/schema/sync';
+import { isAnyOf } from '@/lib/db/sql';
+import type { SyncedRow, SyncedTable } from '@/lib/db/synced-columns';
+import type { Instant } from '@/lib/time/instant';
+
+import { getTableConfig } from './registry';
+
+type NewOp = Pick<SyncOp, 'row_id' | 'op' | 'payload' | 'created_at'>;
+
+export interface OpCounts {
+  pendingOpCount: number;
+  rejectedOpCount: number;
+}
+
+export function matchOpsOfRows(table: SyncedTable, rowIds: string[]): SQL | undefined {
+  return and(eq(syncOps.table, getTableName(table)), isAnyOf(syncOps.row_id, rowIds));
+}
+
+/** A replacement has a new id, so the response to a push in flight cannot acknowledge it. */
+async function replaceOps(db: Db, table: SyncedTable, ops: NewOp[]): Promise<void> {
+  const rowIds = ops.map((op) => op.row_id);
+  await db.delete(syncOps).where(matchOpsOfRows(table, rowIds));
+  await db.insert(syncOps).values(ops.map((op) => ({ ...op, table: getTableName(table) })));
+}
+
+function buildUpsert(table: SyncedTable, row: SyncedRow, omittedColumns: string[] = []): NewOp {
+  const { localOnlyColumns = [] } = getTableConfig(table);
+  const payload = omit(row, [...localOnlyColumns, ...omittedColumns]) as SyncedRow;
+  return { row_id: row.id, op: 'upsert', payload, created_at: row.updated_at };
+}
+
+export function enqueueInserts(db: Db, table: SyncedTable, rows: SyncedRow[]): Promise<void> {
+  const ops = rows.map((row) => buildUpsert(table, row));
+  return replaceOps(db, table, ops);
+}
+
+export async function enqueueUpdate(
+  db: Db,
+  table: SyncedTable,
+  row: SyncedRow,
+  writtenColumns: string[],
+): Promise<void> {
+  const { explicitColumns = [] } = getTableConfig(table);
+  const [replacedOp] = await db
+    .select()
+    .from(syncOps)
+    .where(matchOpsOfRows(table, [row.id]));
+  const includedColumns = [...writtenColumns, ...Object.keys(replacedOp?.payload ?? {})];
+  const omittedColumns = explicitColumns.filter((column) => !includedColumns.includes(column));
+  await replaceOps(db, table, [buildUpsert(table, row, omittedColumns)]);
+}
+
+export function enqueueDeletes(
+  db: Db,
+  table: SyncedTable,
+  rowIds: string[],
+  now: Instant,
+): Promise<void> {
+  const ops = rowIds.map((id): NewOp => ({
+    row_id: id,
+    op: 'delete',
+    payload: null,
+    created_at: now,
+  }));
+  return replaceOps(db, table, ops);
+}
+
+export async function countOps(db: Db): Promise<OpCounts> {
+  const [counts = { total: 0, rejected: 0 }] = await db
+    .select({ total: count(), rejected: count(syncOps.error) })
+    .from(syncOps);
+  return { pendingOpCount: counts.total - counts.rejected, rejectedOpCount: counts.rejected };
+}

@@ -1,0 +1,53 @@
+import { getTableName } from 'drizzle-orm';
+import { invariant } from 'es-toolkit';
+
+import { refreshAppointmentServices } from '@/lib/appointments/derived-rows';
+import { refreshClientSearchIndex } from '@/lib/clients/search-index';
+import { appointments } from '@/lib/db/schema/appointments';
+import { clients } from '@/lib/db/schema/clients';
+import { accounts, categories, places, projects, transactions } from '@/lib/db/schema/finance';
+import { messages } from '@/lib/db/schema/messaging';
+import { profiles } from '@/lib/db/schema/profiles';
+import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
+import { services } from '@/lib/db/schema/services';
+import { documents, products } from '@/lib/db/schema/stock';
+import type { SyncedTable } from '@/lib/db/synced-columns';
+
+import type { TableConfig } from './table-config';
+
+export const TABLE_CONFIGS: TableConfig[] = [
+  { table: profiles },
+  { table: workSchedules },
+  { table: scheduleOverrides },
+  {
+    table: clients,
+    serverOwnedColumns: ['telegram_chat_id'],
+    localOnlyColumns: ['normalized_name'],
+    refreshDerivedRows: refreshClientSearchIndex,
+  },
+  { table: services },
+  {
+    table: appointments,
+    serverOwnedColumns: ['reminder_status'],
+    explicitColumns: ['status'],
+    refreshDerivedRows: refreshAppointmentServices,
+  },
+  { table: products },
+  { table: documents },
+  { table: accounts },
+  { table: categories },
+  { table: projects },
+  { table: places },
+  { table: transactions },
+  { table: messages, serverOwnedColumns: ['auto', 'status', 'error'] },
+];
+
+export function findTableConfig(tableName: string): TableConfig | undefined {
+  return TABLE_CONFIGS.find((config) => getTableName(config.table) === tableName);
+}
+
+export function getTableConfig(table: SyncedTable): TableConfig {
+  const config = findTableConfig(getTableName(table));
+  invariant(config, `Table ${getTableName(table)} is not in TABLE_CONFIGS`);
+  return config;
+}

@@ -1,0 +1,27 @@
+import type { AxiosInstance } from 'axios';
+
+import type { ApiSchemas } from '@/lib/api/types';
+
+export type PushedOp = ApiSchemas['PushRequest.SyncOp'];
+export type PushResponse = ApiSchemas['PushResponse'];
+export type PullResponse = ApiSchemas['PullResponse'];
+
+export interface SyncTransport {
+  pushOps(ops: PushedOp[]): Promise<PushResponse>;
+  pullPage(since: number): Promise<PullResponse>;
+}
+
+/** A full batch on a slow mobile connection outlasts the default timeout. */
+const SYNC_TIMEOUT_MS = 60_000;
+
+export function createHttpTransport(api: AxiosInstance, signal?: AbortSignal): SyncTransport {
+  const config = { timeout: SYNC_TIMEOUT_MS, signal };
+  return {
+    async pushOps(ops) {
+      return (await api.post<PushResponse>('/sync/push', { ops }, config)).data;
+    },
+    async pullPage(since) {
+      return (await api.get<PullResponse>('/sync/pull', { ...config, params: { since } })).data;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { range } from 'es-toolkit';
+
+/** `YYYY-MM-DD`, without a time zone. Plain dates compare and sort as strings. */
+export type PlainDate = string;
+
+function toPlainDate(date: Date): PlainDate {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function addDays(date: PlainDate, dayCount: number): PlainDate {
+  return toPlainDate(addDaysToDate(parseISO(date), dayCount));
+}
+
+/** A day that the target month lacks becomes that month's last day. */
+export function addMonths(date: PlainDate, monthCount: number): PlainDate {
+  return toPlainDate(addMonthsToDate(parseISO(date), monthCount));
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: PlainDate): number {
+  return parseISO(date).getDay();
+}
+
+export function getWeekStart(date: PlainDate, firstWeekday: number): PlainDate {
+  return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+}
+
+export function getMonthStart(date: PlainDate): PlainDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function listDates(startDate: PlainDate, dayCount: number): PlainDate[] {
+  return range(dayCount).map((offset) => addDays(startDate, offset));
+}

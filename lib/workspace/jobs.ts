@@ -1,0 +1,3 @@
+import type { WorkspaceJob } from './types';
+
+export const WORKSPACE_JOBS: WorkspaceJob[] = [];

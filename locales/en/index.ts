@@ -1,0 +1,25 @@
+import appointments from './appointments.json';
+import auth from './auth.json';
+import calendar from './calendar.json';
+import clients from './clients.json';
+import common from './common.json';
+import errors from './errors.json';
+import services from './services.json';
+import settings from './settings.json';
+import subscription from './subscription.json';
+import sync from './sync.json';
+import validation from './validation.json';
+
+export const en = {
+  appointments,
+  auth,
+  calendar,
+  clients,
+  common,
+  errors,
+  services,
+  settings,
+  subscription,
+  sync,
+  validation,
+};
