@@ -12,6 +12,7 @@ import { getDeviceLocale } from './device-locale';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
 import { databaseFiles } from './sqlite';
+import { systemActions } from './system-actions';
 
 export function createDeviceDependencies(apiUrl: string): Dependencies {
   return {
@@ -20,11 +21,13 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     backgroundTask,
     databaseFiles,
     DateTimePicker,
+    deepLinkPrefixes: ['tallyday://'],
     generateId: randomUUID,
     getDeviceLocale,
     network,
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,
     settingsStorage: AsyncStorage,
+    systemActions,
   };
 }

@@ -24,6 +24,7 @@ registerApp({
   appLifecycle,
   databaseFiles,
   DateTimePicker: PreviewDateTimePicker,
+  deepLinkPrefixes: [],
   getDeviceLocale: getBrowserLocale,
   network: browserNetwork,
   secureStorage: AsyncStorage,

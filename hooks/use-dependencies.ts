@@ -8,6 +8,8 @@ import type { Session } from '@/lib/session/session';
 /** What an entry point passes to `registerApp`. */
 export interface Dependencies extends Ports {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** The URL prefixes under which the system opens the app. */
+  deepLinkPrefixes: string[];
 }
 
 export interface AppContextValue extends Dependencies {

@@ -8,6 +8,7 @@ import { buildNavigationTheme } from '@/app/providers/library-themes';
 import { serviceRoutes } from '@/app/services/routes';
 import { syncRoutes } from '@/app/sync/routes';
 import { OverlayHost } from '@/components/ui/overlay-host';
+import { useDependencies } from '@/hooks/use-dependencies';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Tabs } from './tabs';
@@ -35,5 +36,8 @@ declare module '@react-navigation/core' {
 const Navigation = createStaticNavigation(RootStack);
 
 export function RootNavigation(): ReactElement {
-  return <Navigation theme={buildNavigationTheme(useTheme())} />;
+  const prefixes = useDependencies().deepLinkPrefixes;
+  // initialRouteName puts the tabs under a screen that a link opens from a cold start.
+  const linking = { enabled: prefixes.length > 0, prefixes, config: { initialRouteName: 'Tabs' } };
+  return <Navigation linking={linking} theme={buildNavigationTheme(useTheme())} />;
 }

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
-import { useSyncSummary } from '@/hooks/sync/use-sync-summary';
+import { useTabBadgeCounts } from '@/hooks/use-tab-badge-counts';
 import { createStyles } from '@/hooks/use-theme';
 
 const TAB_ICONS = {
@@ -22,14 +22,10 @@ const TAB_ICONS = {
 
 type TabName = keyof typeof TAB_ICONS;
 
-function useBadgeCounts(): Partial<Record<TabName, number>> {
-  return { More: useSyncSummary().rejectedOpCount };
-}
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const badgeCounts = useBadgeCounts();
+  const badgeCounts = useTabBadgeCounts();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

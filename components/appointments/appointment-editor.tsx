@@ -38,7 +38,7 @@ export function AppointmentEditor({
   const formatter = useFormatter();
   const allowsOverlap = useRef(false);
   const editor = useEditorForm({
-    schema: createAppointmentSchema(formatter),
+    schema: (values: AppointmentFormValues) => createAppointmentSchema(values.currency, formatter),
     defaultValues,
     onSave(input) {
       const options = { appointmentId, allowsOverlap: allowsOverlap.current };

@@ -17,7 +17,11 @@ import { useProfile } from '@/hooks/use-profile';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { type Service, services } from '@/lib/db/schema/services';
 import { hasServiceHistory } from '@/lib/services/queries';
-import { buildServiceFormValues, createServiceSchema } from '@/lib/services/service-form';
+import {
+  buildServiceFormValues,
+  createServiceSchema,
+  type ServiceFormValues,
+} from '@/lib/services/service-form';
 
 import { ColorPicker } from './color-picker';
 
@@ -39,7 +43,7 @@ export function ServiceEditor({ title, serviceId, allServices }: ServiceEditorPr
   const currency = useProfile().base_currency;
   const service = allServices.find(({ id }) => id === serviceId);
   const editor = useEditorForm({
-    schema: createServiceSchema(locale),
+    schema: (values: ServiceFormValues) => createServiceSchema(values.currency, locale),
     defaultValues: service
       ? buildServiceFormValues(service, locale)
       : { name: '', price: '', currency, duration_min: '30', color: findUnusedColor(allServices) },

@@ -47,7 +47,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
-/** The form keeps the typed text; its schema parses it with `readAmountField`. */
+/** The form keeps the typed text; its schema parses it with `createAmountField`. */
 export function FormAmountField<Values extends FieldValues, Output>({
   currency,
   ...props

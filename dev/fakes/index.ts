@@ -1,6 +1,7 @@
 import type { Ports } from '@/lib/ports';
 
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
+import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
 
 /** In-memory ports without platform imports, shared by the browser preview and Jest. */
@@ -22,6 +23,7 @@ export function createFakePorts() {
     reportError: console.error,
     secureStorage: new MemoryStorage(),
     settingsStorage: new MemoryStorage(),
+    systemActions: new FakeSystemActions(),
   } satisfies Omit<Ports, 'apiUrl' | 'databaseFiles'>;
 }
 

@@ -9,7 +9,12 @@ import type { Workspace } from '@/lib/workspace/types';
 
 /** Renders `element`, by default the whole signed-in app, with React Native's own components. */
 export function renderApp(workspace: Workspace, element = <RootNavigation />): void {
-  const context = { ...workspace.ports, DateTimePicker, session: createSession(workspace.ports) };
+  const context = {
+    ...workspace.ports,
+    DateTimePicker,
+    deepLinkPrefixes: ['tallyday://'],
+    session: createSession(workspace.ports),
+  };
   render(
     <AppProviders context={context}>
       <WorkspaceProviders workspace={workspace}>{element}</WorkspaceProviders>

@@ -12,7 +12,8 @@ import type { z } from 'zod';
 import { useRunAction } from '@/hooks/use-run-action';
 
 export interface SaveFormOptions<Values extends FieldValues, Output> {
-  schema: z.ZodType<Output, Values>;
+  /** A function when one field's rules depend on another, as an amount's do on its currency. */
+  schema: z.ZodType<Output, Values> | ((values: Values) => z.ZodType<Output, Values>);
   defaultValues: NoInfer<Values>;
   /** A rejection is shown to the owner, and the input is kept. */
   onSave: (output: Output) => Promise<unknown>;
@@ -31,7 +32,10 @@ export function useSaveForm<Values extends FieldValues, Output>(
 ): SaveForm<Values, Output> {
   const runAction = useRunAction();
   const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(options.schema),
+    resolver(values, context, resolverOptions) {
+      const schema = typeof options.schema === 'function' ? options.schema(values) : options.schema;
+      return zodResolver(schema)(values, context, resolverOptions);
+    },
     defaultValues: options.defaultValues as DefaultValues<Values>,
   });
   const { isSubmitting } = useFormState({ control: form.control });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Appointment } from '@/lib/db/schema/appointments';
 import type { Service } from '@/lib/db/schema/services';
 import type { FormatSettings } from '@/lib/format/formatter';
-import { createIntegerField, noteField, readAmountField } from '@/lib/forms/fields';
+import { createIntegerField, noteField, createAmountField } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
 import { formatAmountInput } from '@/lib/money/amount-text';
 import { MIN_DURATION_MIN } from '@/lib/services/service-form';
@@ -65,10 +65,10 @@ export function buildAppointmentFormValues(
   };
 }
 
-export function createAppointmentSchema({
-  locale,
-  timeZone,
-}: FormatSettings): z.ZodType<AppointmentInput, AppointmentFormValues> {
+export function createAppointmentSchema(
+  currency: string,
+  { locale, timeZone }: FormatSettings,
+): z.ZodType<AppointmentInput, AppointmentFormValues> {
   return z
     .object({
       client_id: z.string().min(1, t('appointments.clientRequired')),
@@ -77,18 +77,13 @@ export function createAppointmentSchema({
       date: z.string(),
       time: z.string(),
       duration: durationField,
-      price: z.string(),
+      price: createAmountField(currency, locale),
       currency: z.string(),
       note: noteField,
     })
-    .transform(({ date, time, duration, price, ...values }, context) => ({
+    .transform(({ date, time, duration, price, ...values }) => ({
       ...values,
       ...buildInterval({ date, time }, duration, timeZone),
-      price_minor: readAmountField(context, {
-        text: price,
-        currency: values.currency,
-        locale,
-        path: ['price'],
-      }),
+      price_minor: price,
     }));
 }

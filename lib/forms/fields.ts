@@ -34,28 +34,24 @@ export function createIntegerField(min: number, max: number): z.ZodType<number, 
     .pipe(z.number().min(min, message).max(max, message));
 }
 
-interface AmountFieldOptions {
-  text: string;
-  currency: string;
-  locale: string;
-  path: PropertyKey[];
-  sign?: 'positive' | 'nonNegative' | 'any';
-}
+type AmountSign = 'positive' | 'nonNegative' | 'any';
 
-/**
- * Returns `text` in minor units, or adds an issue at `path`. Call it from a schema's `transform`,
- * where the currency of the same form is known.
- */
-export function readAmountField(context: z.RefinementCtx, options: AmountFieldOptions): number {
-  const { text, currency, locale, path, sign = 'nonNegative' } = options;
-  const addIssue = (message: string): void => context.addIssue({ code: 'custom', path, message });
-  const { amountMinor, error } = parseAmount(text, currency, locale);
-  if (error) {
-    addIssue(t(`validation.amount.${error}`, { currency, count: getMinorUnitDigits(currency) }));
-  } else if (sign === 'positive' && amountMinor <= 0) {
-    addIssue(t('validation.amount.notPositive'));
-  } else if (sign === 'nonNegative' && amountMinor < 0) {
-    addIssue(t('validation.amount.negative'));
-  }
-  return amountMinor ?? 0;
+/** Parses the text of an amount in `currency` into minor units. */
+export function createAmountField(
+  currency: string,
+  locale: string,
+  sign: AmountSign = 'nonNegative',
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((text, context) => {
+      const { amountMinor, error } = parseAmount(text, currency, locale);
+      if (!error) return amountMinor;
+      context.addIssue(
+        t(`validation.amount.${error}`, { currency, count: getMinorUnitDigits(currency) }),
+      );
+      return z.NEVER;
+    })
+    .refine((amount) => sign !== 'positive' || amount > 0, t('validation.amount.notPositive'))
+    .refine((amount) => sign !== 'nonNegative' || amount >= 0, t('validation.amount.negative'));
 }

@@ -2,6 +2,7 @@ import type { AppLifecycle, BackgroundTask, Network } from './background';
 import type { DeviceLocale } from './device-locale';
 import type { KeyValueStorage } from './key-value-storage';
 import type { DatabaseFiles } from './sqlite';
+import type { SystemActions } from './system-actions';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface Ports {
@@ -15,4 +16,5 @@ export interface Ports {
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
+  systemActions: SystemActions;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Service } from '@/lib/db/schema/services';
-import { createIntegerField, nameField, readAmountField } from '@/lib/forms/fields';
+import { createIntegerField, nameField, createAmountField } from '@/lib/forms/fields';
 import { formatAmountInput } from '@/lib/money/amount-text';
 
 export const MIN_DURATION_MIN = 5;
@@ -30,22 +30,17 @@ export function buildServiceFormValues(service: Service, locale: string): Servic
   };
 }
 
-export function createServiceSchema(locale: string): z.ZodType<ServiceInput, ServiceFormValues> {
+export function createServiceSchema(
+  currency: string,
+  locale: string,
+): z.ZodType<ServiceInput, ServiceFormValues> {
   return z
     .object({
       name: nameField,
-      price: z.string(),
+      price: createAmountField(currency, locale),
       currency: z.string(),
       duration_min: createIntegerField(MIN_DURATION_MIN, MAX_SERVICE_DURATION_MIN),
       color: z.string(),
     })
-    .transform(({ price, ...values }, context) => ({
-      ...values,
-      price_minor: readAmountField(context, {
-        text: price,
-        currency: values.currency,
-        locale,
-        path: ['price'],
-      }),
-    }));
+    .transform(({ price, ...values }) => ({ ...values, price_minor: price }));
 }

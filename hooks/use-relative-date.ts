@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { addDays, type PlainDate } from '@/lib/time/plain-date';
+
+import { useFormatter } from './use-formatter';
+import { useToday } from './use-now';
+
+/** Returns a function that writes Today, Tomorrow, Yesterday, or the date, with its year if needed. */
+export function useRelativeDate(): (date: PlainDate) => string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const namesByDate = {
+    [today]: t('common.today'),
+    [addDays(today, 1)]: t('common.tomorrow'),
+    [addDays(today, -1)]: t('common.yesterday'),
+  };
+  return (date) =>
+    namesByDate[date] ??
+    formatDate(date, date.startsWith(today.slice(0, 4)) ? 'weekdayMonthDay' : 'medium');
+}

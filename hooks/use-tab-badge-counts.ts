@@ -1,0 +1,6 @@
+import { useSyncSummary } from './sync/use-sync-summary';
+
+/** Returns the count that each tab's badge shows, by route name. */
+export function useTabBadgeCounts(): Record<string, number> {
+  return { More: useSyncSummary().rejectedOpCount };
+}
