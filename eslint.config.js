@@ -1,4 +1,5 @@
 const expoConfig = require('eslint-config-expo/flat');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
@@ -29,7 +30,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
+    plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
+      'simple-import-sort/imports': 'error',
       // The type checker covers these, and they dominate ESLint's run time.
       'import/default': 'off',
       'import/export': 'off',

@@ -3,9 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { appointmentRoutes } from '@/app/appointments/routes';
+import { bookingRoutes } from '@/app/booking/routes';
 import { clientRoutes } from '@/app/clients/routes';
+import { financeRoutes } from '@/app/finance/routes';
+import { phoneRoutes } from '@/app/phone/routes';
 import { buildNavigationTheme } from '@/app/providers/library-themes';
+import { reminderRoutes } from '@/app/reminders/routes';
+import { reportRoutes } from '@/app/reports/routes';
+import { scheduleRoutes } from '@/app/schedules/routes';
 import { serviceRoutes } from '@/app/services/routes';
+import { settingsRoutes } from '@/app/settings/routes';
+import { stockRoutes } from '@/app/stock/routes';
+import { subscriptionRoutes } from '@/app/subscription/routes';
 import { syncRoutes } from '@/app/sync/routes';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { useDependencies } from '@/hooks/use-dependencies';
@@ -20,8 +29,17 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     ...appointmentRoutes,
+    ...bookingRoutes,
     ...clientRoutes,
+    ...financeRoutes,
+    ...phoneRoutes,
+    ...reminderRoutes,
+    ...reportRoutes,
+    ...scheduleRoutes,
     ...serviceRoutes,
+    ...settingsRoutes,
+    ...stockRoutes,
+    ...subscriptionRoutes,
     ...syncRoutes,
   },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import {
+  type Control,
   type FieldPathByValue,
   type FieldValues,
-  type Control,
   useController,
 } from 'react-hook-form';
 

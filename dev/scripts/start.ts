@@ -1,7 +1,8 @@
 /** `npm run dev`: prepares the database, then runs the API, the worker with beat, and Metro. */
-import concurrently from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
+
+import concurrently from 'concurrently';
 
 import { DEFAULT_API_PORT } from '../api-url';
 import {

@@ -1,7 +1,8 @@
-import Sqlite from 'better-sqlite3';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
 
 import { PROJECT_DIRECTORY } from '@/dev/scripts/server-environment';
 import type { DatabaseFiles, SqliteConnection } from '@/lib/ports/sqlite';

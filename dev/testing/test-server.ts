@@ -1,7 +1,8 @@
-import axios from 'axios';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+
+import axios from 'axios';
 
 import { getServerProgram, SERVER_DIRECTORY } from '../scripts/server-environment';
 

@@ -1,5 +1,6 @@
-import type { APIRequestContext } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import type { APIRequestContext } from '@playwright/test';
 
 import type { TestAccount } from '@/dev/testing/test-server';
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Appointment } from '@/lib/db/schema/appointments';
 import type { Service } from '@/lib/db/schema/services';
 import type { FormatSettings } from '@/lib/format/formatter';
-import { createIntegerField, noteField, createAmountField } from '@/lib/forms/fields';
+import { createAmountField, createIntegerField, noteField } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
 import { formatAmountInput } from '@/lib/money/amount-text';
 import { MIN_DURATION_MIN } from '@/lib/services/service-form';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Service } from '@/lib/db/schema/services';
-import { createIntegerField, nameField, createAmountField } from '@/lib/forms/fields';
+import { createAmountField, createIntegerField, nameField } from '@/lib/forms/fields';
 import { formatAmountInput } from '@/lib/money/amount-text';
 
 export const MIN_DURATION_MIN = 5;

@@ -1,5 +1,6 @@
-import { getTableName } from 'drizzle-orm';
 import { readFileSync } from 'node:fs';
+
+import { getTableName } from 'drizzle-orm';
 
 import { TABLE_CONFIGS } from './registry';
 import { listSyncedColumns } from './table-config';
