@@ -9,6 +9,7 @@ import { backgroundTask } from './background-task';
 import { startCrashReporter } from './crash-reporter';
 import { DateTimePicker } from './date-time-picker';
 import { getDeviceLocale } from './device-locale';
+import { imagePicker } from './image-picker';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
 import { databaseFiles } from './sqlite';
@@ -24,6 +25,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     deepLinkPrefixes: ['tallyday://'],
     generateId: randomUUID,
     getDeviceLocale,
+    imagePicker,
     network,
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,

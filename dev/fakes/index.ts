@@ -1,6 +1,7 @@
 import type { Ports } from '@/lib/ports';
 
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
+import { FakeImagePicker } from './fake-image-picker';
 import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
 
@@ -19,6 +20,7 @@ export function createFakePorts() {
       uses24HourClock: false,
       firstWeekday: 0,
     }),
+    imagePicker: new FakeImagePicker(),
     network: new FakeNetwork(),
     reportError: console.error,
     secureStorage: new MemoryStorage(),

@@ -1,5 +1,6 @@
 import type { AppLifecycle, BackgroundTask, Network } from './background';
 import type { DeviceLocale } from './device-locale';
+import type { ImagePicker } from './image-picker';
 import type { KeyValueStorage } from './key-value-storage';
 import type { DatabaseFiles } from './sqlite';
 import type { SystemActions } from './system-actions';
@@ -12,6 +13,7 @@ export interface Ports {
   databaseFiles: DatabaseFiles;
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
+  imagePicker: ImagePicker;
   network: Network;
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
