@@ -3,6 +3,8 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import type { ApiSchemas } from '@/lib/api/types';
 import { syncedColumns } from '@/lib/db/synced-columns';
 
+import type { Material } from './stock';
+
 type ApiRow = ApiSchemas['PullResponse.AppointmentRow'];
 export type AppointmentStatus = ApiRow['status'];
 
@@ -23,6 +25,10 @@ export const appointments = sqliteTable(
     source: text().$type<ApiRow['source']>().notNull().default('app'),
     reminder_status: text().$type<ApiRow['reminder_status']>().notNull().default('none'),
     note: text().notNull().default(''),
+    /** Taken from stock while the status is completed. */
+    materials: text({ mode: 'json' }).$type<Material[]>().notNull().default([]),
+    /** Charged while the status is no_show or cancelled. */
+    fee_minor: integer().notNull().default(0),
   },
   (table) => [
     index('appointments_start').on(table.start_at),

@@ -22,6 +22,8 @@ class Appointment(SyncedModel):
     source: Mapped[str]
     reminder_status: Mapped[str]
     note: Mapped[str]
+    materials: Mapped[JsonList]
+    fee_minor: Mapped[int]
 
 
 Index(None, Appointment.user_id, Appointment.start_at)

@@ -1,6 +1,6 @@
 from sqlalchemy.orm import Mapped
 
-from tallyday.models.base import SyncedModel
+from tallyday.models.base import JsonList, SyncedModel
 
 
 class Service(SyncedModel):
@@ -11,4 +11,5 @@ class Service(SyncedModel):
     currency: Mapped[str]
     duration_min: Mapped[int]
     color: Mapped[str]
+    materials: Mapped[JsonList]
     archived: Mapped[bool]

@@ -12,6 +12,7 @@ class Product(SyncedModel):
 
     name: Mapped[str]
     unit: Mapped[str]
+    icon: Mapped[str]
     sale_price_minor: Mapped[int]
     currency: Mapped[str]
     low_stock_qty: Mapped[str | None]
@@ -22,6 +23,7 @@ class Document(SyncedModel):
     __tablename__ = "documents"
 
     kind: Mapped[str]
+    adjustment_reason: Mapped[str | None]
     client_id: Mapped[UUID | None]
     supplier_name: Mapped[str]
     appointment_id: Mapped[UUID | None]

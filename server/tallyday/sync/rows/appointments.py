@@ -6,6 +6,7 @@ from pydantic import Field, model_validator
 
 from tallyday.field_types import AmountMinor, CurrencyCode, Instant, LongText
 from tallyday.sync.rows.base import SyncedRow
+from tallyday.sync.rows.stock import MaterialList
 
 # The bound lets a range query use the index on start_at alone.
 MAX_APPOINTMENT_DURATION = timedelta(hours=24)
@@ -24,6 +25,8 @@ class AppointmentRow(SyncedRow):
     source: Literal["app", "online"] = "app"
     reminder_status: Literal["none", "queued", "sent", "failed"] = "none"
     note: LongText = ""
+    materials: MaterialList = Field(default=[], description="Taken from stock while completed")
+    fee_minor: AmountMinor = Field(default=0, description="Charged while no_show or cancelled")
 
     @model_validator(mode="after")
     def validate_duration(self) -> Self:

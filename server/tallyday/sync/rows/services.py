@@ -2,6 +2,7 @@ from pydantic import Field, StrictBool
 
 from tallyday.field_types import AmountMinor, Color, CurrencyCode, Name
 from tallyday.sync.rows.base import SyncedRow
+from tallyday.sync.rows.stock import MaterialList
 
 
 class ServiceRow(SyncedRow):
@@ -10,4 +11,5 @@ class ServiceRow(SyncedRow):
     currency: CurrencyCode
     duration_min: int = Field(strict=True, ge=5, le=720)
     color: Color
+    materials: MaterialList = Field(default=[], description="What one appointment uses")
     archived: StrictBool = False

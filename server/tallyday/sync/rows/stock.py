@@ -1,4 +1,4 @@
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, StrictBool
@@ -6,10 +6,21 @@ from pydantic import Field, StrictBool
 from tallyday.field_types import AmountMinor, CurrencyCode, Name, PlainDate, Quantity, ShortText
 from tallyday.sync.rows.base import StoredSchema, SyncedRow
 
+ProductIcon = Literal["box", "bottle", "drop", "spray", "leaf", "flower", "palette", "book"]
+
+
+class Material(StoredSchema):
+    product_id: UUID
+    qty: Quantity
+
+
+MaterialList = Annotated[list[Material], Field(max_length=500)]
+
 
 class ProductRow(SyncedRow):
     name: Name
     unit: ShortText
+    icon: ProductIcon = "box"
     sale_price_minor: AmountMinor
     currency: CurrencyCode
     low_stock_qty: Quantity | None = None
@@ -26,6 +37,9 @@ class DocumentLine(StoredSchema):
 
 class DocumentRow(SyncedRow):
     kind: Literal["sale", "purchase", "adjustment"]
+    adjustment_reason: Literal["opening", "write_off", "count"] | None = Field(
+        default=None, description="For a count, each line's qty is the counted quantity"
+    )
     client_id: UUID | None = None
     supplier_name: ShortText = ""
     appointment_id: UUID | None = None
