@@ -20,12 +20,38 @@ CREATE TABLE `appointments` (
 	`status` text DEFAULT 'booked' NOT NULL,
 	`source` text DEFAULT 'app' NOT NULL,
 	`reminder_status` text DEFAULT 'none' NOT NULL,
-	`note` text DEFAULT '' NOT NULL
+	`note` text DEFAULT '' NOT NULL,
+	`materials` text DEFAULT '[]' NOT NULL,
+	`fee_minor` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `appointments_start` ON `appointments` (`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_client` ON `appointments` (`client_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_created` ON `appointments` (`created_at`);--> statement-breakpoint
+CREATE TABLE `client_balances` (
+	`client_id` text NOT NULL,
+	`currency` text NOT NULL,
+	`balance_minor` integer NOT NULL,
+	PRIMARY KEY(`client_id`, `currency`)
+);
+--> statement-breakpoint
+CREATE INDEX `client_balances_nonzero` ON `client_balances` (`client_id`,`currency`,`balance_minor`) WHERE balance_minor <> 0;--> statement-breakpoint
+CREATE TABLE `ledger_entries` (
+	`source_id` text PRIMARY KEY NOT NULL,
+	`client_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`occurred_at` text NOT NULL,
+	`currency` text NOT NULL,
+	`amount_minor` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `ledger_entries_client` ON `ledger_entries` (`client_id`,`date`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `ledger_entries_date` ON `ledger_entries` (`date`,`client_id`,`currency`,`kind`,`amount_minor`);--> statement-breakpoint
+CREATE TABLE `posting_time_zones` (
+	`time_zone` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `client_search_tokens` (
 	`token` text NOT NULL,
 	`client_id` text NOT NULL,
@@ -176,7 +202,8 @@ CREATE TABLE `services` (
 	`price_minor` integer NOT NULL,
 	`currency` text NOT NULL,
 	`duration_min` integer NOT NULL,
-	`color` text NOT NULL
+	`color` text NOT NULL,
+	`materials` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `documents` (
@@ -184,6 +211,7 @@ CREATE TABLE `documents` (
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`kind` text NOT NULL,
+	`adjustment_reason` text,
 	`client_id` text,
 	`supplier_name` text DEFAULT '' NOT NULL,
 	`appointment_id` text,
@@ -194,6 +222,8 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE INDEX `documents_client` ON `documents` (`client_id`,`date`);--> statement-breakpoint
 CREATE INDEX `documents_created` ON `documents` (`created_at`);--> statement-breakpoint
+CREATE INDEX `documents_date` ON `documents` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `documents_appointment` ON `documents` (`appointment_id`);--> statement-breakpoint
 CREATE TABLE `products` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -201,11 +231,40 @@ CREATE TABLE `products` (
 	`archived` integer DEFAULT false NOT NULL,
 	`name` text NOT NULL,
 	`unit` text NOT NULL,
+	`icon` text DEFAULT 'box' NOT NULL,
 	`sale_price_minor` integer NOT NULL,
 	`currency` text NOT NULL,
 	`low_stock_qty` text
 );
 --> statement-breakpoint
+CREATE TABLE `stale_products` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`from_date` text NOT NULL,
+	`has_incoming_change` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stock_movements` (
+	`source_id` text NOT NULL,
+	`line_index` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`occurred_at` text NOT NULL,
+	`qty_milli` integer NOT NULL,
+	`value_minor` integer,
+	`total_minor` integer DEFAULT 0 NOT NULL,
+	`currency` text NOT NULL,
+	`qty_change_milli` integer DEFAULT 0 NOT NULL,
+	`value_change_minor` integer DEFAULT 0 NOT NULL,
+	`stock_qty_milli` integer DEFAULT 0 NOT NULL,
+	`stock_value_minor` integer DEFAULT 0 NOT NULL,
+	`average_qty_milli` integer DEFAULT 0 NOT NULL,
+	`average_value_minor` integer DEFAULT 0 NOT NULL,
+	PRIMARY KEY(`source_id`, `line_index`)
+);
+--> statement-breakpoint
+CREATE INDEX `stock_movements_product` ON `stock_movements` (`product_id`,`date`,`occurred_at`,`source_id`,`line_index`);--> statement-breakpoint
+CREATE INDEX `stock_movements_date` ON `stock_movements` (`date`,`kind`,`product_id`,`currency`,`total_minor`,`qty_change_milli`,`value_change_minor`);--> statement-breakpoint
 CREATE TABLE `sync_ops` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`table` text NOT NULL,
