@@ -4,6 +4,7 @@ import { invariant } from 'es-toolkit';
 import { refreshAppointmentServices } from '@/lib/appointments/derived-rows';
 import { refreshClientSearchIndex } from '@/lib/clients/search-index';
 import { appointments } from '@/lib/db/schema/appointments';
+import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
 import { clients } from '@/lib/db/schema/clients';
 import { accounts, categories, places, projects, transactions } from '@/lib/db/schema/finance';
 import { messages } from '@/lib/db/schema/messaging';
@@ -17,6 +18,8 @@ import type { TableConfig } from './table-config';
 
 export const TABLE_CONFIGS: TableConfig[] = [
   { table: profiles },
+  { table: bookingSettings },
+  { table: personalBusyTimes },
   { table: workSchedules },
   { table: scheduleOverrides },
   {

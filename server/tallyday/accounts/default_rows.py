@@ -1,6 +1,7 @@
 """A new user's rows. The server creates them, so two devices never duplicate them."""
 
 from tallyday.accounts.schemas import RegionalSettings
+from tallyday.models.booking import BookingSettings
 from tallyday.models.finance import Account, Category
 from tallyday.models.schedules import WorkSchedule
 from tallyday.models.users import Profile
@@ -37,7 +38,8 @@ def create_default_rows(writer: UserWriter, regional_settings: RegionalSettings)
         "base_currency": currency,
     }
     writer.insert_row(Profile, profile)
-    writer.insert_row(WorkSchedule, DEFAULT_SCHEDULE)
+    schedule = writer.insert_row(WorkSchedule, DEFAULT_SCHEDULE)
+    writer.insert_row(BookingSettings, {"id": writer.user.id, "schedule_id": schedule["id"]})
     writer.insert_row(Account, {"name": "Cash", "currency": currency})
     writer.insert_rows(
         Category,

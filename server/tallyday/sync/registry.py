@@ -1,6 +1,7 @@
 """The synced tables. Push, pull and the writer are generic over this list."""
 
 from tallyday.models.appointments import Appointment
+from tallyday.models.booking import BookingSettings, PersonalBusyTimes
 from tallyday.models.clients import Client
 from tallyday.models.finance import Account, Category, Place, Project, Transaction
 from tallyday.models.messaging import Message
@@ -9,6 +10,7 @@ from tallyday.models.services import Service
 from tallyday.models.stock import Document, Product
 from tallyday.models.users import Profile
 from tallyday.sync.rows.appointments import AppointmentRow
+from tallyday.sync.rows.booking import BookingSettingsRow, PersonalBusyTimesRow
 from tallyday.sync.rows.clients import ClientRow
 from tallyday.sync.rows.finance import AccountRow, CategoryRow, TransactionRow, TreeNodeRow
 from tallyday.sync.rows.messaging import MessageRow
@@ -20,6 +22,8 @@ from tallyday.sync.synced_table import SyncedTable
 
 SYNCED_TABLES = [
     SyncedTable(Profile, ProfileRow, is_singleton=True),
+    SyncedTable(BookingSettings, BookingSettingsRow, is_singleton=True),
+    SyncedTable(PersonalBusyTimes, PersonalBusyTimesRow),
     SyncedTable(WorkSchedule, WorkScheduleRow),
     SyncedTable(ScheduleOverride, ScheduleOverrideRow),
     SyncedTable(Client, ClientRow, server_owned_columns={"telegram_chat_id"}),
