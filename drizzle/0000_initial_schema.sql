@@ -52,6 +52,27 @@ CREATE TABLE `posting_time_zones` (
 	`time_zone` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `booking_settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`enabled` integer DEFAULT false NOT NULL,
+	`schedule_id` text NOT NULL,
+	`service_ids` text,
+	`auto_accept` integer DEFAULT false NOT NULL,
+	`notice_period_min` integer DEFAULT 120 NOT NULL,
+	`max_advance_days` integer DEFAULT 60 NOT NULL,
+	`slot_padding_min` integer DEFAULT 0 NOT NULL,
+	`block_other_schedules` integer DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `personal_busy_times` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`intervals` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `client_search_tokens` (
 	`token` text NOT NULL,
 	`client_id` text NOT NULL,

@@ -102,6 +102,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "booking_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=False),
+        sa.Column("service_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("auto_accept", sa.Boolean(), nullable=False),
+        sa.Column("notice_period_min", sa.BigInteger(), nullable=False),
+        sa.Column("max_advance_days", sa.BigInteger(), nullable=False),
+        sa.Column("slot_padding_min", sa.BigInteger(), nullable=False),
+        sa.Column("block_other_schedules", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_booking_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_booking_settings")),
+    )
+    op.create_index(
+        op.f("ix_booking_settings_user_id_revision"),
+        "booking_settings",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -219,6 +245,28 @@ def upgrade() -> None:
         op.f("ix_messages_user_id_revision"), "messages", ["user_id", "revision"], unique=False
     )
     op.create_table(
+        "personal_busy_times",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("intervals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_personal_busy_times_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_personal_busy_times")),
+    )
+    op.create_index(
+        op.f("ix_personal_busy_times_user_id_revision"),
+        "personal_busy_times",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "places",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -331,6 +379,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "self_service_links",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_self_service_links_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "appointment_id", "client_id", name=op.f("pk_self_service_links")
+        ),
+        sa.UniqueConstraint("token", name=op.f("uq_self_service_links_token")),
+    )
+    op.create_table(
         "services",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -439,6 +504,7 @@ def downgrade() -> None:
     op.drop_table("tombstones")
     op.drop_index(op.f("ix_services_user_id_revision"), table_name="services")
     op.drop_table("services")
+    op.drop_table("self_service_links")
     op.drop_index(op.f("ix_schedule_overrides_user_id_revision"), table_name="schedule_overrides")
     op.drop_index(op.f("ix_schedule_overrides_user_id_end_date"), table_name="schedule_overrides")
     op.drop_table("schedule_overrides")
@@ -450,6 +516,8 @@ def downgrade() -> None:
     op.drop_table("products")
     op.drop_index(op.f("ix_places_user_id_revision"), table_name="places")
     op.drop_table("places")
+    op.drop_index(op.f("ix_personal_busy_times_user_id_revision"), table_name="personal_busy_times")
+    op.drop_table("personal_busy_times")
     op.drop_index(op.f("ix_messages_user_id_revision"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_documents_user_id_revision"), table_name="documents")
@@ -463,6 +531,8 @@ def downgrade() -> None:
     op.drop_table("clients")
     op.drop_index(op.f("ix_categories_user_id_revision"), table_name="categories")
     op.drop_table("categories")
+    op.drop_index(op.f("ix_booking_settings_user_id_revision"), table_name="booking_settings")
+    op.drop_table("booking_settings")
     op.drop_index(op.f("ix_appointments_user_id_start_at"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_user_id_revision"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_user_id_created_at"), table_name="appointments")
