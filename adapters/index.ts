@@ -9,6 +9,7 @@ import { backgroundTask } from './background-task';
 import { startCrashReporter } from './crash-reporter';
 import { DateTimePicker } from './date-time-picker';
 import { getDeviceLocale } from './device-locale';
+import { fileSharing } from './file-sharing';
 import { imagePicker } from './image-picker';
 import { network } from './network';
 import { secureStorage } from './secure-storage';
@@ -23,6 +24,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     databaseFiles,
     DateTimePicker,
     deepLinkPrefixes: ['tallyday://'],
+    fileSharing,
     generateId: randomUUID,
     getDeviceLocale,
     imagePicker,

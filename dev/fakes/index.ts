@@ -1,6 +1,7 @@
 import type { Ports } from '@/lib/ports';
 
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
+import { FakeFileSharing } from './fake-file-sharing';
 import { FakeImagePicker } from './fake-image-picker';
 import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
@@ -11,6 +12,7 @@ export function createFakePorts() {
   return {
     appLifecycle: new FakeAppLifecycle(),
     backgroundTask: new FakeBackgroundTask(),
+    fileSharing: new FakeFileSharing(),
     generateId: (): string => crypto.randomUUID(),
     getDeviceLocale: () => ({
       locale: 'en-US',

@@ -1,4 +1,4 @@
 import type { components } from './schema';
 
 export type ApiSchemas = components['schemas'];
-export type User = ApiSchemas['UserResponse'];
+export type User = ApiSchemas['VerifyResponse']['user'];

@@ -1,5 +1,6 @@
 import type { AppLifecycle, BackgroundTask, Network } from './background';
 import type { DeviceLocale } from './device-locale';
+import type { FileSharing } from './file-sharing';
 import type { ImagePicker } from './image-picker';
 import type { KeyValueStorage } from './key-value-storage';
 import type { DatabaseFiles } from './sqlite';
@@ -11,6 +12,7 @@ export interface Ports {
   appLifecycle: AppLifecycle;
   backgroundTask: BackgroundTask;
   databaseFiles: DatabaseFiles;
+  fileSharing: FileSharing;
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
   imagePicker: ImagePicker;

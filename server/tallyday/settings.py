@@ -1,6 +1,6 @@
 """Settings, read from the environment and validated at start."""
 
-from pydantic import Field, HttpUrl, NonNegativeInt, SecretStr
+from pydantic import Field, FilePath, HttpUrl, NonNegativeInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -14,6 +14,13 @@ class Settings(BaseSettings):
     public_base_url: HttpUrl
     trusted_proxy_count: NonNegativeInt = 0
     sign_in_ip_rate_limit: str = "60 per hour"
+
+    application_id: str = "app.tallyday"
+    app_store_private_key_file: FilePath | None = None
+    app_store_key_id: str | None = None
+    app_store_issuer_id: str | None = None
+    app_store_accepts_sandbox: bool = False
+    play_store_service_account_file: FilePath | None = None
 
     mail_server: str
     mail_port: int = 587

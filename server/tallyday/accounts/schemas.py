@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
 
+from tallyday.accounts.integrations import Integrations
 from tallyday.field_types import CurrencyCode, Instant, LocaleTag, RegionCode, TimeZoneName
 
 
@@ -15,6 +16,10 @@ class UserResponse(BaseModel):
     plan_expires_at: Instant | None
     telegram_bot_linked: bool
     booking_slug: str
+
+
+class AccountResponse(UserResponse):
+    integrations: Integrations
 
 
 class RegionalSettings(BaseModel):

@@ -1,0 +1,13 @@
+import type { FileSharing, SharedFile } from '@/lib/ports/file-sharing';
+
+export class FakeFileSharing implements FileSharing {
+  sharedFiles: SharedFile[] = [];
+
+  async shareFile(file: SharedFile): Promise<void> {
+    this.sharedFiles.push(file);
+  }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedFiles = [];
+  }
+}

@@ -1,0 +1,18 @@
+"""Which optional integrations this server has settings for."""
+
+from pydantic import BaseModel
+
+from tallyday.context import get_settings
+
+
+class Integrations(BaseModel):
+    app_store: bool
+    play_store: bool
+
+
+def get_integrations() -> Integrations:
+    settings = get_settings()
+    return Integrations(
+        app_store=settings.app_store_private_key_file is not None,
+        play_store=settings.play_store_service_account_file is not None,
+    )
