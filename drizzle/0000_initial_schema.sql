@@ -98,6 +98,18 @@ CREATE TABLE `clients` (
 );
 --> statement-breakpoint
 CREATE INDEX `clients_name` ON `clients` (`archived`,`normalized_name`);--> statement-breakpoint
+CREATE TABLE `account_movements` (
+	`transaction_id` text NOT NULL,
+	`account_id` text NOT NULL,
+	`amount_minor` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `account_movements_transaction` ON `account_movements` (`transaction_id`);--> statement-breakpoint
+CREATE TABLE `account_totals` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`total_minor` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `accounts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -140,6 +152,27 @@ CREATE TABLE `projects` (
 	`sort_order` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `transaction_splits` (
+	`transaction_id` text NOT NULL,
+	`split_index` integer NOT NULL,
+	`date` text NOT NULL,
+	`kind` text NOT NULL,
+	`scope` text NOT NULL,
+	`currency` text NOT NULL,
+	`usd_rate` text,
+	`account_id` text NOT NULL,
+	`account_amount_minor` integer NOT NULL,
+	`category_id` text,
+	`project_id` text,
+	`place_id` text,
+	`amount_minor` integer NOT NULL,
+	PRIMARY KEY(`transaction_id`, `split_index`)
+);
+--> statement-breakpoint
+CREATE INDEX `transaction_splits_date` ON `transaction_splits` (`date`,`transaction_id`,`split_index`,`kind`,`scope`,`currency`,`amount_minor`,`usd_rate`,`account_id`,`account_amount_minor`,`category_id`,`project_id`,`place_id`);--> statement-breakpoint
+CREATE INDEX `transaction_splits_category` ON `transaction_splits` (`category_id`);--> statement-breakpoint
+CREATE INDEX `transaction_splits_project` ON `transaction_splits` (`project_id`) WHERE "transaction_splits"."project_id" is not null;--> statement-breakpoint
+CREATE INDEX `transaction_splits_place` ON `transaction_splits` (`place_id`) WHERE "transaction_splits"."place_id" is not null;--> statement-breakpoint
 CREATE TABLE `transactions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -158,10 +191,12 @@ CREATE TABLE `transactions` (
 	`document_id` text,
 	`appointment_id` text,
 	`splits` text NOT NULL,
-	`note` text DEFAULT '' NOT NULL
+	`note` text DEFAULT '' NOT NULL,
+	`normalized_note` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `transactions_date` ON `transactions` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `transactions_date` ON `transactions` (`date`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `transactions_currency` ON `transactions` (`currency`);--> statement-breakpoint
 CREATE INDEX `transactions_client` ON `transactions` (`client_id`,`date`);--> statement-breakpoint
 CREATE INDEX `transactions_document` ON `transactions` (`document_id`);--> statement-breakpoint
 CREATE INDEX `transactions_appointment` ON `transactions` (`appointment_id`);--> statement-breakpoint
@@ -191,6 +226,20 @@ CREATE TABLE `profiles` (
 	`region` text NOT NULL,
 	`locale` text NOT NULL,
 	`base_currency` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `exchange_rates` (
+	`currency` text NOT NULL,
+	`date` text NOT NULL,
+	`per_usd` text NOT NULL,
+	PRIMARY KEY(`currency`, `date`)
+);
+--> statement-breakpoint
+CREATE TABLE `rate_downloads` (
+	`currency` text PRIMARY KEY NOT NULL,
+	`requested_start_date` text NOT NULL,
+	`requested_at` text NOT NULL,
+	`resume_date` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `schedule_overrides` (

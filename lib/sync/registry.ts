@@ -13,6 +13,7 @@ import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 import { services } from '@/lib/db/schema/services';
 import { documents, products } from '@/lib/db/schema/stock';
 import type { SyncedTable } from '@/lib/db/synced-columns';
+import { refreshTransactionRows } from '@/lib/finance/derived-rows';
 
 import type { TableConfig } from './table-config';
 
@@ -41,7 +42,11 @@ export const TABLE_CONFIGS: TableConfig[] = [
   { table: categories },
   { table: projects },
   { table: places },
-  { table: transactions },
+  {
+    table: transactions,
+    localOnlyColumns: ['normalized_note'],
+    refreshDerivedRows: refreshTransactionRows,
+  },
   { table: messages, serverOwnedColumns: ['auto', 'status', 'error'] },
 ];
 

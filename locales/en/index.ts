@@ -4,10 +4,14 @@ import calendar from './calendar.json';
 import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
+import finance from './finance.json';
+import rates from './rates.json';
+import reports from './reports.json';
 import services from './services.json';
 import settings from './settings.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
+import trees from './trees.json';
 import validation from './validation.json';
 
 export const en = {
@@ -17,9 +21,13 @@ export const en = {
   clients,
   common,
   errors,
+  finance,
+  rates,
+  reports,
   services,
   settings,
   subscription,
   sync,
+  trees,
   validation,
 };
