@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DayTimeline } from '@/components/calendar/day-timeline';
 import { WeekStrip } from '@/components/calendar/week-strip';
-import { UsageCounter } from '@/components/subscription/usage-counter';
-import { SyncButton } from '@/components/sync/sync-button';
+import { CalendarHeaderActions } from '@/components/calendar/calendar-header-actions';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -20,12 +19,7 @@ export function CalendarScreen(): ReactElement {
     <Screen
       kind="tab"
       title={formatDate(date, 'monthYear')}
-      actions={
-        <>
-          <UsageCounter />
-          <SyncButton />
-        </>
-      }
+      actions={<CalendarHeaderActions />}
       toolbar={<WeekStrip selectedDate={date} onSelect={setDate} />}
     >
       <DayTimeline date={date} />

@@ -23,7 +23,7 @@ export function AppointmentBlock({ appointment, frame }: AppointmentBlockProps):
   return (
     <Touchable
       accessibilityLabel={[appointment.clientName, ...details].join(', ')}
-      onPress={() => navigation.navigate('AppointmentEditor', { appointmentId: appointment.id })}
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
       style={[styles.block, frame, { borderLeftColor: color, backgroundColor: getTint(color) }]}
     >
       <Text variant="control" numberOfLines={1}>

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, lt, ne, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, lt, ne, type SQL } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
@@ -8,6 +8,8 @@ import { type Service, services } from '@/lib/db/schema/services';
 import { isAnyOf } from '@/lib/db/sql';
 import { t } from '@/lib/i18n';
 import { addMinutes, type Interval } from '@/lib/time/instant';
+
+import { isOpenStatus } from './status';
 
 /** The bound lets a range query use the index on start_at alone. */
 export const MAX_APPOINTMENT_DURATION_MIN = 24 * 60;
@@ -19,7 +21,14 @@ export interface AppointmentSummary extends Appointment {
 
 export const APPOINTMENT_SUMMARY_TABLES = [appointments, clients, services];
 
-function matchInterval(interval: Interval): SQL | undefined {
+interface SummaryQuery {
+  filter: SQL | undefined;
+  /** By start_at. */
+  order?: 'asc' | 'desc';
+  limit?: number;
+}
+
+export function matchInterval(interval: Interval): SQL | undefined {
   return and(
     gt(appointments.start_at, addMinutes(interval.start_at, -MAX_APPOINTMENT_DURATION_MIN)),
     lt(appointments.start_at, interval.end_at),
@@ -27,13 +36,17 @@ function matchInterval(interval: Interval): SQL | undefined {
   );
 }
 
-async function listSummaries(db: Db, filter: SQL | undefined): Promise<AppointmentSummary[]> {
-  const rows = await db
+export async function listAppointmentSummaries(
+  db: Db,
+  { filter, order = 'asc', limit }: SummaryQuery,
+): Promise<AppointmentSummary[]> {
+  const statement = db
     .select({ ...getTableColumns(appointments), clientName: clients.name })
     .from(appointments)
     .leftJoin(clients, eq(clients.id, appointments.client_id))
     .where(filter)
-    .orderBy(appointments.start_at);
+    .orderBy(order === 'asc' ? asc(appointments.start_at) : desc(appointments.start_at));
+  const rows = await (limit === undefined ? statement : statement.limit(limit));
   const serviceIds = uniq(rows.flatMap((row) => row.service_ids));
   const serviceRows = await db.select().from(services).where(isAnyOf(services.id, serviceIds));
   const servicesById = keyBy(serviceRows, (service) => service.id);
@@ -44,22 +57,32 @@ async function listSummaries(db: Db, filter: SQL | undefined): Promise<Appointme
   }));
 }
 
+export async function findAppointmentSummary(db: Db, id: string): Promise<AppointmentSummary | null> {
+  const [summary] = await listAppointmentSummaries(db, { filter: eq(appointments.id, id) });
+  return summary ?? null;
+}
+
+/** Finds the client's latest appointment that is not cancelled. */
+export async function findLatestAppointment(
+  db: Db,
+  clientId: string,
+): Promise<AppointmentSummary | null> {
+  const filter = and(eq(appointments.client_id, clientId), ne(appointments.status, 'cancelled'));
+  const [summary] = await listAppointmentSummaries(db, { filter, order: 'desc', limit: 1 });
+  return summary ?? null;
+}
+
+/** Lists the appointments of any status that intersect `interval`. */
 export function listAppointments(db: Db, interval: Interval): Promise<AppointmentSummary[]> {
-  return listSummaries(db, matchInterval(interval));
+  return listAppointmentSummaries(db, { filter: matchInterval(interval) });
 }
 
 /** Finds the booked and pending appointments of every schedule that intersect `interval`. */
-export function findOverlappingAppointments(
+export async function findOverlappingAppointments(
   db: Db,
   interval: Interval,
   excludedId?: string,
 ): Promise<AppointmentSummary[]> {
-  return listSummaries(
-    db,
-    and(
-      matchInterval(interval),
-      inArray(appointments.status, ['booked', 'pending_online']),
-      excludedId ? ne(appointments.id, excludedId) : undefined,
-    ),
-  );
+  const summaries = await listAppointments(db, interval);
+  return summaries.filter(({ id, status }) => isOpenStatus(status) && id !== excludedId);
 }

@@ -1,0 +1,48 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookAgainSection } from '@/components/appointments/detail/book-again-section';
+import { HeaderActions } from '@/components/appointments/detail/header-actions';
+import { NoteSection } from '@/components/appointments/detail/note-section';
+import { ServicesSection } from '@/components/appointments/detail/services-section';
+import { StatusActions } from '@/components/appointments/detail/status-actions';
+import { SummaryCard } from '@/components/appointments/detail/summary-card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScreenContent } from '@/components/ui/screen';
+import { useAppointment } from '@/hooks/appointments/use-appointment';
+
+type Props = StaticScreenProps<{ appointmentId: string }>;
+
+export function AppointmentDetailScreen({ route }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useAppointment(route.params.appointmentId);
+  const appointment = query.data;
+
+  if (!appointment) {
+    return (
+      <Screen title={t('appointments.detailTitle')}>
+        <QueryView query={query}>
+          {() => (
+            <EmptyState icon="calendar-remove-outline" title={t('appointments.missing.title')} message={t('appointments.missing.message')} />
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('appointments.detailTitle')}
+      actions={<HeaderActions appointment={appointment} />}
+      footer={<StatusActions appointment={appointment} />}
+    >
+      <ScreenContent>
+        <SummaryCard appointment={appointment} />
+        <ServicesSection appointment={appointment} />
+        <NoteSection note={appointment.note} />
+        <BookAgainSection appointment={appointment} />
+      </ScreenContent>
+    </Screen>
+  );
+}

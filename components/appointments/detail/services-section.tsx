@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { AppointmentSummary } from '@/lib/appointments/queries';
+
+import { ServiceLines } from './service-lines';
+
+export function ServicesSection({ appointment }: { appointment: AppointmentSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  return (
+    <Section title={t('appointments.services')}>
+      <Card>
+        <ServiceLines appointment={appointment} />
+        <Divider />
+        <Row gap="sm">
+          <Row fill gap="sm" justify="flex-end">
+            <Text color="secondaryText">{t('common.total')}</Text>
+            <Text variant="section" tabular>
+              {formatMoney(appointment.price_minor, appointment.currency)}
+            </Text>
+          </Row>
+        </Row>
+      </Card>
+    </Section>
+  );
+}
