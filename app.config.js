@@ -38,6 +38,13 @@ module.exports = function createAppConfig({ projectRoot }) {
     },
     plugins: [
       'expo-background-task',
+      [
+        'expo-calendar',
+        {
+          calendarPermission: 'Tallyday shows your personal events beside your appointments.',
+          remindersPermission: false,
+        },
+      ],
       'expo-localization',
       'expo-sqlite',
       ['expo-secure-store', { configureAndroidBackup: false }],

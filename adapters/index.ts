@@ -12,6 +12,7 @@ import { getDeviceLocale } from './device-locale';
 import { fileSharing } from './file-sharing';
 import { imagePicker } from './image-picker';
 import { network } from './network';
+import { personalCalendars } from './personal-calendars';
 import { secureStorage } from './secure-storage';
 import { databaseFiles } from './sqlite';
 import { systemActions } from './system-actions';
@@ -29,6 +30,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     getDeviceLocale,
     imagePicker,
     network,
+    personalCalendars,
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,
     settingsStorage: AsyncStorage,

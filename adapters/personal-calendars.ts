@@ -43,6 +43,8 @@ export const personalCalendars: PersonalCalendars = {
   },
   async listEvents(calendarIds, { start_at, end_at }) {
     const events = await Calendar.listEvents(calendarIds, new Date(start_at), new Date(end_at));
-    return events.filter(({ status }) => status !== Calendar.EventStatus.CANCELED).map(toDeviceEvent);
+    return events
+      .filter(({ status }) => status !== Calendar.EventStatus.CANCELED)
+      .map(toDeviceEvent);
   },
 };

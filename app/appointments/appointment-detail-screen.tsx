@@ -25,7 +25,11 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
       <Screen title={t('appointments.detailTitle')}>
         <QueryView query={query}>
           {() => (
-            <EmptyState icon="calendar-remove-outline" title={t('appointments.missing.title')} message={t('appointments.missing.message')} />
+            <EmptyState
+              icon="calendar-remove-outline"
+              title={t('appointments.missing.title')}
+              message={t('appointments.missing.message')}
+            />
           )}
         </QueryView>
       </Screen>

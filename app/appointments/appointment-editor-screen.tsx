@@ -18,7 +18,9 @@ import { appointments } from '@/lib/db/schema/appointments';
 import { listSchedules } from '@/lib/schedules/queries';
 import type { WallClock } from '@/lib/time/zoned-time';
 
-type Props = StaticScreenProps<Partial<WallClock> & { appointmentId?: string; clientId?: string; templateId?: string }>;
+type Props = StaticScreenProps<
+  Partial<WallClock> & { appointmentId?: string; clientId?: string; templateId?: string }
+>;
 
 export function AppointmentEditorScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();

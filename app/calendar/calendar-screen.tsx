@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarHeaderActions } from '@/components/calendar/calendar-header-actions';
 import { DayTimeline } from '@/components/calendar/day-timeline';
 import { WeekStrip } from '@/components/calendar/week-strip';
-import { CalendarHeaderActions } from '@/components/calendar/calendar-header-actions';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -42,7 +42,9 @@ export function AppointmentRow({
   const priceText = formatter.formatMoney(appointment.price_minor, appointment.currency);
   const statusText = t(`appointments.statuses.${status}`);
   const serviceNames = formatServiceNames(appointment);
-  const title = showsClient ? appointment.clientName : serviceNames || t('appointments.detailTitle');
+  const title = showsClient
+    ? appointment.clientName
+    : serviceNames || t('appointments.detailTitle');
   const subtitle = showsClient ? serviceNames : appointment.note;
   const labelParts = [title, showsDate && dateText, timeText, subtitle, priceText, statusText];
 
@@ -52,7 +54,10 @@ export function AppointmentRow({
       subtitle={subtitle}
       edgeColor={getAppointmentColor(appointment)}
       leading={
-        <RowTime text={showsDate ? dateText : timeText} caption={showsDate ? timeText : durationText} />
+        <RowTime
+          text={showsDate ? dateText : timeText}
+          caption={showsDate ? timeText : durationText}
+        />
       }
       trailing={
         <Column align="flex-end" style={{ maxWidth: '35%' }}>

@@ -3,6 +3,7 @@ import type { Ports } from '@/lib/ports';
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
 import { FakeFileSharing } from './fake-file-sharing';
 import { FakeImagePicker } from './fake-image-picker';
+import { FakePersonalCalendars } from './fake-personal-calendars';
 import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
 
@@ -24,6 +25,7 @@ export function createFakePorts() {
     }),
     imagePicker: new FakeImagePicker(),
     network: new FakeNetwork(),
+    personalCalendars: new FakePersonalCalendars(),
     reportError: console.error,
     secureStorage: new MemoryStorage(),
     settingsStorage: new MemoryStorage(),

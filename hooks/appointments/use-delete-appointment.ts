@@ -22,6 +22,8 @@ export function useDeleteAppointment(): (appointment: AppointmentSummary) => Pro
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    return runAction(() => store.write((writer) => writer.deleteRows(appointments, [appointment.id])));
+    return runAction(() =>
+      store.write((writer) => writer.deleteRows(appointments, [appointment.id])),
+    );
   };
 }

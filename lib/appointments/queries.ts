@@ -57,7 +57,10 @@ export async function listAppointmentSummaries(
   }));
 }
 
-export async function findAppointmentSummary(db: Db, id: string): Promise<AppointmentSummary | null> {
+export async function findAppointmentSummary(
+  db: Db,
+  id: string,
+): Promise<AppointmentSummary | null> {
   const [summary] = await listAppointmentSummaries(db, { filter: eq(appointments.id, id) });
   return summary ?? null;
 }

@@ -3,6 +3,7 @@ import type { DeviceLocale } from './device-locale';
 import type { FileSharing } from './file-sharing';
 import type { ImagePicker } from './image-picker';
 import type { KeyValueStorage } from './key-value-storage';
+import type { PersonalCalendars } from './personal-calendars';
 import type { DatabaseFiles } from './sqlite';
 import type { SystemActions } from './system-actions';
 
@@ -17,6 +18,7 @@ export interface Ports {
   getDeviceLocale: () => DeviceLocale;
   imagePicker: ImagePicker;
   network: Network;
+  personalCalendars: PersonalCalendars;
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;

@@ -5,8 +5,10 @@ import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
 import finance from './finance.json';
+import personalCalendars from './personal-calendars.json';
 import rates from './rates.json';
 import reports from './reports.json';
+import schedules from './schedules.json';
 import services from './services.json';
 import settings from './settings.json';
 import subscription from './subscription.json';
@@ -24,6 +26,8 @@ export const en = {
   finance,
   rates,
   reports,
+  personalCalendars,
+  schedules,
   services,
   settings,
   subscription,

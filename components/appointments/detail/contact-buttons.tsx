@@ -27,7 +27,13 @@ export function ContactButtons({ client }: ContactButtonsProps): ReactElement {
   return (
     <Row gap="sm">
       {phone ? (
-        <Button fill variant="tonal" icon="phone-outline" label={t('appointments.call')} onPress={callClient} />
+        <Button
+          fill
+          variant="tonal"
+          icon="phone-outline"
+          label={t('appointments.call')}
+          onPress={callClient}
+        />
       ) : null}
     </Row>
   );

@@ -10,7 +10,11 @@ import type { AppointmentSummary } from '@/lib/appointments/queries';
 
 import { ServiceLines } from './service-lines';
 
-export function ServicesSection({ appointment }: { appointment: AppointmentSummary }): ReactElement {
+export function ServicesSection({
+  appointment,
+}: {
+  appointment: AppointmentSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   return (

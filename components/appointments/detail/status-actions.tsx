@@ -13,15 +13,37 @@ export function StatusActions({ appointment }: { appointment: AppointmentSummary
 
   if (!isOpenStatus(appointment.status)) {
     return (
-      <Button variant="outlined" icon="undo-variant" label={t('appointments.reopen')} onPress={() => setStatus(appointment, 'booked')} />
+      <Button
+        variant="outlined"
+        icon="undo-variant"
+        label={t('appointments.reopen')}
+        onPress={() => setStatus(appointment, 'booked')}
+      />
     );
   }
   return (
     <>
-      <Button icon="check" label={t('appointments.complete')} onPress={() => setStatus(appointment, 'completed')} />
+      <Button
+        icon="check"
+        label={t('appointments.complete')}
+        onPress={() => setStatus(appointment, 'completed')}
+      />
       <Row gap="sm">
-        <Button fill variant="outlined" icon="account-off-outline" label={t('appointments.statuses.no_show')} onPress={() => setStatus(appointment, 'no_show')} />
-        <Button fill variant="destructive" icon="close" label={t('common.cancel')} accessibilityLabel={t('appointments.cancel')} onPress={() => setStatus(appointment, 'cancelled')} />
+        <Button
+          fill
+          variant="outlined"
+          icon="account-off-outline"
+          label={t('appointments.statuses.no_show')}
+          onPress={() => setStatus(appointment, 'no_show')}
+        />
+        <Button
+          fill
+          variant="destructive"
+          icon="close"
+          label={t('common.cancel')}
+          accessibilityLabel={t('appointments.cancel')}
+          onPress={() => setStatus(appointment, 'cancelled')}
+        />
       </Row>
     </>
   );

@@ -5,7 +5,7 @@ import { syncedColumns } from '@/lib/db/synced-columns';
 
 import type { Material } from './stock';
 
-type ApiRow = ApiSchemas['PullResponse.AppointmentRow'];
+type ApiRow = Required<ApiSchemas['PullResponse.AppointmentRow']>;
 export type AppointmentStatus = ApiRow['status'];
 
 export const appointments = sqliteTable(
