@@ -1,0 +1,1 @@
+"""Automatic messages: reminders are queued in an outbox, sent, and their outcomes recorded."""
