@@ -20,6 +20,8 @@ CREATE TABLE `appointments` (
 	`status` text DEFAULT 'booked' NOT NULL,
 	`source` text DEFAULT 'app' NOT NULL,
 	`reminder_status` text DEFAULT 'none' NOT NULL,
+	`telegram_chat_id` text,
+	`confirmation` text,
 	`note` text DEFAULT '' NOT NULL,
 	`materials` text DEFAULT '[]' NOT NULL,
 	`fee_minor` integer DEFAULT 0 NOT NULL
@@ -210,12 +212,45 @@ CREATE TABLE `messages` (
 	`body` text NOT NULL,
 	`auto` integer DEFAULT false NOT NULL,
 	`status` text DEFAULT 'opened_external' NOT NULL,
-	`error` text
+	`error` text,
+	`kind` text,
+	`appointment_start_at` text
 );
 --> statement-breakpoint
 CREATE INDEX `messages_client` ON `messages` (`client_id`,`created_at`);--> statement-breakpoint
-CREATE INDEX `messages_appointment` ON `messages` (`appointment_id`);--> statement-breakpoint
+CREATE INDEX `messages_appointment` ON `messages` (`appointment_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `messages_created` ON `messages` (`created_at`);--> statement-breakpoint
+CREATE INDEX `messages_status` ON `messages` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `messages_channel` ON `messages` (`channel`,`created_at`);--> statement-breakpoint
+CREATE TABLE `reminder_settings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`lead_times_min` text NOT NULL,
+	`reminder_template` text NOT NULL,
+	`sms_enabled` integer NOT NULL,
+	`telegram_enabled` integer NOT NULL,
+	`sent_alerts_enabled` integer NOT NULL,
+	`message_templates` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`kind` text NOT NULL,
+	`appointment_id` text NOT NULL,
+	`client_name` text,
+	`start_at` text NOT NULL,
+	`previous_start_at` text,
+	`channel` text,
+	`error` text,
+	`read_at` text,
+	`alert_handled` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `notifications_created` ON `notifications` (`created_at`);--> statement-breakpoint
+CREATE INDEX `notifications_unread` ON `notifications` (`read_at`,`alert_handled`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

@@ -7,7 +7,8 @@ import { appointments } from '@/lib/db/schema/appointments';
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
 import { clients } from '@/lib/db/schema/clients';
 import { accounts, categories, places, projects, transactions } from '@/lib/db/schema/finance';
-import { messages } from '@/lib/db/schema/messaging';
+import { messages, reminderSettings } from '@/lib/db/schema/messaging';
+import { notifications } from '@/lib/db/schema/notifications';
 import { profiles } from '@/lib/db/schema/profiles';
 import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 import { services } from '@/lib/db/schema/services';
@@ -32,7 +33,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
   { table: services },
   {
     table: appointments,
-    serverOwnedColumns: ['reminder_status'],
+    serverOwnedColumns: ['reminder_status', 'telegram_chat_id', 'confirmation'],
     explicitColumns: ['status'],
     refreshDerivedRows: refreshAppointmentServices,
   },
@@ -47,7 +48,12 @@ export const TABLE_CONFIGS: TableConfig[] = [
     localOnlyColumns: ['normalized_note'],
     refreshDerivedRows: refreshTransactionRows,
   },
-  { table: messages, serverOwnedColumns: ['auto', 'status', 'error'] },
+  {
+    table: messages,
+    serverOwnedColumns: ['auto', 'status', 'error', 'kind', 'appointment_start_at'],
+  },
+  { table: reminderSettings },
+  { table: notifications, localOnlyColumns: ['alert_handled'] },
 ];
 
 export function findTableConfig(tableName: string): TableConfig | undefined {

@@ -16,6 +16,10 @@ class DevSettings(Settings):
     sign_in_ip_rate_limit: str = "10000 per hour"
     mail_server: str = "localhost"
     mail_default_sender: str = "Tallyday <hello@tallyday.example>"
+    sms_gateway_address: str | None = "{phone}@sms.tallyday.example"
+    telegram_bot_token: SecretStr | None = SecretStr("1000:development-only-bot-token")
+    telegram_bot_username: str | None = "tallyday_dev_bot"
+    telegram_webhook_secret: SecretStr | None = SecretStr("development-only-webhook-secret")
 
     @property
     def broker_url(self) -> str:

@@ -1,8 +1,13 @@
 """Settings, read from the environment and validated at start."""
 
-from pydantic import Field, FilePath, HttpUrl, NonNegativeInt, SecretStr
+from typing import Self
+
+from pydantic import Field, FilePath, HttpUrl, NonNegativeInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+SMS_ADDRESS_PATTERN = r"^([^{}@\s]|\{(phone|digits)\})+@[^{}@\s]+$"
+SMS_TEMPLATE_PATTERN = r"^([^{}]|\{(phone|digits|text)\})*$"
 
 
 class Settings(BaseSettings):
@@ -30,6 +35,34 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
     mail_default_sender: str
     mail_timeout_seconds: float = 10
+
+    # Templates with {phone} (E.164), {digits} (without the plus) and, except the address, {text}.
+    sms_gateway_address: str | None = Field(default=None, pattern=SMS_ADDRESS_PATTERN)
+    sms_gateway_subject: str = Field(default="", pattern=SMS_TEMPLATE_PATTERN, repr=False)
+    sms_gateway_body: str = Field(default="{text}", pattern=SMS_TEMPLATE_PATTERN, repr=False)
+    sms_daily_limit: NonNegativeInt = 30
+
+    telegram_bot_token: SecretStr | None = None
+    telegram_bot_username: str | None = Field(default=None, pattern=r"^[A-Za-z0-9_]+$")
+    telegram_webhook_secret: SecretStr | None = None
+    telegram_api_url: HttpUrl = HttpUrl("https://api.telegram.org")
+    telegram_timeout_seconds: float = 10
+
+    @model_validator(mode="after")
+    def validate_telegram_settings(self) -> Self:
+        if self.has_telegram and not (self.telegram_bot_username and self.telegram_webhook_secret):
+            raise ValueError(
+                "TELEGRAM_BOT_TOKEN requires TELEGRAM_BOT_USERNAME and TELEGRAM_WEBHOOK_SECRET"
+            )
+        return self
+
+    @property
+    def has_sms(self) -> bool:
+        return self.sms_gateway_address is not None
+
+    @property
+    def has_telegram(self) -> bool:
+        return self.telegram_bot_token is not None
 
     @property
     def sqlalchemy_url(self) -> URL:

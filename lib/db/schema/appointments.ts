@@ -24,6 +24,9 @@ export const appointments = sqliteTable(
     status: text().$type<AppointmentStatus>().notNull().default('booked'),
     source: text().$type<ApiRow['source']>().notNull().default('app'),
     reminder_status: text().$type<ApiRow['reminder_status']>().notNull().default('none'),
+    /** A chat that the client linked on the booking page, for this booking only. */
+    telegram_chat_id: text(),
+    confirmation: text({ mode: 'json' }).$type<NonNullable<ApiRow['confirmation']>>(),
     note: text().notNull().default(''),
     /** Taken from stock while the status is completed. */
     materials: text({ mode: 'json' }).$type<Material[]>().notNull().default([]),

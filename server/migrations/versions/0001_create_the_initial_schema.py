@@ -26,12 +26,22 @@ def upgrade() -> None:
         sa.Column("telegram_chat_id", sa.Text(), nullable=True),
         sa.Column("booking_slug", sa.Text(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("reminders_planned_revision", sa.BigInteger(), nullable=False),
+        sa.Column("next_reminder_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("booking_slug", name=op.f("uq_users_booking_slug")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_next_reminder_at"), "users", ["next_reminder_at"], unique=False)
     op.create_index(op.f("ix_users_telegram_chat_id"), "users", ["telegram_chat_id"], unique=False)
+    op.create_index(
+        "ix_users_unplanned",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("revision > reminders_planned_revision"),
+    )
     op.create_table(
         "accounts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -66,6 +76,8 @@ def upgrade() -> None:
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
         sa.Column("reminder_status", sa.Text(), nullable=False),
+        sa.Column("telegram_chat_id", sa.Text(), nullable=True),
+        sa.Column("confirmation", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("materials", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("fee_minor", sa.BigInteger(), nullable=False),
@@ -76,6 +88,13 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_appointments_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_telegram_chat_id"),
+        "appointments",
+        ["telegram_chat_id"],
+        unique=False,
+        postgresql_where=sa.text("telegram_chat_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_appointments_user_id_client_id"),
@@ -171,8 +190,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_clients")),
     )
     op.create_index(
+        op.f("ix_clients_telegram_chat_id"),
+        "clients",
+        ["telegram_chat_id"],
+        unique=False,
+        postgresql_where=sa.text("telegram_chat_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_clients_user_id_revision"), "clients", ["user_id", "revision"], unique=False
     )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("outcome", sa.Text(), nullable=True),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_deliveries_channel_next_attempt_at"),
+        "deliveries",
+        ["channel", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("outcome IS NULL"),
+    )
+    op.create_index(
+        "ix_deliveries_finished",
+        "deliveries",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("outcome IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_deliveries_user_id"), "deliveries", ["user_id"], unique=False)
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -233,6 +293,8 @@ def upgrade() -> None:
         sa.Column("auto", sa.Boolean(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=True),
+        sa.Column("appointment_start_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -242,7 +304,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_messages")),
     )
     op.create_index(
+        op.f("ix_messages_user_id_appointment_id"),
+        "messages",
+        ["user_id", "appointment_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_messages_user_id_revision"), "messages", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("client_name", sa.Text(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("channel", sa.Text(), nullable=True),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_revision"),
+        "notifications",
+        ["user_id", "revision"],
+        unique=False,
     )
     op.create_table(
         "personal_busy_times",
@@ -348,6 +442,30 @@ def upgrade() -> None:
         op.f("ix_projects_user_id_revision"), "projects", ["user_id", "revision"], unique=False
     )
     op.create_table(
+        "reminder_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lead_times_min", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reminder_template", sa.Text(), nullable=False),
+        sa.Column("sms_enabled", sa.Boolean(), nullable=False),
+        sa.Column("telegram_enabled", sa.Boolean(), nullable=False),
+        sa.Column("sent_alerts_enabled", sa.Boolean(), nullable=False),
+        sa.Column("message_templates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reminder_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_reminder_settings")),
+    )
+    op.create_index(
+        op.f("ix_reminder_settings_user_id_revision"),
+        "reminder_settings",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "schedule_overrides",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -416,6 +534,16 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_services_user_id_revision"), "services", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "sms_usage",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("usage_date", sa.Date(), nullable=False),
+        sa.Column("message_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sms_usage_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sms_usage")),
     )
     op.create_table(
         "tombstones",
@@ -492,9 +620,23 @@ def upgrade() -> None:
         ["user_id", "revision"],
         unique=False,
     )
+    op.create_table(
+        "push_registrations",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_push_registrations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_registrations")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("push_registrations")
     op.drop_index(op.f("ix_work_schedules_user_id_revision"), table_name="work_schedules")
     op.drop_table("work_schedules")
     op.drop_index(op.f("ix_transactions_user_id_revision"), table_name="transactions")
@@ -502,12 +644,15 @@ def downgrade() -> None:
     op.drop_table("transactions")
     op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_table("sms_usage")
     op.drop_index(op.f("ix_services_user_id_revision"), table_name="services")
     op.drop_table("services")
     op.drop_table("self_service_links")
     op.drop_index(op.f("ix_schedule_overrides_user_id_revision"), table_name="schedule_overrides")
     op.drop_index(op.f("ix_schedule_overrides_user_id_end_date"), table_name="schedule_overrides")
     op.drop_table("schedule_overrides")
+    op.drop_index(op.f("ix_reminder_settings_user_id_revision"), table_name="reminder_settings")
+    op.drop_table("reminder_settings")
     op.drop_index(op.f("ix_projects_user_id_revision"), table_name="projects")
     op.drop_table("projects")
     op.drop_index(op.f("ix_profiles_user_id_revision"), table_name="profiles")
@@ -518,7 +663,10 @@ def downgrade() -> None:
     op.drop_table("places")
     op.drop_index(op.f("ix_personal_busy_times_user_id_revision"), table_name="personal_busy_times")
     op.drop_table("personal_busy_times")
+    op.drop_index(op.f("ix_notifications_user_id_revision"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_messages_user_id_revision"), table_name="messages")
+    op.drop_index(op.f("ix_messages_user_id_appointment_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_documents_user_id_revision"), table_name="documents")
     op.drop_index(op.f("ix_documents_user_id_created_at"), table_name="documents")
@@ -527,7 +675,24 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_index(op.f("ix_device_sessions_expires_at"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_deliveries_user_id"), table_name="deliveries")
+    op.drop_index(
+        "ix_deliveries_finished",
+        table_name="deliveries",
+        postgresql_where=sa.text("outcome IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_deliveries_channel_next_attempt_at"),
+        table_name="deliveries",
+        postgresql_where=sa.text("outcome IS NULL"),
+    )
+    op.drop_table("deliveries")
     op.drop_index(op.f("ix_clients_user_id_revision"), table_name="clients")
+    op.drop_index(
+        op.f("ix_clients_telegram_chat_id"),
+        table_name="clients",
+        postgresql_where=sa.text("telegram_chat_id IS NOT NULL"),
+    )
     op.drop_table("clients")
     op.drop_index(op.f("ix_categories_user_id_revision"), table_name="categories")
     op.drop_table("categories")
@@ -537,9 +702,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_appointments_user_id_revision"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_user_id_created_at"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_user_id_client_id"), table_name="appointments")
+    op.drop_index(
+        op.f("ix_appointments_telegram_chat_id"),
+        table_name="appointments",
+        postgresql_where=sa.text("telegram_chat_id IS NOT NULL"),
+    )
     op.drop_table("appointments")
     op.drop_index(op.f("ix_accounts_user_id_revision"), table_name="accounts")
     op.drop_table("accounts")
+    op.drop_index(
+        "ix_users_unplanned",
+        table_name="users",
+        postgresql_where=sa.text("revision > reminders_planned_revision"),
+    )
     op.drop_index(op.f("ix_users_telegram_chat_id"), table_name="users")
+    op.drop_index(op.f("ix_users_next_reminder_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")

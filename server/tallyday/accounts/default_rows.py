@@ -3,6 +3,7 @@
 from tallyday.accounts.schemas import RegionalSettings
 from tallyday.models.booking import BookingSettings
 from tallyday.models.finance import Account, Category
+from tallyday.models.messaging import ReminderSettings
 from tallyday.models.schedules import WorkSchedule
 from tallyday.models.users import Profile
 from tallyday.sync.writer import UserWriter
@@ -38,6 +39,7 @@ def create_default_rows(writer: UserWriter, regional_settings: RegionalSettings)
         "base_currency": currency,
     }
     writer.insert_row(Profile, profile)
+    writer.insert_row(ReminderSettings, {"id": writer.user.id})
     schedule = writer.insert_row(WorkSchedule, DEFAULT_SCHEDULE)
     writer.insert_row(BookingSettings, {"id": writer.user.id, "schedule_id": schedule["id"]})
     writer.insert_row(Account, {"name": "Cash", "currency": currency})

@@ -3,11 +3,11 @@
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal
+from uuid import UUID
 
 from tallyday.extensions import db
 from tallyday.models.messaging import Delivery, Message
 from tallyday.sync.writer import UserWriter
-from uuid import UUID
 
 
 @dataclass(frozen=True)

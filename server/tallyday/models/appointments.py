@@ -21,6 +21,8 @@ class Appointment(SyncedModel):
     status: Mapped[str]
     source: Mapped[str]
     reminder_status: Mapped[str]
+    telegram_chat_id: Mapped[str | None]
+    confirmation: Mapped[JsonObject | None]
     note: Mapped[str]
     materials: Mapped[JsonList]
     fee_minor: Mapped[int]
@@ -29,3 +31,6 @@ class Appointment(SyncedModel):
 Index(None, Appointment.user_id, Appointment.start_at)
 Index(None, Appointment.user_id, Appointment.created_at)
 Index(None, Appointment.user_id, Appointment.client_id)
+Index(
+    None, Appointment.telegram_chat_id, postgresql_where=Appointment.telegram_chat_id.is_not(None)
+)

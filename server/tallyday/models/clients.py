@@ -1,3 +1,4 @@
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from tallyday.models.base import JsonList, SyncedModel
@@ -16,3 +17,6 @@ class Client(SyncedModel):
     note: Mapped[str]
     contact_ref: Mapped[str | None]
     archived: Mapped[bool]
+
+
+Index(None, Client.telegram_chat_id, postgresql_where=Client.telegram_chat_id.is_not(None))

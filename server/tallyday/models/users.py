@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyday.clock import get_current_time
@@ -18,6 +19,9 @@ class User(Base):
     booking_slug: Mapped[str] = mapped_column(unique=True)
     # The highest revision given to any of this user's rows.
     revision: Mapped[int] = mapped_column(default=0)
+    # Reminders are planned again when `revision` passes the first or the second has come.
+    reminders_planned_revision: Mapped[int] = mapped_column(default=0)
+    next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property
@@ -28,6 +32,11 @@ class User(Base):
     def has_paid_plan(self) -> bool:
         is_expired = self.plan_expires_at is not None and self.plan_expires_at <= get_current_time()
         return self.plan == "paid" and not is_expired
+
+
+Index(
+    "ix_users_unplanned", User.id, postgresql_where=User.revision > User.reminders_planned_revision
+)
 
 
 class Profile(SyncedModel):

@@ -4,7 +4,8 @@ from tallyday.models.appointments import Appointment
 from tallyday.models.booking import BookingSettings, PersonalBusyTimes
 from tallyday.models.clients import Client
 from tallyday.models.finance import Account, Category, Place, Project, Transaction
-from tallyday.models.messaging import Message
+from tallyday.models.messaging import Message, ReminderSettings
+from tallyday.models.notifications import Notification
 from tallyday.models.schedules import ScheduleOverride, WorkSchedule
 from tallyday.models.services import Service
 from tallyday.models.stock import Document, Product
@@ -13,7 +14,8 @@ from tallyday.sync.rows.appointments import AppointmentRow
 from tallyday.sync.rows.booking import BookingSettingsRow, PersonalBusyTimesRow
 from tallyday.sync.rows.clients import ClientRow
 from tallyday.sync.rows.finance import AccountRow, CategoryRow, TransactionRow, TreeNodeRow
-from tallyday.sync.rows.messaging import MessageRow
+from tallyday.sync.rows.messaging import MessageRow, ReminderSettingsRow
+from tallyday.sync.rows.notifications import NOTIFICATION_CONTENT_COLUMNS, NotificationRow
 from tallyday.sync.rows.profiles import ProfileRow
 from tallyday.sync.rows.schedules import ScheduleOverrideRow, WorkScheduleRow
 from tallyday.sync.rows.services import ServiceRow
@@ -28,7 +30,11 @@ SYNCED_TABLES = [
     SyncedTable(ScheduleOverride, ScheduleOverrideRow),
     SyncedTable(Client, ClientRow, server_owned_columns={"telegram_chat_id"}),
     SyncedTable(Service, ServiceRow),
-    SyncedTable(Appointment, AppointmentRow, server_owned_columns={"reminder_status"}),
+    SyncedTable(
+        Appointment,
+        AppointmentRow,
+        server_owned_columns={"reminder_status", "telegram_chat_id", "confirmation"},
+    ),
     SyncedTable(Product, ProductRow, is_archive_only=True),
     SyncedTable(Document, DocumentRow),
     SyncedTable(Account, AccountRow, is_archive_only=True),
@@ -36,7 +42,13 @@ SYNCED_TABLES = [
     SyncedTable(Project, TreeNodeRow),
     SyncedTable(Place, TreeNodeRow),
     SyncedTable(Transaction, TransactionRow),
-    SyncedTable(Message, MessageRow, server_owned_columns={"auto", "status", "error"}),
+    SyncedTable(
+        Message,
+        MessageRow,
+        server_owned_columns={"auto", "status", "error", "kind", "appointment_start_at"},
+    ),
+    SyncedTable(ReminderSettings, ReminderSettingsRow, is_singleton=True),
+    SyncedTable(Notification, NotificationRow, server_owned_columns=NOTIFICATION_CONTENT_COLUMNS),
 ]
 
 TABLES_BY_NAME = {table.name: table for table in SYNCED_TABLES}

@@ -4,12 +4,19 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from tallyday.field_types import AmountMinor, CurrencyCode, Instant, LongText
-from tallyday.sync.rows.base import SyncedRow
+from tallyday.field_types import AmountMinor, CurrencyCode, EmbeddedInstant, Instant, LongText
+from tallyday.sync.rows.base import StoredSchema, SyncedRow
 from tallyday.sync.rows.stock import MaterialList
 
 # The bound lets a range query use the index on start_at alone.
 MAX_APPOINTMENT_DURATION = timedelta(hours=24)
+
+
+class Confirmation(StoredSchema):
+    """What the client confirmed. It holds only while both fields match the appointment."""
+
+    client_id: UUID
+    start_at: EmbeddedInstant
 
 
 class AppointmentRow(SyncedRow):
@@ -24,6 +31,10 @@ class AppointmentRow(SyncedRow):
     status: Literal["booked", "pending_online", "completed", "no_show", "cancelled"] = "booked"
     source: Literal["app", "online"] = "app"
     reminder_status: Literal["none", "queued", "sent", "failed"] = "none"
+    telegram_chat_id: str | None = Field(
+        default=None, description="A chat linked to this booking only"
+    )
+    confirmation: Confirmation | None = None
     note: LongText = ""
     materials: MaterialList = Field(default=[], description="Taken from stock while completed")
     fee_minor: AmountMinor = Field(default=0, description="Charged while no_show or cancelled")
