@@ -16,7 +16,9 @@ from tallyday.errors import register_error_handlers
 from tallyday.extensions import db, limiter
 from tallyday.gateways import Gateways
 from tallyday.json_request import DepthLimitedJsonProvider, JsonRequest
+from tallyday.security_headers import add_security_headers
 from tallyday.settings import Settings
+from tallyday.structured_logging import register_request_logging
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -33,6 +35,8 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     app.extensions["gateways"] = gateways
     app.extensions["celery"] = create_celery_app(app, settings.broker_url)
 
+    register_request_logging(app)
+    app.after_request(add_security_headers)
     db.init_app(app)
     jwt_manager.init_app(app)
     limiter.init_app(app)

@@ -3,11 +3,13 @@
 from tallyday.accounts import routes as account_routes
 from tallyday.auth import routes as auth_routes
 from tallyday.booking import owner_routes as booking_owner_routes
+from tallyday.health import routes as health_routes
 from tallyday.sync import routes as sync_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
     auth_routes.blueprint,
     booking_owner_routes.blueprint,
+    health_routes.blueprint,
     sync_routes.blueprint,
 ]

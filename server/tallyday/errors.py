@@ -3,7 +3,9 @@
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from flask import current_app
 from pydantic import BaseModel, ValidationError
+from sqlalchemy.exc import OperationalError
 
 ERROR_CODES_BY_STATUS = {
     400: "malformed_request",
@@ -56,6 +58,12 @@ def render_http_error(error: HTTPError) -> ErrorResult:
     return {"error": code, "detail": "; ".join(field_errors) or error.message}, error.status_code
 
 
+def render_database_outage(error: OperationalError) -> ErrorResult:
+    current_app.logger.error("PostgreSQL is unavailable", exc_info=error)
+    return {"error": "unavailable", "detail": "PostgreSQL is unavailable"}, 503
+
+
 def register_error_handlers(app: APIFlask) -> None:
+    app.register_error_handler(OperationalError, render_database_outage)
     app.register_error_handler(ApiError, render_api_error)
     app.error_processor(render_http_error)

@@ -7,7 +7,7 @@ from uuid import UUID
 import flask_jwt_extended
 from apiflask import APIBlueprint
 from flask_jwt_extended import JWTManager, get_jwt, jwt_required
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tallyday.clock import get_current_time
 from tallyday.errors import ErrorResult
@@ -15,6 +15,12 @@ from tallyday.extensions import db
 from tallyday.models.users import DeviceSession, User
 
 SESSION_ID_CLAIM = "sid"
+# Every private request runs this statement, so it is built once.
+SESSION_USER_STATEMENT = (
+    select(User)
+    .join(DeviceSession)
+    .where(DeviceSession.id == bindparam("session_id"), DeviceSession.expires_at > bindparam("now"))
+)
 
 Claims = dict[str, Any]
 View = Callable[..., Any]
@@ -46,14 +52,8 @@ def get_current_session_id() -> UUID:
 
 @jwt_manager.user_lookup_loader
 def load_session_user(_header: Claims, claims: Claims) -> User | None:
-    return db.session.scalar(
-        select(User)
-        .join(DeviceSession)
-        .where(
-            DeviceSession.id == UUID(claims[SESSION_ID_CLAIM]),
-            DeviceSession.expires_at > get_current_time(),
-        )
-    )
+    parameters = {"session_id": UUID(claims[SESSION_ID_CLAIM]), "now": get_current_time()}
+    return db.session.scalar(SESSION_USER_STATEMENT, parameters)
 
 
 @jwt_manager.unauthorized_loader

@@ -1,0 +1,5 @@
+"""Gunicorn reads this file from the working directory. WEB_CONCURRENCY sets the process count."""
+
+worker_class = "gthread"
+# Within SQLAlchemy's default pool of five connections per process.
+threads = 4
