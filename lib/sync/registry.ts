@@ -2,6 +2,11 @@ import { getTableName } from 'drizzle-orm';
 import { invariant } from 'es-toolkit';
 
 import { refreshAppointmentServices } from '@/lib/appointments/derived-rows';
+import {
+  refreshAppointmentPostings,
+  refreshPostingTimeZone,
+} from '@/lib/balances/appointment-postings';
+import { refreshPaymentEntries } from '@/lib/balances/ledger';
 import { refreshClientSearchIndex } from '@/lib/clients/search-index';
 import { appointments } from '@/lib/db/schema/appointments';
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
@@ -15,11 +20,13 @@ import { services } from '@/lib/db/schema/services';
 import { documents, products } from '@/lib/db/schema/stock';
 import type { SyncedTable } from '@/lib/db/synced-columns';
 import { refreshTransactionRows } from '@/lib/finance/derived-rows';
+import { refreshDocumentPostings } from '@/lib/stock/derived-rows';
+import { revalueStaleProducts } from '@/lib/stock/revalue-products';
 
-import type { TableConfig } from './table-config';
+import { chainRefreshes, type TableConfig } from './table-config';
 
 export const TABLE_CONFIGS: TableConfig[] = [
-  { table: profiles },
+  { table: profiles, refreshDerivedRows: refreshPostingTimeZone },
   { table: bookingSettings },
   { table: personalBusyTimes },
   { table: workSchedules },
@@ -34,11 +41,11 @@ export const TABLE_CONFIGS: TableConfig[] = [
   {
     table: appointments,
     serverOwnedColumns: ['reminder_status', 'telegram_chat_id', 'confirmation'],
-    explicitColumns: ['status'],
-    refreshDerivedRows: refreshAppointmentServices,
+    explicitColumns: ['status', 'materials', 'fee_minor'],
+    refreshDerivedRows: chainRefreshes(refreshAppointmentServices, refreshAppointmentPostings),
   },
-  { table: products },
-  { table: documents },
+  { table: products, finalizeDerivedRows: revalueStaleProducts },
+  { table: documents, refreshDerivedRows: refreshDocumentPostings },
   { table: accounts },
   { table: categories },
   { table: projects },
@@ -46,7 +53,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
   {
     table: transactions,
     localOnlyColumns: ['normalized_note'],
-    refreshDerivedRows: refreshTransactionRows,
+    refreshDerivedRows: chainRefreshes(refreshTransactionRows, refreshPaymentEntries),
   },
   {
     table: messages,

@@ -4,6 +4,8 @@ import { difference } from 'es-toolkit';
 import type { Db } from '@/lib/db/database';
 import type { SyncedTable } from '@/lib/db/synced-columns';
 
+type RefreshDerivedRows = (db: Db, rowIds: string[]) => Promise<void>;
+
 export interface TableConfig {
   table: SyncedTable;
   /** A pull applies these even to a newer local row. */
@@ -13,7 +15,7 @@ export interface TableConfig {
   /** Pushed only when a write sets them, so an unrelated edit cannot revert a remote change. */
   explicitColumns?: string[];
   /** Runs once per transaction, with the ids of the rows that it wrote or deleted. */
-  refreshDerivedRows?: (db: Db, rowIds: string[]) => Promise<void>;
+  refreshDerivedRows?: RefreshDerivedRows;
   /**
    * Runs at the end of every write and on the last page of every pull, for work too costly to
    * repeat per page. Returns the tables that it changed.
@@ -23,4 +25,10 @@ export interface TableConfig {
 
 export function listSyncedColumns({ table, localOnlyColumns = [] }: TableConfig): string[] {
   return difference(Object.keys(getTableColumns(table)), localOnlyColumns);
+}
+
+export function chainRefreshes(...refreshes: RefreshDerivedRows[]): RefreshDerivedRows {
+  return async (db, rowIds) => {
+    for (const refreshRows of refreshes) await refreshRows(db, rowIds);
+  };
 }

@@ -1,5 +1,6 @@
 import appointments from './appointments.json';
 import auth from './auth.json';
+import balances from './balances.json';
 import calendar from './calendar.json';
 import clients from './clients.json';
 import common from './common.json';
@@ -11,6 +12,7 @@ import reports from './reports.json';
 import schedules from './schedules.json';
 import services from './services.json';
 import settings from './settings.json';
+import stock from './stock.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
 import trees from './trees.json';
@@ -19,6 +21,7 @@ import validation from './validation.json';
 export const en = {
   appointments,
   auth,
+  balances,
   calendar,
   clients,
   common,
@@ -30,6 +33,7 @@ export const en = {
   schedules,
   services,
   settings,
+  stock,
   subscription,
   sync,
   trees,

@@ -1,0 +1,55 @@
+import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import type { Material } from '@/lib/db/schema/stock';
+import { getProfile } from '@/lib/profile/profile';
+import type { Writer } from '@/lib/sync/writer';
+import { toWallClock } from '@/lib/time/zoned-time';
+
+import { listLinkedTransactions, type Payment, savePayment } from './payments';
+
+export interface CheckoutInput {
+  materials: Material[];
+  payment: Payment | null;
+}
+
+export interface FeeInput {
+  fee_minor: number;
+  payment: Payment | null;
+}
+
+/** A new payment is dated today, and a corrected one keeps its date. */
+async function saveAppointmentPayment(
+  writer: Writer,
+  { id, client_id, currency }: Appointment,
+  payment: Payment | null,
+): Promise<void> {
+  const link = { appointment_id: id };
+  const [previous] = await listLinkedTransactions(writer.db, link);
+  const { time_zone } = await getProfile(writer.db);
+  const date = previous?.date ?? toWallClock(writer.now, time_zone).date;
+  await savePayment(
+    writer,
+    { link, type: 'settlement', defaultCategory: 'services', client_id, currency, date },
+    payment,
+  );
+}
+
+/** Completes the appointment, or corrects the checkout of a completed one. */
+export async function checkOutAppointment(
+  writer: Writer,
+  appointmentId: string,
+  { materials, payment }: CheckoutInput,
+): Promise<void> {
+  const changes = { status: 'completed', materials } as const;
+  const appointment = await writer.updateRow(appointments, appointmentId, changes);
+  await saveAppointmentPayment(writer, appointment, payment);
+}
+
+/** Sets the fee of a no-show or a cancelled appointment. */
+export async function chargeAppointmentFee(
+  writer: Writer,
+  appointmentId: string,
+  { fee_minor, payment }: FeeInput,
+): Promise<void> {
+  const appointment = await writer.updateRow(appointments, appointmentId, { fee_minor });
+  await saveAppointmentPayment(writer, appointment, payment);
+}

@@ -1,0 +1,66 @@
+import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+
+import type { Db } from '@/lib/db/database';
+import { appointments } from '@/lib/db/schema/appointments';
+import { documents, type Product, products, stockMovements } from '@/lib/db/schema/stock';
+import { divideRounded } from '@/lib/money/arithmetic';
+import { normalizeText } from '@/lib/text/normalize-text';
+import type { PlainDate } from '@/lib/time/plain-date';
+
+import { NEWEST_MOVEMENT_FIRST, STOCK_STATE_COLUMNS } from './movement-columns';
+import { MILLI_PER_UNIT, toMilli } from './quantity';
+import { EMPTY_STOCK, type StockState } from './valuation';
+
+export interface StockedProduct extends Product, StockState {
+  hasMovements: boolean;
+}
+
+export type StockWarning = 'negative' | 'out' | 'low';
+
+/** The tables from which stock and costs are derived. */
+export const STOCK_TABLES = [products, documents, appointments];
+
+function matchLatestMovement(db: Db, date?: PlainDate): SQL {
+  const latestRowId = db
+    .select({ rowId: sql`rowid` })
+    .from(stockMovements)
+    .where(
+      and(
+        eq(stockMovements.product_id, products.id),
+        date ? lte(stockMovements.date, date) : undefined,
+      ),
+    )
+    .orderBy(...NEWEST_MOVEMENT_FIRST)
+    .limit(1);
+  return sql`${stockMovements}.rowid = ${latestRowId}`;
+}
+
+/** Returns every product by name, archived ones included, with its stock at the end of `date`. */
+export async function listProducts(db: Db, date?: PlainDate): Promise<StockedProduct[]> {
+  const rows = await db
+    .select({ product: products, state: STOCK_STATE_COLUMNS })
+    .from(products)
+    .leftJoin(stockMovements, matchLatestMovement(db, date));
+  const namedRows = rows.map((row) => ({ ...row, sortKey: normalizeText(row.product.name) }));
+  return sortBy(namedRows, ['sortKey']).map(({ product, state }) => ({
+    ...product,
+    ...(state ?? EMPTY_STOCK),
+    hasMovements: state !== null,
+  }));
+}
+
+export function getStockWarning(product: StockedProduct): StockWarning | null {
+  if (product.stock_qty_milli < 0) return 'negative';
+  if (product.low_stock_qty === null) return null;
+  if (product.stock_qty_milli === 0) return 'out';
+  return product.stock_qty_milli <= toMilli(product.low_stock_qty) ? 'low' : null;
+}
+
+/** Returns the profit as a percentage of the sale price, or null without a price or a cost. */
+export function calculateMarginPercent(product: StockedProduct): number | null {
+  const revenue = BigInt(product.sale_price_minor) * BigInt(product.average_qty_milli);
+  if (revenue === 0n) return null;
+  const cost = BigInt(product.average_value_minor) * BigInt(MILLI_PER_UNIT);
+  return divideRounded(100n * (revenue - cost), revenue);
+}
