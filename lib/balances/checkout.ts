@@ -1,5 +1,5 @@
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
-import type { Material } from '@/lib/db/schema/stock';
+import type { UsedMaterial } from '@/lib/db/schema/stock';
 import { getProfile } from '@/lib/profile/profile';
 import type { Writer } from '@/lib/sync/writer';
 import { toWallClock } from '@/lib/time/zoned-time';
@@ -7,7 +7,7 @@ import { toWallClock } from '@/lib/time/zoned-time';
 import { listLinkedTransactions, type Payment, savePayment } from './payments';
 
 export interface CheckoutInput {
-  materials: Material[];
+  materials: UsedMaterial[];
   payment: Payment | null;
 }
 

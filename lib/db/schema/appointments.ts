@@ -3,7 +3,7 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import type { ApiSchemas } from '@/lib/api/types';
 import { syncedColumns } from '@/lib/db/synced-columns';
 
-import type { Material } from './stock';
+import type { UsedMaterial } from './stock';
 
 type ApiRow = Required<ApiSchemas['PullResponse.AppointmentRow']>;
 export type AppointmentStatus = ApiRow['status'];
@@ -29,7 +29,7 @@ export const appointments = sqliteTable(
     confirmation: text({ mode: 'json' }).$type<NonNullable<ApiRow['confirmation']>>(),
     note: text().notNull().default(''),
     /** Taken from stock while the status is completed. */
-    materials: text({ mode: 'json' }).$type<Material[]>().notNull().default([]),
+    materials: text({ mode: 'json' }).$type<UsedMaterial[]>().notNull().default([]),
     /** Charged while the status is no_show or cancelled. */
     fee_minor: integer().notNull().default(0),
   },

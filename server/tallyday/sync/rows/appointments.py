@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from tallyday.field_types import AmountMinor, CurrencyCode, EmbeddedInstant, Instant, LongText
 from tallyday.sync.rows.base import StoredSchema, SyncedRow
-from tallyday.sync.rows.stock import MaterialList
+from tallyday.sync.rows.stock import UsedMaterial
 
 # The bound lets a range query use the index on start_at alone.
 MAX_APPOINTMENT_DURATION = timedelta(hours=24)
@@ -36,7 +36,9 @@ class AppointmentRow(SyncedRow):
     )
     confirmation: Confirmation | None = None
     note: LongText = ""
-    materials: MaterialList = Field(default=[], description="Taken from stock while completed")
+    materials: list[UsedMaterial] = Field(
+        default=[], max_length=500, description="Taken from stock while completed"
+    )
     fee_minor: AmountMinor = Field(default=0, description="Charged while no_show or cancelled")
 
     @model_validator(mode="after")

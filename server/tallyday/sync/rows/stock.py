@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field, StrictBool
@@ -14,7 +14,8 @@ class Material(StoredSchema):
     qty: Quantity
 
 
-MaterialList = Annotated[list[Material], Field(max_length=500)]
+class UsedMaterial(Material):
+    service_id: UUID | None = Field(default=None, description="None when added at checkout")
 
 
 class ProductRow(SyncedRow):
