@@ -10,9 +10,12 @@ import { startCrashReporter } from './crash-reporter';
 import { DateTimePicker } from './date-time-picker';
 import { getDeviceLocale } from './device-locale';
 import { fileSharing } from './file-sharing';
+import { createHomeWidget } from './home-widget';
+import { imageFiles } from './image-files';
 import { imagePicker } from './image-picker';
 import { network } from './network';
 import { personalCalendars } from './personal-calendars';
+import { phoneCalls } from './phone-calls';
 import { secureStorage } from './secure-storage';
 import { databaseFiles } from './sqlite';
 import { systemActions } from './system-actions';
@@ -28,9 +31,12 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     fileSharing,
     generateId: randomUUID,
     getDeviceLocale,
+    homeWidget: createHomeWidget(),
+    imageFiles,
     imagePicker,
     network,
     personalCalendars,
+    phoneCalls,
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,
     settingsStorage: AsyncStorage,

@@ -1,8 +1,12 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 import type { Network } from '@/lib/ports/background';
 
 export const network: Network = {
+  async isOnWifi() {
+    const { type } = await getNetworkStateAsync();
+    return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET;
+  },
   subscribeToReconnect(listener) {
     const subscription = addNetworkStateListener(({ isConnected }) => {
       if (isConnected) listener();

@@ -12,6 +12,7 @@ import { browserNetwork, getBrowserLocale } from './preview/browser-ports';
 import { PreviewDateTimePicker } from './preview/preview-date-time-picker';
 
 const fakePorts = createFakePorts();
+fakePorts.imageFiles.base64ByPath = localStorage;
 
 // End-to-end tests configure and inspect the fakes through these globals.
 window.fakePorts = fakePorts;

@@ -1,1 +1,7 @@
-export const phoneRoutes = {};
+import { CallsScreen } from './calls-screen';
+import { WidgetScreen } from './widget-screen';
+
+export const phoneRoutes = {
+  Calls: CallsScreen,
+  Widget: WidgetScreen,
+};

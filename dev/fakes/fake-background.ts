@@ -13,8 +13,13 @@ export class FakeAppLifecycle implements AppLifecycle {
 }
 
 export class FakeNetwork implements Network {
+  hasWifi = true;
   readonly reconnectEvents = new FakeEventSource();
   readonly subscribeToReconnect = this.reconnectEvents.subscribe;
+
+  async isOnWifi(): Promise<boolean> {
+    return this.hasWifi;
+  }
 }
 
 export class FakeBackgroundTask implements BackgroundTask {

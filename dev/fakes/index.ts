@@ -2,8 +2,11 @@ import type { Ports } from '@/lib/ports';
 
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
 import { FakeFileSharing } from './fake-file-sharing';
+import { FakeHomeWidget } from './fake-home-widget';
+import { FakeImageFiles } from './fake-image-files';
 import { FakeImagePicker } from './fake-image-picker';
 import { FakePersonalCalendars } from './fake-personal-calendars';
+import { FakePhoneCalls } from './fake-phone-calls';
 import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
 
@@ -23,9 +26,12 @@ export function createFakePorts() {
       uses24HourClock: false,
       firstWeekday: 0,
     }),
+    homeWidget: new FakeHomeWidget(),
+    imageFiles: new FakeImageFiles(),
     imagePicker: new FakeImagePicker(),
     network: new FakeNetwork(),
     personalCalendars: new FakePersonalCalendars(),
+    phoneCalls: new FakePhoneCalls(),
     reportError: console.error,
     secureStorage: new MemoryStorage(),
     settingsStorage: new MemoryStorage(),

@@ -2,6 +2,7 @@ import type { Network } from '@/lib/ports/background';
 import type { DeviceLocale } from '@/lib/ports/device-locale';
 
 export const browserNetwork: Network = {
+  isOnWifi: () => window.fakePorts.network.isOnWifi(),
   subscribeToReconnect(listener) {
     window.addEventListener('online', listener);
     return () => window.removeEventListener('online', listener);

@@ -6,6 +6,7 @@ export interface AppLifecycle {
 }
 
 export interface Network {
+  isOnWifi(): Promise<boolean>;
   subscribeToReconnect(listener: () => void): Unsubscribe;
 }
 

@@ -1,9 +1,12 @@
 import type { AppLifecycle, BackgroundTask, Network } from './background';
 import type { DeviceLocale } from './device-locale';
 import type { FileSharing } from './file-sharing';
+import type { HomeWidget } from './home-widget';
+import type { ImageFiles } from './image-files';
 import type { ImagePicker } from './image-picker';
 import type { KeyValueStorage } from './key-value-storage';
 import type { PersonalCalendars } from './personal-calendars';
+import type { PhoneCalls } from './phone-calls';
 import type { DatabaseFiles } from './sqlite';
 import type { SystemActions } from './system-actions';
 
@@ -16,9 +19,13 @@ export interface Ports {
   fileSharing: FileSharing;
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
+  homeWidget: HomeWidget;
+  imageFiles: ImageFiles;
   imagePicker: ImagePicker;
   network: Network;
   personalCalendars: PersonalCalendars;
+  /** Null on iOS, and in a build without the call features. */
+  phoneCalls: PhoneCalls | null;
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;

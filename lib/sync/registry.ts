@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import { invariant } from 'es-toolkit';
 
 import { refreshAppointmentServices } from '@/lib/appointments/derived-rows';
+import { refreshAttachmentFiles } from '@/lib/attachments/derived-rows';
 import {
   refreshAppointmentPostings,
   refreshPostingTimeZone,
@@ -9,6 +10,7 @@ import {
 import { refreshPaymentEntries } from '@/lib/balances/ledger';
 import { refreshClientSearchIndex } from '@/lib/clients/search-index';
 import { appointments } from '@/lib/db/schema/appointments';
+import { attachments } from '@/lib/db/schema/attachments';
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
 import { clients } from '@/lib/db/schema/clients';
 import { accounts, categories, places, projects, transactions } from '@/lib/db/schema/finance';
@@ -61,6 +63,11 @@ export const TABLE_CONFIGS: TableConfig[] = [
   },
   { table: reminderSettings },
   { table: notifications, localOnlyColumns: ['alert_handled'] },
+  {
+    table: attachments,
+    explicitColumns: ['owner_id', 'remote_file_id'],
+    refreshDerivedRows: refreshAttachmentFiles,
+  },
 ];
 
 export function findTableConfig(tableName: string): TableConfig | undefined {

@@ -29,6 +29,9 @@ export function startJobRunner(workspace: Workspace, job: WorkspaceJob): JobRunn
     store.subscribe(({ tables }) => {
       if (isAwaitingFirstSync || job.tables.some((table) => tables.has(table))) void runJob();
     }),
+    workspace.deviceSettings.values.subscribe((values, previousValues) => {
+      if (job.settings?.some(({ key }) => values[key] !== previousValues[key])) void runJob();
+    }),
     ports.appLifecycle.subscribeToForeground(runJob),
   ];
   void runJob();

@@ -1,5 +1,13 @@
+import { attachmentCleanupJob } from '@/lib/attachments/local-files';
+import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
 import { integrationsJob } from '@/lib/settings/integrations';
+import { widgetJob } from '@/lib/widget/widget-job';
 
 import type { WorkspaceJob } from './types';
 
-export const WORKSPACE_JOBS: WorkspaceJob[] = [integrationsJob];
+export const WORKSPACE_JOBS: WorkspaceJob[] = [
+  attachmentCleanupJob,
+  callerSnapshotJob,
+  integrationsJob,
+  widgetJob,
+];

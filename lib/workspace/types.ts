@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { Table } from 'drizzle-orm';
 
 import type { Ports } from '@/lib/ports';
-import type { DeviceSettings } from '@/lib/settings/device-settings';
+import type { DeviceSetting, DeviceSettings } from '@/lib/settings/device-settings';
 import type { SyncEngine } from '@/lib/sync/engine';
 import type { Store } from '@/lib/sync/store';
 
@@ -25,6 +25,8 @@ export interface WorkspaceJob {
    * to the foreground. `syncState` changes on every successful sync.
    */
   tables: Table[];
+  /** `run` also starts after a change to one of these. */
+  settings?: DeviceSetting<unknown>[];
   /** Must be idempotent. Runs do not overlap, and none starts before the first sync completes. */
   run(workspace: Workspace): Promise<void>;
   /** Removes what the job stored outside the database. Runs on sign-out, before the database closes. */

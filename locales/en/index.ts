@@ -2,6 +2,7 @@ import appointments from './appointments.json';
 import auth from './auth.json';
 import balances from './balances.json';
 import calendar from './calendar.json';
+import calls from './calls.json';
 import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -17,12 +18,14 @@ import subscription from './subscription.json';
 import sync from './sync.json';
 import trees from './trees.json';
 import validation from './validation.json';
+import widget from './widget.json';
 
 export const en = {
   appointments,
   auth,
   balances,
   calendar,
+  calls,
   clients,
   common,
   errors,
@@ -38,4 +41,5 @@ export const en = {
   sync,
   trees,
   validation,
+  widget,
 };

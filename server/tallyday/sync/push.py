@@ -6,7 +6,9 @@ from uuid import UUID
 
 from tallyday.clock import format_instant, get_current_time
 from tallyday.errors import ApiError
+from tallyday.models.attachments import Attachment
 from tallyday.models.clients import Client
+from tallyday.sync.attachment_deletion import delete_orphaned_attachments
 from tallyday.sync.client_deletion import delete_or_archive_clients
 from tallyday.sync.ops import OpRejectedError, Upsert, parse_op
 from tallyday.sync.schemas import PushResponse, RejectedOp, SyncOp
@@ -41,6 +43,11 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
         rejections += apply_upserts(writer, upserts)
         if deleted_client_ids:
             delete_or_archive_clients(writer, deleted_client_ids)
+        delete_orphaned_attachments(
+            writer,
+            deleted_row_ids=deleted_client_ids.union(*deleted_ids.values()),
+            pushed_attachment_ids={op.row_id for op in upserts if op.table.model is Attachment},
+        )
     return PushResponse(rejected_ops=rejections, server_time=get_current_time())
 
 

@@ -1,6 +1,7 @@
 """The synced tables. Push, pull and the writer are generic over this list."""
 
 from tallyday.models.appointments import Appointment
+from tallyday.models.attachments import Attachment
 from tallyday.models.booking import BookingSettings, PersonalBusyTimes
 from tallyday.models.clients import Client
 from tallyday.models.finance import Account, Category, Place, Project, Transaction
@@ -11,6 +12,7 @@ from tallyday.models.services import Service
 from tallyday.models.stock import Document, Product
 from tallyday.models.users import Profile
 from tallyday.sync.rows.appointments import AppointmentRow
+from tallyday.sync.rows.attachments import AttachmentRow
 from tallyday.sync.rows.booking import BookingSettingsRow, PersonalBusyTimesRow
 from tallyday.sync.rows.clients import ClientRow
 from tallyday.sync.rows.finance import AccountRow, CategoryRow, TransactionRow, TreeNodeRow
@@ -49,6 +51,7 @@ SYNCED_TABLES = [
     ),
     SyncedTable(ReminderSettings, ReminderSettingsRow, is_singleton=True),
     SyncedTable(Notification, NotificationRow, server_owned_columns=NOTIFICATION_CONTENT_COLUMNS),
+    SyncedTable(Attachment, AttachmentRow),
 ]
 
 TABLES_BY_NAME = {table.name: table for table in SYNCED_TABLES}
