@@ -30,6 +30,25 @@ CREATE TABLE `appointments` (
 CREATE INDEX `appointments_start` ON `appointments` (`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_client` ON `appointments` (`client_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_created` ON `appointments` (`created_at`);--> statement-breakpoint
+CREATE TABLE `attachment_files` (
+	`attachment_id` text PRIMARY KEY NOT NULL,
+	`local_path` text,
+	`sync_state` text DEFAULT 'local' NOT NULL,
+	`drive_file_id` text,
+	`is_deleted` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `attachment_files_state` ON `attachment_files` (`is_deleted`,`sync_state`);--> statement-breakpoint
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`owner_type` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`remote_file_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_owner` ON `attachments` (`owner_id`,`created_at`);--> statement-breakpoint
 CREATE TABLE `client_balances` (
 	`client_id` text NOT NULL,
 	`currency` text NOT NULL,

@@ -121,6 +121,28 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "attachments",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_type", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("remote_file_id", sa.Text(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attachments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_owner_id"), "attachments", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_user_id_revision"),
+        "attachments",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "booking_settings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -698,6 +720,9 @@ def downgrade() -> None:
     op.drop_table("categories")
     op.drop_index(op.f("ix_booking_settings_user_id_revision"), table_name="booking_settings")
     op.drop_table("booking_settings")
+    op.drop_index(op.f("ix_attachments_user_id_revision"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_appointments_user_id_start_at"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_user_id_revision"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_user_id_created_at"), table_name="appointments")
