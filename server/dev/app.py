@@ -6,7 +6,7 @@ from apiflask import APIFlask
 from flask import Response, request
 from flask_cors import CORS
 
-from dev import account_routes, inbox_routes
+from dev import account_routes, inbox_routes, rate_routes
 from dev.inbox import InboxMailGateway
 from dev.logins import LoginCodeGenerator
 from dev.settings import DevSettings
@@ -30,6 +30,7 @@ def create_dev_app(settings: DevSettings) -> APIFlask:
     app = create_app(settings, gateways)
     app.register_blueprint(account_routes.blueprint)
     app.register_blueprint(inbox_routes.blueprint)
+    app.register_blueprint(rate_routes.blueprint)
     app.after_request(allow_inline_content)
     # Metro serves the browser preview from another port.
     CORS(app, origins=[r"^http://(localhost|127\.0\.0\.1):\d+$"])

@@ -4,6 +4,7 @@ from tallyday.accounts import routes as account_routes
 from tallyday.auth import routes as auth_routes
 from tallyday.booking import owner_routes as booking_owner_routes
 from tallyday.health import routes as health_routes
+from tallyday.rates import routes as rate_routes
 from tallyday.sync import routes as sync_routes
 
 BLUEPRINTS = [
@@ -11,5 +12,6 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     booking_owner_routes.blueprint,
     health_routes.blueprint,
+    rate_routes.blueprint,
     sync_routes.blueprint,
 ]

@@ -4,14 +4,19 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 
-TASK_MODULES = ["tallyday.auth.tasks"]
+TASK_MODULES = ["tallyday.auth.tasks", "tallyday.rates.tasks"]
 
 BEAT_SCHEDULE = {
     "prune-expired-credentials": {
         "task": "tallyday.auth.tasks.prune_expired_credentials",
         "schedule": timedelta(hours=1),
+    },
+    "refresh-rates": {
+        "task": "tallyday.rates.tasks.refresh_rates",
+        "schedule": crontab(hour=16, minute=30),
     },
 }
 

@@ -36,6 +36,8 @@ class Settings(BaseSettings):
     mail_default_sender: str
     mail_timeout_seconds: float = 10
 
+    rates_source_url: HttpUrl | None = Field(default=None, repr=False)
+
     # Templates with {phone} (E.164), {digits} (without the plus) and, except the address, {text}.
     sms_gateway_address: str | None = Field(default=None, pattern=SMS_ADDRESS_PATTERN)
     sms_gateway_subject: str = Field(default="", pattern=SMS_TEMPLATE_PATTERN, repr=False)

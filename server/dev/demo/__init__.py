@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 from dev.demo.appointments import create_appointments
 from dev.demo.business import DemoBusiness
 from dev.demo.clients import create_clients
+from dev.demo.finance import create_finance
 from dev.demo.studio import create_studio
 from tallyday.sync.writer import open_user_writer
 
@@ -20,3 +21,4 @@ def create_demo_business(user_id: UUID, time_zone: str, now: datetime) -> None:
         create_studio(business)
         create_clients(business)
         create_appointments(business)
+        create_finance(business)

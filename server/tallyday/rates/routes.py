@@ -1,0 +1,17 @@
+from apiflask import APIBlueprint
+
+from tallyday.auth.tokens import require_access_token
+from tallyday.rates.commands import run_load_command
+from tallyday.rates.schemas import RatesQuery, RatesResponse
+from tallyday.rates.service import list_rates
+
+blueprint = APIBlueprint("rates", __name__, cli_group="rates")
+blueprint.cli.add_command(run_load_command)
+
+
+@blueprint.get("/rates")
+@require_access_token(blueprint)
+@blueprint.input(RatesQuery, location="query", arg_name="query")
+@blueprint.output(RatesResponse)
+def get_rates(query: RatesQuery) -> RatesResponse:
+    return RatesResponse(rates=list_rates(query))
