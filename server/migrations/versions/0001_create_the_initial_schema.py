@@ -10,6 +10,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "exchange_rates",
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("per_usd", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("currency", "date", name=op.f("pk_exchange_rates")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -744,3 +751,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_next_reminder_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("exchange_rates")
