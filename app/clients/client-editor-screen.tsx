@@ -5,17 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { ClientEditor } from '@/components/clients/client-editor';
 import { EditorLoader } from '@/components/ui/editor-screen';
 import { useRow } from '@/hooks/use-local-query';
+import { useProfile } from '@/hooks/use-profile';
+import { parseNameOrPhone } from '@/lib/clients/client-form';
 import { clients } from '@/lib/db/schema/clients';
 
-type Props = StaticScreenProps<{ clientId?: string } | undefined>;
+type Props = StaticScreenProps<{ clientId?: string; nameOrPhone?: string } | undefined>;
 
 export function ClientEditorScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
-  const clientId = route.params?.clientId;
+  const { region } = useProfile();
+  const { clientId, nameOrPhone = '' } = route.params ?? {};
   const title = t(clientId ? 'clients.editTitle' : 'clients.newTitle');
   return (
     <EditorLoader title={title} query={useRow(clients, clientId)}>
-      {(client) => <ClientEditor title={title} client={client} />}
+      {(client) => (
+        <ClientEditor title={title} client={client ?? parseNameOrPhone(nameOrPhone, region)} />
+      )}
     </EditorLoader>
   );
 }

@@ -2,71 +2,68 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClientRow } from '@/components/clients/client-row';
-import type { ButtonProps } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { ClientFilterBar } from '@/components/clients/client-filter-bar';
+import { ClientList } from '@/components/clients/client-list';
+import { EmptyClientList } from '@/components/clients/empty-client-list';
 import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { NoResults } from '@/components/ui/no-results';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { useClientCounts } from '@/hooks/clients/use-client-counts';
 import { useClientSearch } from '@/hooks/clients/use-client-search';
-import type { Client } from '@/lib/db/schema/clients';
+import { useDeviceSetting } from '@/hooks/use-device-setting';
+import { ACTIVE_CLIENTS_FILTER } from '@/lib/clients/filters';
+import type { ClientSortOrder } from '@/lib/clients/queries';
+import type { DeviceSetting } from '@/lib/settings/device-settings';
+
+const SORT_ORDER: DeviceSetting<ClientSortOrder> = { key: 'clients.sortOrder', defaultValue: 'name' };
 
 export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const { result, loadMore } = useClientSearch(query);
-  const addClient = (): void => navigation.navigate('ClientEditor');
-  const addAction: ButtonProps = { label: t('clients.add'), icon: 'plus', onPress: addClient };
+  const [filter, setFilter] = useState(ACTIVE_CLIENTS_FILTER);
+  const [sortOrder, setSortOrder] = useDeviceSetting(SORT_ORDER);
+  const { result, loadMore } = useClientSearch(query, { filter, sortOrder });
+  const hasClients = useClientCounts()?.some((count) => count > 0) ?? true;
+  const isFiltered = query !== '' || filter !== ACTIVE_CLIENTS_FILTER;
 
-  function renderClients(clients: Client[]): ReactElement {
-    if (clients.length > 0) {
-      return (
-        <List
-          data={clients}
-          keyExtractor={(client) => client.id}
-          onEndReached={loadMore}
-          renderItem={({ item }) => (
-            <ClientRow
-              client={item}
-              onPress={() => navigation.navigate('ClientEditor', { clientId: item.id })}
-            />
-          )}
-        />
-      );
-    }
-    if (query)
-      return <NoResults query={query} onClear={() => setQuery('')} createAction={addAction} />;
-    return (
-      <EmptyState
-        icon="account-multiple-outline"
-        title={t('clients.empty.title')}
-        message={t('clients.empty.message')}
-        action={addAction}
-      />
-    );
+  function clearFilters(): void {
+    setQuery('');
+    setFilter(ACTIVE_CLIENTS_FILTER);
   }
 
+  const actions = (
+    <IconButton
+      icon="plus"
+      variant="primary"
+      accessibilityLabel={t('clients.newTitle')}
+      onPress={() => navigation.navigate('ClientEditor')}
+    />
+  );
+  const searchControls = (hasClients || isFiltered) && (
+    <>
+      <SearchField placeholder={t('clients.search')} value={query} onChangeText={setQuery} />
+      <ClientFilterBar
+        filter={filter}
+        sortOrder={sortOrder}
+        onFilterChange={setFilter}
+        onSortOrderChange={setSortOrder}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      kind="tab"
-      title={t('common.tabs.Clients')}
-      actions={
-        <IconButton
-          icon="plus"
-          variant="primary"
-          accessibilityLabel={t('clients.newTitle')}
-          onPress={addClient}
-        />
-      }
-      toolbar={
-        <SearchField placeholder={t('clients.search')} value={query} onChangeText={setQuery} />
-      }
-    >
-      <QueryView query={result}>{renderClients}</QueryView>
+    <Screen kind="tab" title={t('common.tabs.Clients')} actions={actions} toolbar={searchControls}>
+      <QueryView query={result}>
+        {(clients) =>
+          clients.length > 0 ? (
+            <ClientList clients={clients} sortOrder={sortOrder} onEndReached={loadMore} />
+          ) : (
+            <EmptyClientList query={query} isFiltered={isFiltered} onClear={clearFilters} />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

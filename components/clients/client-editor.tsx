@@ -18,9 +18,12 @@ import {
 } from '@/lib/clients/client-form';
 import { type Client, clients } from '@/lib/db/schema/clients';
 
+import { BirthdayFields } from './birthday-fields';
+
 interface ClientEditorProps {
   title: string;
-  client: Client | null;
+  /** Without an id, the initial values of a new client. */
+  client: Partial<Client>;
 }
 
 export function ClientEditor({ title, client }: ClientEditorProps): ReactElement {
@@ -29,8 +32,8 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
   const { region } = useProfile();
   const editor = useEditorForm({
     schema: createClientSchema(region),
-    defaultValues: buildClientFormValues(client ?? {}, region),
-    onSave: (input) => store.write((writer) => writer.saveRow(clients, client?.id, input)),
+    defaultValues: buildClientFormValues(client, region),
+    onSave: (input) => store.write((writer) => writer.saveRow(clients, client.id, input)),
   });
   const { control } = editor.form;
   const phones = useFieldArray({ control, name: 'phones' });
@@ -44,7 +47,7 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             name="name"
             label={t('common.name')}
             autoCapitalize="words"
-            autoFocus={!client}
+            autoFocus={!client.id}
           />
           {phones.fields.map((phone, index) => (
             <FormTextField
@@ -73,6 +76,12 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             autoCapitalize="none"
             autoCorrect={false}
           />
+          <FormTextField control={control} name="telegram_username" label={t('clients.telegramUsername')} icon="at" autoCapitalize="none" autoCorrect={false} />
+        </Card>
+      </Section>
+      <Section title={t('clients.birthday.title')}>
+        <Card>
+          <BirthdayFields />
         </Card>
       </Section>
       <Section title={t('common.details')}>

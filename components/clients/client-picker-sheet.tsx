@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
-import { SheetList } from '@/components/ui/sheet-list';
-import { useClientSearch } from '@/hooks/clients/use-client-search';
-import type { Client } from '@/lib/db/schema/clients';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import { listRecentClients } from '@/lib/clients/queries';
+import { appointments } from '@/lib/db/schema/appointments';
+import { type Client, clients } from '@/lib/db/schema/clients';
+import { getCurrentInstant } from '@/lib/time/instant';
 
-import { ClientRow } from './client-row';
+import { ClientSearchResults } from './client-search-results';
 import { NewClientSheet } from './new-client-sheet';
 
 interface ClientPickerSheetProps {
@@ -22,7 +22,11 @@ export function ClientPickerSheet({ onSelect, onDismiss }: ClientPickerSheetProp
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const { result, loadMore } = useClientSearch(query);
+  const recentQuery = useLocalQuery({
+    key: ['clients', 'recent'],
+    tables: [appointments, clients],
+    read: (db) => listRecentClients(db, getCurrentInstant()),
+  });
 
   if (isCreating) {
     return (
@@ -33,7 +37,6 @@ export function ClientPickerSheet({ onSelect, onDismiss }: ClientPickerSheetProp
       />
     );
   }
-  const emptyTitle = query ? t('common.noResults', { query }) : t('clients.empty.title');
   return (
     <Sheet fullHeight title={t('clients.picker.title')} onDismiss={onDismiss}>
       <SearchField placeholder={t('clients.search')} value={query} onChangeText={setQuery} />
@@ -43,19 +46,13 @@ export function ClientPickerSheet({ onSelect, onDismiss }: ClientPickerSheetProp
         label={t('clients.newTitle')}
         onPress={() => setIsCreating(true)}
       />
-      <QueryView query={result}>
-        {(clients) => (
-          <SheetList
-            data={clients}
-            keyExtractor={(client) => client.id}
-            onEndReached={loadMore}
-            renderItem={({ item }) => (
-              <ClientRow plain client={item} onPress={() => onSelect(item)} />
-            )}
-            ListEmptyComponent={<EmptyState icon="account-search-outline" title={emptyTitle} />}
-          />
-        )}
-      </QueryView>
+      {!recentQuery.isPending && (
+        <ClientSearchResults
+          query={query}
+          recentClients={query ? [] : recentQuery.data}
+          onSelect={onSelect}
+        />
+      )}
     </Sheet>
   );
 }

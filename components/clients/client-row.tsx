@@ -6,16 +6,17 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { Client } from '@/lib/db/schema/clients';
 
 interface ClientRowProps extends Partial<ListRowProps> {
-  client: Client;
+  client: Pick<Client, 'name' | 'phones' | 'email'>;
 }
 
-export function ClientRow({ client, ...rowProps }: ClientRowProps): ReactElement {
+/** Without a `subtitle`, shows the client's first phone or email. */
+export function ClientRow({ client, subtitle, ...rowProps }: ClientRowProps): ReactElement {
   const { formatPhone } = useFormatter();
   const [phone] = client.phones;
   return (
     <ListRow
       title={client.name}
-      subtitle={phone ? formatPhone(phone) : (client.email ?? undefined)}
+      subtitle={subtitle ?? (phone ? formatPhone(phone) : (client.email ?? undefined))}
       leading={<Avatar name={client.name} />}
       {...rowProps}
     />

@@ -7,8 +7,7 @@ import { FormTextField } from '@/components/ui/text-field';
 import { useSaveForm } from '@/hooks/forms/use-save-form';
 import { useProfile } from '@/hooks/use-profile';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { buildClientFormValues, createClientSchema } from '@/lib/clients/client-form';
-import { parsePhone } from '@/lib/clients/phone';
+import { buildClientFormValues, createClientSchema, parseNameOrPhone } from '@/lib/clients/client-form';
 import { type Client, clients } from '@/lib/db/schema/clients';
 
 interface NewClientSheetProps {
@@ -26,11 +25,10 @@ export function NewClientSheet({
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const { region } = useProfile();
-  const phone = parsePhone(nameOrPhone, region);
   const { form, save, isSaving } = useSaveForm({
     schema: createClientSchema(region),
     defaultValues: buildClientFormValues(
-      phone ? { phones: [phone] } : { name: nameOrPhone },
+      parseNameOrPhone(nameOrPhone, region),
       region,
     ),
     onSave: async (input) =>

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { ScreenContent } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import type { Client } from '@/lib/db/schema/clients';
+
+import { ClientHistory } from './client-history';
+import { ClientProfile } from './client-profile';
+import { ClientStats } from './client-stats';
+
+export function ClientCard({ client }: { client: Client }): ReactElement {
+  return (
+    <ScreenContent>
+      <Column gap="sm">
+        <ClientProfile client={client} />
+        <Card>
+          <ClientStats client={client} />
+        </Card>
+        <ClientHistory client={client} />
+      </Column>
+    </ScreenContent>
+  );
+}

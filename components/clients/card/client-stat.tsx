@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { createStyles } from '@/hooks/use-theme';
+
+interface ClientStatProps {
+  label: string;
+  /** Undefined while it loads. */
+  value: string | number | undefined;
+  /** Omits the divider at the left. */
+  isFirst?: boolean;
+}
+
+export function ClientStat({ label, value = '–', isFirst }: ClientStatProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column fill accessible role="group" aria-label={`${label}: ${value}`} style={!isFirst && styles.divided}>
+      <Text variant="section" align="center" tabular>
+        {value}
+      </Text>
+      <Text variant="caption" color="secondaryText" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

@@ -1,0 +1,5 @@
+import { appointmentsTab } from './appointments-tab';
+import { messagesTab } from './messages-tab';
+
+/** The tabs of the client card, in order. */
+export const CLIENT_TABS = [appointmentsTab, messagesTab] as const;

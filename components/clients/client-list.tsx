@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { List } from '@/components/ui/list';
+import { useVisitCaptions } from '@/hooks/clients/use-visit-captions';
+import type { ClientSortOrder } from '@/lib/clients/queries';
+import type { Client } from '@/lib/db/schema/clients';
+
+import { ClientRow } from './client-row';
+
+interface ClientListProps {
+  clients: Client[];
+  sortOrder: ClientSortOrder;
+  onEndReached: () => void;
+}
+
+export function ClientList({ clients, sortOrder, onEndReached }: ClientListProps): ReactElement {
+  const navigation = useNavigation();
+  const clientIds = clients.map((client) => client.id);
+  const { describeLastVisit, describeNextVisit } = useVisitCaptions(clientIds);
+
+  function describeVisit(client: Client): string | undefined {
+    return sortOrder === 'lastVisit'
+      ? (describeLastVisit(client) ?? describeNextVisit(client))
+      : (describeNextVisit(client) ?? describeLastVisit(client));
+  }
+
+  return (
+    <List
+      data={clients}
+      keyExtractor={(client) => client.id}
+      onEndReached={onEndReached}
+      renderItem={({ item: client }) => (
+        <ClientRow
+          client={client}
+          subtitle={describeVisit(client)}
+          onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
+        />
+      )}
+    />
+  );
+}

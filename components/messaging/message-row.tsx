@@ -1,0 +1,79 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, type BadgeProps } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SIZES } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useRelativeDate } from '@/hooks/use-relative-date';
+import type { Message } from '@/lib/db/schema/messaging';
+import { toWallClock } from '@/lib/time/zoned-time';
+
+import { CHANNEL_ICONS } from './channel-icons';
+
+const STATUS_BADGES: Record<Message['status'], Omit<BadgeProps, 'label'>> = {
+  queued: { color: 'warning', icon: 'clock-outline' },
+  sent: { color: 'success', icon: 'check' },
+  delivered: { color: 'success', icon: 'check-all' },
+  failed: { color: 'error', icon: 'alert-circle-outline' },
+  opened_external: { color: 'secondaryText', icon: 'open-in-new' },
+};
+
+interface MessageRowProps {
+  message: Message;
+  /** The title in a list that mixes clients. Without it, the channel is the title. */
+  clientName?: string;
+  /** The cause of a failure, in the owner's words. */
+  failureText?: string;
+  onPress?: () => void;
+}
+
+export function MessageRow(props: MessageRowProps): ReactElement {
+  const { message, clientName, failureText, onPress } = props;
+  const { t } = useTranslation();
+  const { formatWallTime, timeZone } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
+  const { date, time } = toWallClock(message.created_at, timeZone);
+  const status = t(`messaging.statuses.${message.status}`);
+  const [title, ...details] = compact([
+    clientName,
+    t(`messaging.channels.${message.channel}`),
+    message.auto && !clientName && t('messaging.automatic'),
+    `${formatRelativeDate(date)}, ${formatWallTime(time)}`,
+  ]);
+
+  const card = (
+    <Card gap="sm">
+      <Row gap="md">
+        <IconTile icon={CHANNEL_ICONS[message.channel]} size={SIZES.compactControl} />
+        <Column fill>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {details.join(' · ')}
+          </Text>
+        </Column>
+        <Badge label={status} {...STATUS_BADGES[message.status]} />
+      </Row>
+      <Text numberOfLines={onPress ? 3 : undefined}>{message.body}</Text>
+      {failureText ? (
+        <Text variant="caption" color="error">
+          {failureText}
+        </Text>
+      ) : null}
+    </Card>
+  );
+  if (!onPress) return card;
+  const label = compact([title, ...details, status, failureText, message.body]).join(', ');
+  return (
+    <Touchable accessibilityLabel={label} onPress={() => onPress()}>
+      {card}
+    </Touchable>
+  );
+}

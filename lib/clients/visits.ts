@@ -1,0 +1,81 @@
+import { and, count, desc, eq, getTableColumns, gte, inArray, min, or, type SQL, sql } from 'drizzle-orm';
+import { keyBy, sumBy } from 'es-toolkit';
+
+import type { Db } from '@/lib/db/database';
+import { type Appointment, appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';
+import { clients } from '@/lib/db/schema/clients';
+import { isAnyOf } from '@/lib/db/sql';
+import type { Instant } from '@/lib/time/instant';
+
+interface AppointmentCounts {
+  totalCount: number;
+  visitCount: number;
+  noShowCount: number;
+}
+
+/** A visit is a completed appointment. */
+export async function countClientAppointments(db: Db, clientId: string): Promise<AppointmentCounts> {
+  const rows = await db
+    .select({ status: appointments.status, count: count() })
+    .from(appointments)
+    .where(eq(appointments.client_id, clientId))
+    .groupBy(appointments.status);
+  const getCount = (status: AppointmentStatus): number =>
+    rows.find((row) => row.status === status)?.count ?? 0;
+  return {
+    totalCount: sumBy(rows, (row) => row.count),
+    visitCount: getCount('completed'),
+    noShowCount: getCount('no_show'),
+  };
+}
+
+/** Returns each client's earliest booked or pending appointment from `now`, by client id. */
+export async function findNextAppointments(
+  db: Db,
+  clientIds: string[],
+  now: Instant,
+): Promise<Record<string, Appointment>> {
+  // With min(), SQLite takes the other columns from the row that holds the minimum.
+  const rows = await db
+    .select({ ...getTableColumns(appointments), earliestStart: min(appointments.start_at) })
+    .from(appointments)
+    .where(
+      and(
+        isAnyOf(appointments.client_id, clientIds),
+        gte(appointments.start_at, now),
+        inArray(appointments.status, ['booked', 'pending_online']),
+      ),
+    )
+    .groupBy(appointments.client_id);
+  return keyBy(rows, (row) => row.client_id);
+}
+
+async function updateLastVisits(db: Db, clientFilter: SQL | undefined): Promise<void> {
+  const lastVisit = db
+    .select({ id: appointments.id, start_at: appointments.start_at })
+    .from(appointments)
+    // The unary plus keeps SQLite from choosing an index on status over the client's.
+    .where(and(eq(appointments.client_id, clients.id), sql`+${appointments.status} = 'completed'`))
+    .orderBy(desc(appointments.start_at))
+    .limit(1);
+  await db.run(sql`
+    update ${clients} set (last_visit_id, last_visit_at) = ${lastVisit} where ${clientFilter}
+  `);
+}
+
+/** A pull can deliver a client after its appointments. */
+export function refreshLastVisitsOfClients(db: Db, clientIds: string[]): Promise<void> {
+  return updateLastVisits(db, isAnyOf(clients.id, clientIds));
+}
+
+/** `last_visit_id` finds the previous client of a deleted or reassigned appointment. */
+export function refreshLastVisitsOfAppointments(db: Db, appointmentIds: string[]): Promise<void> {
+  const clientIds = db
+    .select({ id: appointments.client_id })
+    .from(appointments)
+    .where(isAnyOf(appointments.id, appointmentIds));
+  return updateLastVisits(
+    db,
+    or(inArray(clients.id, clientIds), isAnyOf(clients.last_visit_id, appointmentIds)),
+  );
+}
