@@ -16,6 +16,7 @@ import type { MessageContext } from '@/lib/messaging/queries';
 import { sendHandMessage } from '@/lib/messaging/send-hand-message';
 
 import { ChannelButtons } from './channel-buttons';
+import { TemplateChips } from './template-chips';
 
 interface HandMessageSheetProps extends MessageContext {
   initialText?: string;
@@ -59,6 +60,7 @@ export function HandMessageSheet({
 
   return (
     <Sheet title={t('messaging.title', { name: context.client.name })} onDismiss={confirmDismissal}>
+      <TemplateChips context={context} currentText={draft.text} onSelect={(templateText) => setDraft({ text: templateText, isEdited: false })} />
       <TextField
         multiline
         label={t('messaging.message')}

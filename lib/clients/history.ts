@@ -1,9 +1,38 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 
+import { type AppointmentSummary, listAppointmentSummaries } from '@/lib/appointments/queries';
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { transactions } from '@/lib/db/schema/finance';
 import { documents } from '@/lib/db/schema/stock';
+import type { Instant } from '@/lib/time/instant';
+
+export interface ClientAppointment extends AppointmentSummary {
+  group: 'upcoming' | 'past';
+}
+
+/** Lists upcoming appointments, soonest first, then past ones, latest first. */
+export async function listClientAppointments(
+  db: Db,
+  clientId: string,
+  now: Instant,
+  limit: number,
+): Promise<ClientAppointment[]> {
+  const isOfClient = eq(appointments.client_id, clientId);
+  const upcoming = await listAppointmentSummaries(db, {
+    filter: and(isOfClient, gte(appointments.start_at, now)),
+    limit,
+  });
+  const past = await listAppointmentSummaries(db, {
+    filter: and(isOfClient, lt(appointments.start_at, now)),
+    order: 'desc',
+    limit: limit - upcoming.length,
+  });
+  return [
+    ...upcoming.map((summary) => ({ ...summary, group: 'upcoming' as const })),
+    ...past.map((summary) => ({ ...summary, group: 'past' as const })),
+  ];
+}
 
 /** The server refuses to delete a client with a row in the same tables. */
 export async function hasClientHistory(db: Db, clientId: string): Promise<boolean> {

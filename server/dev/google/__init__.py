@@ -1,0 +1,1 @@
+"""Stand-ins for Google's OAuth endpoints and People API."""
