@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Dependencies } from '@/hooks/use-dependencies';
 
 import { appLifecycle } from './app-lifecycle';
+import { authBrowser } from './auth-browser';
 import { backgroundTask } from './background-task';
 import { startCrashReporter } from './crash-reporter';
 import { DateTimePicker } from './date-time-picker';
@@ -17,6 +18,7 @@ import { network } from './network';
 import { personalCalendars } from './personal-calendars';
 import { phoneCalls } from './phone-calls';
 import { secureStorage } from './secure-storage';
+import { smsComposer } from './sms-composer';
 import { databaseFiles } from './sqlite';
 import { systemActions } from './system-actions';
 
@@ -24,6 +26,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
   return {
     apiUrl,
     appLifecycle,
+    authBrowser,
     backgroundTask,
     databaseFiles,
     DateTimePicker,
@@ -40,6 +43,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,
     settingsStorage: AsyncStorage,
+    smsComposer,
     systemActions,
   };
 }

@@ -4,10 +4,12 @@ import { createDeviceDependencies } from '@/adapters';
 import { registerApp } from '@/app/register-app';
 
 import { buildDevApiUrl } from './api-url';
+import { FakeAuthBrowser } from './fakes/fake-auth-browser';
 
 const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
 
 // On a phone, only what needs an external account is replaced.
 registerApp({
   ...createDeviceDependencies(buildDevApiUrl(metroUrl.hostname)),
+  authBrowser: new FakeAuthBrowser(),
 });

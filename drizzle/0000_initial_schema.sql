@@ -100,7 +100,7 @@ CREATE TABLE `client_search_tokens` (
 	PRIMARY KEY(`token`, `client_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `client_search_tokens_client` ON `client_search_tokens` (`client_id`);--> statement-breakpoint
+CREATE INDEX `client_search_tokens_client` ON `client_search_tokens` (`client_id`,`token`);--> statement-breakpoint
 CREATE TABLE `clients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -115,10 +115,14 @@ CREATE TABLE `clients` (
 	`reminders_enabled` integer DEFAULT true NOT NULL,
 	`note` text DEFAULT '' NOT NULL,
 	`contact_ref` text,
-	`normalized_name` text DEFAULT '' NOT NULL
+	`normalized_name` text DEFAULT '' NOT NULL,
+	`last_visit_id` text,
+	`last_visit_at` text
 );
 --> statement-breakpoint
-CREATE INDEX `clients_name` ON `clients` (`archived`,`normalized_name`);--> statement-breakpoint
+CREATE INDEX `clients_name` ON `clients` (`archived`,`normalized_name`,`id`);--> statement-breakpoint
+CREATE INDEX `clients_last_visit` ON `clients` (`archived`,"last_visit_at" desc,`normalized_name`,`id`);--> statement-breakpoint
+CREATE INDEX `clients_last_visit_id` ON `clients` (`last_visit_id`);--> statement-breakpoint
 CREATE TABLE `account_movements` (
 	`transaction_id` text NOT NULL,
 	`account_id` text NOT NULL,

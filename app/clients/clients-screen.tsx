@@ -16,7 +16,10 @@ import { ACTIVE_CLIENTS_FILTER } from '@/lib/clients/filters';
 import type { ClientSortOrder } from '@/lib/clients/queries';
 import type { DeviceSetting } from '@/lib/settings/device-settings';
 
-const SORT_ORDER: DeviceSetting<ClientSortOrder> = { key: 'clients.sortOrder', defaultValue: 'name' };
+const SORT_ORDER: DeviceSetting<ClientSortOrder> = {
+  key: 'clients.sortOrder',
+  defaultValue: 'name',
+};
 
 export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -76,7 +76,14 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <FormTextField control={control} name="telegram_username" label={t('clients.telegramUsername')} icon="at" autoCapitalize="none" autoCorrect={false} />
+          <FormTextField
+            control={control}
+            name="telegram_username"
+            label={t('clients.telegramUsername')}
+            icon="at"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
         </Card>
       </Section>
       <Section title={t('clients.birthday.title')}>

@@ -30,7 +30,9 @@ export function ClientSearchResults(props: ClientSearchResultsProps): ReactEleme
     <QueryView query={result}>
       {(clients) => (
         <SheetList
-          data={unionBy(recentClients, clients, ({ id }) => id).filter(({ id }) => id !== excludedId)}
+          data={unionBy(recentClients, clients, ({ id }) => id).filter(
+            ({ id }) => id !== excludedId,
+          )}
           keyExtractor={(client) => client.id}
           onEndReached={loadMore}
           renderItem={({ item: client }) => (

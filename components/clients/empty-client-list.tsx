@@ -13,7 +13,11 @@ interface EmptyClientListProps {
   onClear: () => void;
 }
 
-export function EmptyClientList({ query, isFiltered, onClear }: EmptyClientListProps): ReactElement {
+export function EmptyClientList({
+  query,
+  isFiltered,
+  onClear,
+}: EmptyClientListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addAction: ButtonProps = {

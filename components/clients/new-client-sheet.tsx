@@ -7,7 +7,11 @@ import { FormTextField } from '@/components/ui/text-field';
 import { useSaveForm } from '@/hooks/forms/use-save-form';
 import { useProfile } from '@/hooks/use-profile';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { buildClientFormValues, createClientSchema, parseNameOrPhone } from '@/lib/clients/client-form';
+import {
+  buildClientFormValues,
+  createClientSchema,
+  parseNameOrPhone,
+} from '@/lib/clients/client-form';
 import { type Client, clients } from '@/lib/db/schema/clients';
 
 interface NewClientSheetProps {
@@ -27,10 +31,7 @@ export function NewClientSheet({
   const { region } = useProfile();
   const { form, save, isSaving } = useSaveForm({
     schema: createClientSchema(region),
-    defaultValues: buildClientFormValues(
-      parseNameOrPhone(nameOrPhone, region),
-      region,
-    ),
+    defaultValues: buildClientFormValues(parseNameOrPhone(nameOrPhone, region), region),
     onSave: async (input) =>
       onCreate(await store.write((writer) => writer.insertRow(clients, input))),
   });

@@ -60,7 +60,11 @@ export function HandMessageSheet({
 
   return (
     <Sheet title={t('messaging.title', { name: context.client.name })} onDismiss={confirmDismissal}>
-      <TemplateChips context={context} currentText={draft.text} onSelect={(templateText) => setDraft({ text: templateText, isEdited: false })} />
+      <TemplateChips
+        context={context}
+        currentText={draft.text}
+        onSelect={(templateText) => setDraft({ text: templateText, isEdited: false })}
+      />
       <TextField
         multiline
         label={t('messaging.message')}

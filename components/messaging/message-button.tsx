@@ -13,7 +13,11 @@ interface MessageButtonProps extends Partial<Pick<ButtonProps, 'fill' | 'label' 
   appointment?: Appointment;
 }
 
-export function MessageButton({ clientId, appointment, ...buttonProps }: MessageButtonProps): ReactElement {
+export function MessageButton({
+  clientId,
+  appointment,
+  ...buttonProps
+}: MessageButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { data: client } = useRow(clients, clientId);
@@ -28,7 +32,11 @@ export function MessageButton({ clientId, appointment, ...buttonProps }: Message
         onPress={() => setIsOpen(true)}
       />
       {isOpen && client && (
-        <HandMessageSheet client={client} appointment={appointment} onDismiss={() => setIsOpen(false)} />
+        <HandMessageSheet
+          client={client}
+          appointment={appointment}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );

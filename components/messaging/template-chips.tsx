@@ -18,7 +18,11 @@ interface TemplateChipsProps {
 }
 
 /** Omits the templates that name an appointment when the client has none. */
-export function TemplateChips({ context, currentText, onSelect }: TemplateChipsProps): ReactElement | null {
+export function TemplateChips({
+  context,
+  currentText,
+  onSelect,
+}: TemplateChipsProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { data: settings } = useReminderSettings();
@@ -38,7 +42,12 @@ export function TemplateChips({ context, currentText, onSelect }: TemplateChipsP
     <Section title={t('messaging.templates')}>
       <Row wrap gap="sm">
         {templates.map(({ name, text }, index) => (
-          <Chip key={index} label={name} selected={text === currentText} onPress={() => onSelect(text)} />
+          <Chip
+            key={index}
+            label={name}
+            selected={text === currentText}
+            onPress={() => onSelect(text)}
+          />
         ))}
       </Row>
     </Section>

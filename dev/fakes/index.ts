@@ -1,5 +1,6 @@
 import type { Ports } from '@/lib/ports';
 
+import { FakeAuthBrowser } from './fake-auth-browser';
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
 import { FakeFileSharing } from './fake-file-sharing';
 import { FakeHomeWidget } from './fake-home-widget';
@@ -7,6 +8,7 @@ import { FakeImageFiles } from './fake-image-files';
 import { FakeImagePicker } from './fake-image-picker';
 import { FakePersonalCalendars } from './fake-personal-calendars';
 import { FakePhoneCalls } from './fake-phone-calls';
+import { FakeSmsComposer } from './fake-sms-composer';
 import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
 
@@ -15,6 +17,7 @@ import { MemoryStorage } from './memory-storage';
 export function createFakePorts() {
   return {
     appLifecycle: new FakeAppLifecycle(),
+    authBrowser: new FakeAuthBrowser(),
     backgroundTask: new FakeBackgroundTask(),
     fileSharing: new FakeFileSharing(),
     generateId: (): string => crypto.randomUUID(),
@@ -35,6 +38,7 @@ export function createFakePorts() {
     reportError: console.error,
     secureStorage: new MemoryStorage(),
     settingsStorage: new MemoryStorage(),
+    smsComposer: new FakeSmsComposer(),
     systemActions: new FakeSystemActions(),
   } satisfies Omit<Ports, 'apiUrl' | 'databaseFiles'>;
 }

@@ -62,7 +62,11 @@ const telegramUsernameField = z
 const digitsField = z.string().trim().transform(normalizeDigits);
 
 const birthYearField = digitsField.refine(
-  (text) => text === '' || (/^\d{4}$/.test(text) && Number(text) >= MIN_BIRTH_YEAR && Number(text) <= new Date().getFullYear()),
+  (text) =>
+    text === '' ||
+    (/^\d{4}$/.test(text) &&
+      Number(text) >= MIN_BIRTH_YEAR &&
+      Number(text) <= new Date().getFullYear()),
   t('clients.birthday.invalidYear'),
 );
 

@@ -4,6 +4,7 @@ import { compact, union, uniq } from 'es-toolkit';
 
 import { findRow } from '@/lib/db/find-row';
 import { appointments } from '@/lib/db/schema/appointments';
+import { attachments } from '@/lib/db/schema/attachments';
 import { type Client, clients } from '@/lib/db/schema/clients';
 import { transactions } from '@/lib/db/schema/finance';
 import { messages } from '@/lib/db/schema/messaging';
@@ -20,6 +21,7 @@ import { MAX_PHONE_COUNT } from './client-form';
 /** Every column of a synced table that holds a client's id. */
 const CLIENT_REFERENCES: SQLiteColumn[] = [
   appointments.client_id,
+  attachments.owner_id,
   documents.client_id,
   messages.client_id,
   transactions.client_id,

@@ -1,8 +1,24 @@
-import { and, count, desc, eq, getTableColumns, gte, inArray, min, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  min,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { keyBy, sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
-import { type Appointment, appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';
+import {
+  type Appointment,
+  appointments,
+  type AppointmentStatus,
+} from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
 import { isAnyOf } from '@/lib/db/sql';
 import type { Instant } from '@/lib/time/instant';
@@ -14,7 +30,10 @@ interface AppointmentCounts {
 }
 
 /** A visit is a completed appointment. */
-export async function countClientAppointments(db: Db, clientId: string): Promise<AppointmentCounts> {
+export async function countClientAppointments(
+  db: Db,
+  clientId: string,
+): Promise<AppointmentCounts> {
   const rows = await db
     .select({ status: appointments.status, count: count() })
     .from(appointments)

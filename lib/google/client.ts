@@ -15,7 +15,10 @@ const EXPIRY_MARGIN_MS = 60_000;
 const tokenMutex = new Mutex();
 
 /** Resolves to null when Google no longer accepts the refresh token. */
-async function refreshAccessToken(workspace: Workspace, refreshToken: string): Promise<string | null> {
+async function refreshAccessToken(
+  workspace: Workspace,
+  refreshToken: string,
+): Promise<string | null> {
   const request: ApiSchemas['GoogleRefreshRequest'] = { refresh_token: refreshToken };
   try {
     const { data } = await workspace.api.post<ApiSchemas['GoogleRefreshResponse']>(
@@ -32,7 +35,10 @@ async function refreshAccessToken(workspace: Workspace, refreshToken: string): P
 }
 
 /** Returns an unexpired access token other than `rejectedToken`. Concurrent calls refresh once. */
-export function getGoogleAccessToken(workspace: Workspace, rejectedToken?: string): Promise<string> {
+export function getGoogleAccessToken(
+  workspace: Workspace,
+  rejectedToken?: string,
+): Promise<string> {
   return tokenMutex.runExclusive(async () => {
     const tokens = await loadGoogleTokens(workspace);
     const minExpiry = workspace.store.getDeviceTime() + EXPIRY_MARGIN_MS;

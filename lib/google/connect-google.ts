@@ -21,7 +21,10 @@ async function requestAuthorizationCode(
     state: ports.generateId(),
     code_challenge: await ports.authBrowser.createCodeChallenge(codeVerifier),
   };
-  const { data } = await api.post<ApiSchemas['GoogleAuthorizationResponse']>('/google/authorization', request);
+  const { data } = await api.post<ApiSchemas['GoogleAuthorizationResponse']>(
+    '/google/authorization',
+    request,
+  );
   const callbackUrl = await ports.authBrowser.openAuthSession(data.url, REDIRECT_URL);
   if (!callbackUrl) return null;
 

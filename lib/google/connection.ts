@@ -28,6 +28,9 @@ export async function disconnectGoogle(workspace: Workspace, scope: GoogleScope)
 
 export async function markGoogleAccessRevoked(workspace: Workspace): Promise<void> {
   const statuses = workspace.deviceSettings.getValue(GOOGLE_STATUSES);
-  await workspace.deviceSettings.setValue(GOOGLE_STATUSES, mapValues(statuses, () => 'revoked' as const));
+  await workspace.deviceSettings.setValue(
+    GOOGLE_STATUSES,
+    mapValues(statuses, () => 'revoked' as const),
+  );
   await deleteGoogleTokens(workspace);
 }

@@ -26,7 +26,9 @@ export class GoogleApiError extends ApiError {
 
   constructor(httpStatus: number, { status, errors = [], details = [] }: GoogleErrorBody = {}) {
     super('google_unavailable', httpStatus);
-    this.reasons = [{ reason: status }, ...errors, ...details].flatMap(({ reason }) => reason ?? []);
+    this.reasons = [{ reason: status }, ...errors, ...details].flatMap(
+      ({ reason }) => reason ?? [],
+    );
   }
 }
 

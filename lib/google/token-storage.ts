@@ -38,4 +38,8 @@ export function deleteGoogleTokens(workspace: Workspace): Promise<void> {
 }
 
 /** Deletes the tokens on sign-out. */
-export const googleTokensJob: WorkspaceJob = { tables: [], run: asyncNoop, clear: deleteGoogleTokens };
+export const googleTokensJob: WorkspaceJob = {
+  tables: [],
+  run: asyncNoop,
+  clear: deleteGoogleTokens,
+};

@@ -1,3 +1,4 @@
+import type { AuthBrowser } from './auth-browser';
 import type { AppLifecycle, BackgroundTask, Network } from './background';
 import type { DeviceLocale } from './device-locale';
 import type { FileSharing } from './file-sharing';
@@ -7,6 +8,7 @@ import type { ImagePicker } from './image-picker';
 import type { KeyValueStorage } from './key-value-storage';
 import type { PersonalCalendars } from './personal-calendars';
 import type { PhoneCalls } from './phone-calls';
+import type { SmsComposer } from './sms-composer';
 import type { DatabaseFiles } from './sqlite';
 import type { SystemActions } from './system-actions';
 
@@ -14,6 +16,7 @@ import type { SystemActions } from './system-actions';
 export interface Ports {
   apiUrl: string;
   appLifecycle: AppLifecycle;
+  authBrowser: AuthBrowser;
   backgroundTask: BackgroundTask;
   databaseFiles: DatabaseFiles;
   fileSharing: FileSharing;
@@ -29,5 +32,6 @@ export interface Ports {
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
+  smsComposer: SmsComposer;
   systemActions: SystemActions;
 }

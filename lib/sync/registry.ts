@@ -9,6 +9,7 @@ import {
 } from '@/lib/balances/appointment-postings';
 import { refreshPaymentEntries } from '@/lib/balances/ledger';
 import { refreshClientSearchIndex } from '@/lib/clients/search-index';
+import { refreshLastVisitsOfAppointments, refreshLastVisitsOfClients } from '@/lib/clients/visits';
 import { appointments } from '@/lib/db/schema/appointments';
 import { attachments } from '@/lib/db/schema/attachments';
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
@@ -36,15 +37,19 @@ export const TABLE_CONFIGS: TableConfig[] = [
   {
     table: clients,
     serverOwnedColumns: ['telegram_chat_id'],
-    localOnlyColumns: ['normalized_name'],
-    refreshDerivedRows: refreshClientSearchIndex,
+    localOnlyColumns: ['normalized_name', 'last_visit_id', 'last_visit_at'],
+    refreshDerivedRows: chainRefreshes(refreshClientSearchIndex, refreshLastVisitsOfClients),
   },
   { table: services },
   {
     table: appointments,
     serverOwnedColumns: ['reminder_status', 'telegram_chat_id', 'confirmation'],
     explicitColumns: ['status', 'materials', 'fee_minor'],
-    refreshDerivedRows: chainRefreshes(refreshAppointmentServices, refreshAppointmentPostings),
+    refreshDerivedRows: chainRefreshes(
+      refreshAppointmentServices,
+      refreshAppointmentPostings,
+      refreshLastVisitsOfAppointments,
+    ),
   },
   { table: products, finalizeDerivedRows: revalueStaleProducts },
   { table: documents, refreshDerivedRows: refreshDocumentPostings },

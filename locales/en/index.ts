@@ -7,6 +7,8 @@ import clients from './clients.json';
 import common from './common.json';
 import errors from './errors.json';
 import finance from './finance.json';
+import google from './google.json';
+import messaging from './messaging.json';
 import personalCalendars from './personal-calendars.json';
 import rates from './rates.json';
 import reports from './reports.json';
@@ -30,6 +32,8 @@ export const en = {
   common,
   errors,
   finance,
+  google,
+  messaging,
   rates,
   reports,
   personalCalendars,

@@ -7,6 +7,7 @@ from flask import Response, request
 from flask_cors import CORS
 
 from dev import account_routes, inbox_routes, rate_routes
+from dev.google.oauth import FakeGoogleOAuthGateway
 from dev.inbox import InboxMailGateway
 from dev.logins import LoginCodeGenerator
 from dev.settings import DevSettings
@@ -26,6 +27,7 @@ def create_dev_app(settings: DevSettings) -> APIFlask:
         create_gateways(settings),
         mail=InboxMailGateway(),
         code_generator=LoginCodeGenerator(),
+        google_oauth=FakeGoogleOAuthGateway(),
     )
     app = create_app(settings, gateways)
     app.register_blueprint(account_routes.blueprint)

@@ -3,6 +3,7 @@
 from tallyday.accounts import routes as account_routes
 from tallyday.auth import routes as auth_routes
 from tallyday.booking import owner_routes as booking_owner_routes
+from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
 from tallyday.rates import routes as rate_routes
 from tallyday.sync import routes as sync_routes
@@ -11,6 +12,7 @@ BLUEPRINTS = [
     account_routes.blueprint,
     auth_routes.blueprint,
     booking_owner_routes.blueprint,
+    google_routes.blueprint,
     health_routes.blueprint,
     rate_routes.blueprint,
     sync_routes.blueprint,

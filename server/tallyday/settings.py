@@ -27,6 +27,9 @@ class Settings(BaseSettings):
     app_store_accepts_sandbox: bool = False
     play_store_service_account_file: FilePath | None = None
 
+    google_client_id: str | None = None
+    google_client_secret: SecretStr | None = None
+
     mail_server: str
     mail_port: int = 587
     mail_use_tls: bool = True

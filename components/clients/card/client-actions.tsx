@@ -54,7 +54,10 @@ export function ClientActions({ client }: { client: Client }): ReactElement {
         accessibilityLabel={t('clients.editTitle')}
         onPress={() => navigation.navigate('ClientEditor', { clientId: client.id })}
       />
-      <ActionMenu title={client.name} actions={client.archived ? actions : [bookAction, ...actions]} />
+      <ActionMenu
+        title={client.name}
+        actions={client.archived ? actions : [bookAction, ...actions]}
+      />
       {isMergePickerOpen && (
         <MergePickerSheet
           target={client}

@@ -13,7 +13,11 @@ import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summ
 import type { ClientAppointment } from '@/lib/clients/history';
 import { toWallClock } from '@/lib/time/zoned-time';
 
-export function ClientAppointmentRow({ appointment }: { appointment: ClientAppointment }): ReactElement {
+export function ClientAppointmentRow({
+  appointment,
+}: {
+  appointment: ClientAppointment;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatWallTime, timeZone } = useFormatter();

@@ -15,7 +15,13 @@ interface ClientStatProps {
 export function ClientStat({ label, value = '–', isFirst }: ClientStatProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column fill accessible role="group" aria-label={`${label}: ${value}`} style={!isFirst && styles.divided}>
+    <Column
+      fill
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={!isFirst && styles.divided}
+    >
       <Text variant="section" align="center" tabular>
         {value}
       </Text>

@@ -55,7 +55,11 @@ export function ContactButtons({ client }: { client: Client }): ReactElement {
       {isPhoneSheetOpen && (
         <OptionSheet
           title={t('clients.card.call')}
-          options={phones.map((value) => ({ value, label: formatPhone(value), icon: 'phone-outline' }))}
+          options={phones.map((value) => ({
+            value,
+            label: formatPhone(value),
+            icon: 'phone-outline',
+          }))}
           onSelect={callPhone}
           onDismiss={() => setIsPhoneSheetOpen(false)}
         />

@@ -21,7 +21,9 @@ interface HistoryListProps<Item> {
 }
 
 /** The rows of one tab of the client card, a page at a time. */
-export function HistoryList<Item extends { id: string }>(props: HistoryListProps<Item>): ReactElement {
+export function HistoryList<Item extends { id: string }>(
+  props: HistoryListProps<Item>,
+): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLocalQuery({

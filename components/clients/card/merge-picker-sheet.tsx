@@ -12,7 +12,11 @@ interface MergePickerSheetProps {
   onDismiss: () => void;
 }
 
-export function MergePickerSheet({ target, onSelect, onDismiss }: MergePickerSheetProps): ReactElement {
+export function MergePickerSheet({
+  target,
+  onSelect,
+  onDismiss,
+}: MergePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   return (

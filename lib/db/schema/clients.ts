@@ -27,7 +27,12 @@ export const clients = sqliteTable(
   },
   (table) => [
     index('clients_name').on(table.archived, table.normalized_name, table.id),
-    index('clients_last_visit').on(table.archived, desc(table.last_visit_at), table.normalized_name, table.id),
+    index('clients_last_visit').on(
+      table.archived,
+      desc(table.last_visit_at),
+      table.normalized_name,
+      table.id,
+    ),
     index('clients_last_visit_id').on(table.last_visit_id),
   ],
 );

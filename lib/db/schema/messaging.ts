@@ -15,7 +15,7 @@ export const messages = sqliteTable(
     channel: text().$type<ApiMessage['channel']>().notNull(),
     body: text().notNull(),
     auto: integer({ mode: 'boolean' }).notNull().default(false),
-    status: text().$type<ApiMessage['status']>().notNull().default('opened_external'),
+    status: text().$type<NonNullable<ApiMessage['status']>>().notNull().default('opened_external'),
     error: text(),
     /** Null for a hand-sent message. */
     kind: text().$type<NonNullable<ApiMessage['kind']>>(),

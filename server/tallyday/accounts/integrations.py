@@ -2,11 +2,12 @@
 
 from pydantic import BaseModel
 
-from tallyday.context import get_settings
+from tallyday.context import get_gateways, get_settings
 
 
 class Integrations(BaseModel):
     app_store: bool
+    google: bool
     play_store: bool
 
 
@@ -14,5 +15,6 @@ def get_integrations() -> Integrations:
     settings = get_settings()
     return Integrations(
         app_store=settings.app_store_private_key_file is not None,
+        google=get_gateways().google_oauth is not None,
         play_store=settings.play_store_service_account_file is not None,
     )

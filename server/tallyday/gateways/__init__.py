@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from tallyday.gateways.google_oauth import GoogleOAuthGateway, create_google_oauth_gateway
 from tallyday.gateways.mail import MailGateway, SmtpMailGateway
 from tallyday.gateways.sign_in_codes import CodeGenerator, RandomCodeGenerator
 from tallyday.settings import Settings
@@ -11,10 +12,12 @@ from tallyday.settings import Settings
 class Gateways:
     mail: MailGateway
     code_generator: CodeGenerator
+    google_oauth: GoogleOAuthGateway | None
 
 
 def create_gateways(settings: Settings) -> Gateways:
     return Gateways(
         mail=SmtpMailGateway(settings),
         code_generator=RandomCodeGenerator(),
+        google_oauth=create_google_oauth_gateway(settings),
     )

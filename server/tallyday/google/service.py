@@ -29,7 +29,9 @@ SCOPE_URLS: dict[ScopeName, str] = {
 def get_oauth_gateway() -> GoogleOAuthGateway:
     gateway = get_gateways().google_oauth
     if gateway is None:
-        raise ApiError(503, "google_unavailable", "GOOGLE_CLIENT_ID or GOOGLE_CLIENT_SECRET is unset")
+        raise ApiError(
+            503, "google_unavailable", "GOOGLE_CLIENT_ID or GOOGLE_CLIENT_SECRET is unset"
+        )
     return gateway
 
 
