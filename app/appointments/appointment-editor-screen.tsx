@@ -4,58 +4,46 @@ import { useTranslation } from 'react-i18next';
 
 import { AppointmentEditor } from '@/components/appointments/appointment-editor';
 import { EditorLoader } from '@/components/ui/editor-screen';
+import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
-import { useToday } from '@/hooks/use-now';
-import { useProfile } from '@/hooks/use-profile';
-import {
-  type AppointmentFormValues,
-  buildAppointmentFormValues,
-  sumServices,
-} from '@/lib/appointments/appointment-form';
-import { findRow } from '@/lib/db/find-row';
-import { appointments } from '@/lib/db/schema/appointments';
-import { listSchedules } from '@/lib/schedules/queries';
-import type { WallClock } from '@/lib/time/zoned-time';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { type AppointmentEditorParams, loadDefaultValues } from '@/lib/appointments/default-values';
+import type { Instant } from '@/lib/time/instant';
+import { toWallClock } from '@/lib/time/zoned-time';
 
-type Props = StaticScreenProps<
-  Partial<WallClock> & { appointmentId?: string; clientId?: string; templateId?: string }
->;
+type Props = StaticScreenProps<AppointmentEditorParams & { isRescheduling?: boolean }>;
 
-export function AppointmentEditorScreen({ route }: Props): ReactElement {
+export function AppointmentEditorScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { base_currency } = useProfile();
-  const today = useToday();
-  const { appointmentId, clientId = '', date = today, time = '09:00' } = route.params;
-  const title = t(appointmentId ? 'appointments.editTitle' : 'appointments.newTitle');
-
+  const workspace = useWorkspace();
+  const { locale, timeZone, formatDateTime } = useFormatter();
+  const editTitle = t(params.isRescheduling ? 'appointments.reschedule' : 'appointments.editTitle');
+  const title = params.appointmentId ? editTitle : t('appointments.newTitle');
   const defaultValuesQuery = useLocalQuery({
-    key: ['appointments', 'formValues', route.params],
+    key: ['appointments', 'formValues', params],
     tables: [],
-    async read(db): Promise<AppointmentFormValues> {
-      const appointment = appointmentId && (await findRow(db, appointments, appointmentId));
-      if (appointment) return buildAppointmentFormValues(appointment, formatter);
-      const schedule = (await listSchedules(db)).find(({ archived }) => !archived);
-      const totals = sumServices([], base_currency, formatter.locale);
-      return {
-        ...totals,
-        date,
-        time,
-        client_id: clientId,
-        schedule_id: schedule?.id ?? '',
-        note: '',
-      };
-    },
+    read: () => loadDefaultValues(workspace, params, locale),
   });
+
+  /** Confirms a new booking that the screen under the editor does not show. */
+  function announceBooking(start: Instant, initialStart: Instant): void {
+    const isSameDate =
+      toWallClock(start, timeZone).date === toWallClock(initialStart, timeZone).date;
+    if (params.appointmentId || (isSameDate && !params.templateId)) return;
+    const time = formatDateTime(start, 'weekdayMonthDay');
+    showSnackbar({ text: t('appointments.bookedFor', { time }) });
+  }
 
   return (
     <EditorLoader title={title} query={defaultValuesQuery}>
       {(defaultValues) => (
         <AppointmentEditor
           title={title}
-          appointmentId={appointmentId}
+          appointmentId={params.appointmentId}
+          isRescheduling={params.isRescheduling}
           defaultValues={defaultValues}
+          onSaved={({ start_at }) => announceBooking(start_at, defaultValues.start_at)}
         />
       )}
     </EditorLoader>

@@ -1,54 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
-import { xor } from 'es-toolkit';
+import { xorBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Row } from '@/components/ui/stack';
+import { useSetServices } from '@/hooks/appointments/use-set-services';
 import { useServices } from '@/hooks/services/use-services';
-import { useFormatter } from '@/hooks/use-formatter';
-import { useProfile } from '@/hooks/use-profile';
-import { type AppointmentFormValues, sumServices } from '@/lib/appointments/appointment-form';
+import type { AppointmentFormValues } from '@/lib/appointments/appointment-form';
+import type { Service } from '@/lib/db/schema/services';
 
 export function ServiceChips(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { locale } = useFormatter();
-  const { base_currency } = useProfile();
-  const { control, setValue } = useFormContext<AppointmentFormValues>();
-  const [selectedIds, currency] = useWatch({ control, name: ['service_ids', 'currency'] });
+  const { control } = useFormContext<AppointmentFormValues>();
+  const [selectedServices, currency] = useWatch({ control, name: ['services', 'currency'] });
+  const { errors } = useFormState({ control, name: 'services' });
+  const setServices = useSetServices();
   const { data: allServices = [] } = useServices();
-  const services = allServices.filter(({ id, archived }) => !archived || selectedIds.includes(id));
 
-  function toggleService(serviceId: string): void {
-    const selectedServices = xor(selectedIds, [serviceId]).flatMap(
-      (id) => services.find((service) => service.id === id) ?? [],
-    );
-    const totals = sumServices(selectedServices, base_currency, locale);
-    for (const name of ['service_ids', 'currency', 'duration', 'price'] as const) {
-      setValue(name, totals[name], { shouldDirty: true, shouldValidate: true });
-    }
-  }
+  const isSelected = (service: Service): boolean =>
+    selectedServices.some(({ id }) => id === service.id);
+  const hasOtherCurrency = (service: Service): boolean =>
+    selectedServices.length > 0 && !isSelected(service) && service.currency !== currency;
+  const services = allServices.filter((service) => !service.archived || isSelected(service));
+  const hint = services.some(hasOtherCurrency)
+    ? t('appointments.mixedCurrencies', { currency })
+    : undefined;
 
   return (
-    <Field label={t('appointments.services')}>
+    <Field label={t('appointments.services')} hint={hint} error={errors.services?.message}>
       <Row gap="sm" wrap>
-        {services.map((service) => {
-          const isSelected = selectedIds.includes(service.id);
-          return (
-            <Chip
-              key={service.id}
-              label={service.name}
-              selected={isSelected}
-              icon={isSelected ? 'check' : undefined}
-              dotColor={service.color}
-              disabled={!isSelected && selectedIds.length > 0 && service.currency !== currency}
-              onPress={() => toggleService(service.id)}
-            />
-          );
-        })}
+        {services.map((service) => (
+          <Chip
+            key={service.id}
+            label={service.name}
+            selected={isSelected(service)}
+            icon={isSelected(service) ? 'check' : undefined}
+            dotColor={service.color}
+            disabled={hasOtherCurrency(service)}
+            onPress={() => setServices(xorBy(selectedServices, [service], ({ id }) => id))}
+          />
+        ))}
         <Chip
           icon="plus"
           label={t('common.new')}

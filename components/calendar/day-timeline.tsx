@@ -17,7 +17,7 @@ import { APPOINTMENT_SUMMARY_TABLES, listAppointments } from '@/lib/appointments
 import { assignColumns } from '@/lib/calendar/assign-columns';
 import { addMinutes, getDurationMin, type Instant } from '@/lib/time/instant';
 import type { PlainDate } from '@/lib/time/plain-date';
-import { getDateInterval, toWallClock } from '@/lib/time/zoned-time';
+import { getDateInterval } from '@/lib/time/zoned-time';
 
 import { AppointmentBlock } from './appointment-block';
 
@@ -55,9 +55,7 @@ export function DayTimeline({ date }: { date: PlainDate }): ReactElement {
             <Touchable
               key={offsetMin}
               accessibilityLabel={t('calendar.addAt', { time: formatTime(slotStart) })}
-              onPress={() =>
-                navigation.navigate('AppointmentEditor', toWallClock(slotStart, timeZone))
-              }
+              onPress={() => navigation.navigate('AppointmentEditor', { startAt: slotStart })}
               style={[styles.slot, offsetMin % 60 === 0 && styles.hourSlot]}
             >
               {offsetMin % 60 === 0 && (

@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { getFollowUpDate } from '@/lib/appointments/follow-up-date';
 import type { Appointment } from '@/lib/db/schema/appointments';
-import { toWallClock } from '@/lib/time/zoned-time';
+import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
 const WEEK_COUNTS = [2, 4, 6];
 
@@ -17,7 +17,8 @@ export function BookAgainSection({ appointment }: { appointment: Appointment }):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { date, time } = toWallClock(appointment.start_at, useFormatter().timeZone);
+  const { timeZone } = useFormatter();
+  const { date, time } = toWallClock(appointment.start_at, timeZone);
   return (
     <Section title={t('appointments.bookAgain')}>
       <Row gap="sm" align="stretch">
@@ -31,8 +32,7 @@ export function BookAgainSection({ appointment }: { appointment: Appointment }):
             onPress={() =>
               navigation.navigate('AppointmentEditor', {
                 templateId: appointment.id,
-                date: getFollowUpDate(date, weekCount, today),
-                time,
+                startAt: toInstant(getFollowUpDate(date, weekCount, today), time, timeZone),
               })
             }
           />

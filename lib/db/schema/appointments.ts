@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ApiSchemas } from '@/lib/api/types';
@@ -37,6 +38,11 @@ export const appointments = sqliteTable(
     index('appointments_start').on(table.start_at),
     index('appointments_client').on(table.client_id, table.start_at),
     index('appointments_created').on(table.created_at),
+    index('appointments_schedule').on(table.schedule_id, table.start_at),
+    // Partial, so that a query for completed appointments never prefers it to a selective index.
+    index('appointments_open')
+      .on(table.status, table.start_at)
+      .where(sql`status = 'booked' or status = 'pending_online'`),
   ],
 );
 
@@ -47,6 +53,16 @@ export const appointmentServices = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.appointment_id, table.service_id] }),
     index('appointment_services_service').on(table.service_id),
+  ],
+);
+
+/** Derived from appointments.note. */
+export const appointmentNoteTokens = sqliteTable(
+  'appointment_note_tokens',
+  { token: text().notNull(), appointment_id: text().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.token, table.appointment_id] }),
+    index('appointment_note_tokens_appointment').on(table.appointment_id),
   ],
 );
 
