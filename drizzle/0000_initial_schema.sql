@@ -1,3 +1,10 @@
+CREATE TABLE `appointment_note_tokens` (
+	`token` text NOT NULL,
+	`appointment_id` text NOT NULL,
+	PRIMARY KEY(`token`, `appointment_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `appointment_note_tokens_appointment` ON `appointment_note_tokens` (`appointment_id`);--> statement-breakpoint
 CREATE TABLE `appointment_services` (
 	`appointment_id` text NOT NULL,
 	`service_id` text NOT NULL,
@@ -30,6 +37,8 @@ CREATE TABLE `appointments` (
 CREATE INDEX `appointments_start` ON `appointments` (`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_client` ON `appointments` (`client_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_created` ON `appointments` (`created_at`);--> statement-breakpoint
+CREATE INDEX `appointments_schedule` ON `appointments` (`schedule_id`,`start_at`);--> statement-breakpoint
+CREATE INDEX `appointments_open` ON `appointments` (`status`,`start_at`) WHERE status = 'booked' or status = 'pending_online';--> statement-breakpoint
 CREATE TABLE `attachment_files` (
 	`attachment_id` text PRIMARY KEY NOT NULL,
 	`local_path` text,
