@@ -8,7 +8,7 @@ from tallyday.sync.synced_table import Row
 MAX_LISTED_NOTIFICATIONS = 10
 
 TITLES = {
-    "message_sent": "Message sent",
+    "message_sent": "Reminder sent",
     "message_failed": "Message not sent",
     "booking_requested": "New booking request",
     "booking_accepted": "New online booking",

@@ -12,6 +12,7 @@ from tallyday.errors import ApiError
 from tallyday.extensions import db
 from tallyday.models.telegram import TelegramInvite
 from tallyday.sync.writer import UserWriter
+from tallyday.telegram.links import get_stored_client
 
 INVITE_LIFETIME = timedelta(days=30)
 
@@ -26,6 +27,8 @@ def create_invite_url(
     settings = get_settings()
     if not settings.has_telegram:
         raise ApiError(503, "telegram_unavailable", "TELEGRAM_BOT_TOKEN is not set")
+    if client_id is not None:
+        get_stored_client(writer, client_id)
     now = get_current_time()
     target = {"user_id": writer.user.id, "client_id": client_id, "appointment_id": appointment_id}
     invite = db.session.scalar(

@@ -1,0 +1,29 @@
+"""The check, just before sending, that a queued message is still true."""
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import aliased
+
+from tallyday.extensions import db
+from tallyday.messaging.outbox import Route
+from tallyday.messaging.targets import find_current_target
+from tallyday.models.messaging import Delivery, Message
+
+NewerMessage = aliased(Message)
+IS_SUPERSEDED = exists().where(
+    NewerMessage.user_id == Message.user_id,
+    NewerMessage.appointment_id == Message.appointment_id,
+    NewerMessage.kind == Message.kind,
+    NewerMessage.created_at > Message.created_at,
+)
+SELECT_QUEUED_MESSAGES = select(Message).where(Message.status == "queued", ~IS_SUPERSEDED)
+
+
+def find_current_message(delivery: Delivery) -> Message | None:
+    """Return None when the message is deleted, answered, superseded or an outdated reminder."""
+    statement = SELECT_QUEUED_MESSAGES.filter_by(user_id=delivery.user_id, id=delivery.message_id)
+    message = db.session.scalar(statement)
+    if message is None or message.kind != "reminder":
+        return message
+    target = find_current_target(message)
+    routes = [target.find_telegram_route(), target.find_sms_route()] if target else []
+    return message if Route(delivery.channel, delivery.recipient) in routes else None
