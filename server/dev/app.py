@@ -6,7 +6,7 @@ from apiflask import APIFlask
 from flask import Response, request
 from flask_cors import CORS
 
-from dev import account_routes, inbox_routes, rate_routes
+from dev import account_routes, inbox_routes, rate_routes, telegram_routes
 from dev.google.oauth import FakeGoogleOAuthGateway
 from dev.inbox import InboxMailGateway
 from dev.logins import LoginCodeGenerator
@@ -33,6 +33,7 @@ def create_dev_app(settings: DevSettings) -> APIFlask:
     app.register_blueprint(account_routes.blueprint)
     app.register_blueprint(inbox_routes.blueprint)
     app.register_blueprint(rate_routes.blueprint)
+    app.register_blueprint(telegram_routes.blueprint)
     app.after_request(allow_inline_content)
     # Metro serves the browser preview from another port.
     CORS(app, origins=[r"^http://(localhost|127\.0\.0\.1):\d+$"])

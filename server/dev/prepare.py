@@ -6,6 +6,7 @@ from dev.app import create_dev_app
 from dev.database import create_database_if_missing, migrate_database
 from dev.logins import DEMO_ACCOUNT_EMAIL, EMPTY_ACCOUNT_EMAIL, LOGIN_CODE, create_login_accounts
 from dev.settings import DevSettings
+from dev.worker_process import declare_queues
 from tallyday.clock import get_current_time
 
 
@@ -16,6 +17,7 @@ def prepare_database(time_zone: str) -> None:
     create_database_if_missing(settings.database_url)
     app = create_dev_app(settings)
     migrate_database(app)
+    declare_queues(app)
     with app.app_context():
         create_login_accounts(time_zone, get_current_time())
     click.echo(f"Demo business    {DEMO_ACCOUNT_EMAIL}, code {LOGIN_CODE}")

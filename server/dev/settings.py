@@ -1,11 +1,15 @@
 """Settings with defaults for a development machine, which needs only PostgreSQL."""
 
-from pydantic import HttpUrl, SecretStr
+from urllib.parse import urljoin
+
+from pydantic import Field, HttpUrl, SecretStr
 
 from tallyday.settings import Settings
 
 # Tables of the development tooling are in their own schema, where Alembic does not see them.
 DEV_SCHEMA = "dev"
+SMS_ADDRESS_SUFFIX = "@sms.tallyday.example"
+TELEGRAM_API_PATH = "/dev/telegram"
 
 
 class DevSettings(Settings):
@@ -16,10 +20,16 @@ class DevSettings(Settings):
     sign_in_ip_rate_limit: str = "10000 per hour"
     mail_server: str = "localhost"
     mail_default_sender: str = "Tallyday <hello@tallyday.example>"
-    sms_gateway_address: str | None = "{phone}@sms.tallyday.example"
+    sms_gateway_address: str | None = "{phone}" + SMS_ADDRESS_SUFFIX
     telegram_bot_token: SecretStr | None = SecretStr("1000:development-only-bot-token")
     telegram_bot_username: str | None = "tallyday_dev_bot"
     telegram_webhook_secret: SecretStr | None = SecretStr("development-only-webhook-secret")
+    # The real Telegram gateway calls the stand-in that this server hosts.
+    telegram_api_url: HttpUrl = Field(
+        default_factory=lambda values: HttpUrl(
+            urljoin(str(values["public_base_url"]), TELEGRAM_API_PATH)
+        )
+    )
 
     @property
     def broker_url(self) -> str:

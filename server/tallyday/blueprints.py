@@ -5,8 +5,11 @@ from tallyday.auth import routes as auth_routes
 from tallyday.booking import owner_routes as booking_owner_routes
 from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
+from tallyday.notifications import routes as notification_routes
 from tallyday.rates import routes as rate_routes
 from tallyday.sync import routes as sync_routes
+from tallyday.telegram import routes as telegram_routes
+from tallyday.telegram import webhook as telegram_webhook
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -14,6 +17,9 @@ BLUEPRINTS = [
     booking_owner_routes.blueprint,
     google_routes.blueprint,
     health_routes.blueprint,
+    notification_routes.blueprint,
     rate_routes.blueprint,
     sync_routes.blueprint,
+    telegram_routes.blueprint,
+    telegram_webhook.blueprint,
 ]

@@ -17,6 +17,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("currency", "date", name=op.f("pk_exchange_rates")),
     )
     op.create_table(
+        "handled_telegram_updates",
+        sa.Column("update_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("update_id", name=op.f("pk_handled_telegram_updates")),
+    )
+    op.create_index(
+        op.f("ix_handled_telegram_updates_handled_at"),
+        "handled_telegram_updates",
+        ["handled_at"],
+        unique=False,
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -575,6 +587,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sms_usage")),
     )
     op.create_table(
+        "telegram_invites",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_telegram_invites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_telegram_invites")),
+    )
+    op.create_index(
+        op.f("ix_telegram_invites_expires_at"), "telegram_invites", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_telegram_invites_user_id"), "telegram_invites", ["user_id"], unique=False
+    )
+    op.create_table(
         "tombstones",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("table_name", sa.Text(), nullable=False),
@@ -673,6 +703,9 @@ def downgrade() -> None:
     op.drop_table("transactions")
     op.drop_index(op.f("ix_tombstones_user_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index(op.f("ix_telegram_invites_user_id"), table_name="telegram_invites")
+    op.drop_index(op.f("ix_telegram_invites_expires_at"), table_name="telegram_invites")
+    op.drop_table("telegram_invites")
     op.drop_table("sms_usage")
     op.drop_index(op.f("ix_services_user_id_revision"), table_name="services")
     op.drop_table("services")
@@ -751,4 +784,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_next_reminder_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_index(
+        op.f("ix_handled_telegram_updates_handled_at"), table_name="handled_telegram_updates"
+    )
+    op.drop_table("handled_telegram_updates")
     op.drop_table("exchange_rates")

@@ -9,6 +9,9 @@ class Integrations(BaseModel):
     app_store: bool
     google: bool
     play_store: bool
+    sms: bool
+    sms_daily_limit: int
+    telegram: bool
 
 
 def get_integrations() -> Integrations:
@@ -17,4 +20,7 @@ def get_integrations() -> Integrations:
         app_store=settings.app_store_private_key_file is not None,
         google=get_gateways().google_oauth is not None,
         play_store=settings.play_store_service_account_file is not None,
+        sms=settings.has_sms,
+        sms_daily_limit=settings.sms_daily_limit,
+        telegram=settings.has_telegram,
     )

@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from tallyday.gateways.google_oauth import GoogleOAuthGateway, create_google_oauth_gateway
 from tallyday.gateways.mail import MailGateway, SmtpMailGateway
 from tallyday.gateways.sign_in_codes import CodeGenerator, RandomCodeGenerator
+from tallyday.gateways.telegram import BotApiGateway, TelegramGateway
 from tallyday.settings import Settings
 
 
 @dataclass(frozen=True)
 class Gateways:
     mail: MailGateway
+    telegram: TelegramGateway
     code_generator: CodeGenerator
     google_oauth: GoogleOAuthGateway | None
 
@@ -18,6 +20,7 @@ class Gateways:
 def create_gateways(settings: Settings) -> Gateways:
     return Gateways(
         mail=SmtpMailGateway(settings),
+        telegram=BotApiGateway(settings),
         code_generator=RandomCodeGenerator(),
         google_oauth=create_google_oauth_gateway(settings),
     )

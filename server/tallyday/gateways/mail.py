@@ -14,6 +14,16 @@ class MailError(Exception):
     """The SMTP server was unreachable or refused the message."""
 
 
+class MailRejectedError(MailError):
+    """The SMTP server refused the recipient or the content with a 5xx reply, which is final."""
+
+
+def is_final_rejection(error: OSError) -> bool:
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        return all(code >= 500 for code, _ in error.recipients.values())
+    return isinstance(error, smtplib.SMTPDataError) and error.smtp_code >= 500
+
+
 class MailGateway(Protocol):
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         """Send a plain-text message, or raise MailError."""
@@ -52,5 +62,6 @@ class SmtpMailGateway:
             with VerifiedConnection(current_app.extensions["mail"], self.settings) as connection:
                 connection.send(message)
         except OSError as error:
+            error_class = MailRejectedError if is_final_rejection(error) else MailError
             # The exception text can quote the recipient, so only its type is reported.
-            raise MailError(f"SMTP delivery failed with {type(error).__name__}") from None
+            raise error_class(f"SMTP delivery failed with {type(error).__name__}") from None

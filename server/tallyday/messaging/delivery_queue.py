@@ -1,13 +1,13 @@
 """Claims and reschedules the outbox's pending deliveries. None of this takes a user's lock."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import Select, bindparam, func, select, update
 
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.models.messaging import Delivery
-from uuid import UUID
 
 # Longer than any provider call, so a live worker's delivery is never claimed twice.
 LEASE_DURATION = timedelta(minutes=3)

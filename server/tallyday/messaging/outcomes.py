@@ -49,7 +49,7 @@ def remove_finished_deliveries(user_id: UUID) -> list[Delivery]:
 
 def update_messages(writer: UserWriter, deliveries: list[Delivery]) -> list[Row]:
     """Return the messages with their outcome as `status`. A dropped one leaves the log."""
-    changes_by_id = {
+    changes_by_id: dict[UUID, Row] = {
         delivery.message_id: {"status": delivery.outcome, "error": delivery.error}
         for delivery in deliveries
         if delivery.message_id

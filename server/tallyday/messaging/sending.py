@@ -5,10 +5,10 @@ from datetime import timedelta
 
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
+from tallyday.messaging.current_message import find_current_message
 from tallyday.messaging.delivery_queue import claim_delivery, pause_channel
 from tallyday.messaging.providers import DeliveryError, call_provider
 from tallyday.messaging.sms_limit import reserve_sms
-from tallyday.messaging.current_message import find_current_message
 from tallyday.models.messaging import Delivery
 
 # Bounds how long a worker takes to shut down.

@@ -34,7 +34,9 @@ def test_text_uses_the_time_zone_and_locale(business, send_reminder, time_zone, 
 
 
 def test_services_are_listed_in_the_booked_order(business, send_reminder):
-    services = [business.save_row("services", build_service(name=name)) for name in ("Cut", "Color")]
+    services = [
+        business.save_row("services", build_service(name=name)) for name in ("Cut", "Color")
+    ]
 
     call = send_reminder("{service}", service_ids=[service["id"] for service in services])
 

@@ -148,7 +148,9 @@ def test_second_reminder_replaces_an_unsent_first_one(business, linked_client, a
     assert business.list_message_states() == [SENT]
 
 
-def test_bot_token_stays_out_of_logs(business, linked_client, bot_api, settings, monkeypatch, caplog):
+def test_bot_token_stays_out_of_logs(
+    business, linked_client, bot_api, settings, monkeypatch, caplog
+):
     caplog.set_level(logging.DEBUG)
     business.book_appointment(linked_client, hours_ahead=2)
     bot_api.fail_next_call(502)

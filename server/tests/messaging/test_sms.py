@@ -49,7 +49,9 @@ def test_sms_is_off_by_default(business):
     assert business.list_message_states() == []
 
 
-def test_sms_follows_the_gateway_templates(business, sms_client, smtp_server, settings, monkeypatch):
+def test_sms_follows_the_gateway_templates(
+    business, sms_client, smtp_server, settings, monkeypatch
+):
     monkeypatch.setattr(settings, "sms_gateway_address", "{digits}@sms.example.com")
     monkeypatch.setattr(settings, "sms_gateway_subject", "{text}")
     monkeypatch.setattr(settings, "sms_gateway_body", "to:{phone}")
