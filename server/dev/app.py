@@ -7,6 +7,7 @@ from flask import Response, request
 from flask_cors import CORS
 
 from dev import account_routes, inbox_routes, rate_routes, telegram_routes
+from dev.fake_store import FakeStoreGateway
 from dev.google.oauth import FakeGoogleOAuthGateway
 from dev.inbox import InboxMailGateway
 from dev.logins import LoginCodeGenerator
@@ -27,6 +28,7 @@ def create_dev_app(settings: DevSettings) -> APIFlask:
         create_gateways(settings),
         mail=InboxMailGateway(),
         code_generator=LoginCodeGenerator(),
+        stores={"app_store": FakeStoreGateway(), "play_store": FakeStoreGateway()},
         google_oauth=FakeGoogleOAuthGateway(),
     )
     app = create_app(settings, gateways)

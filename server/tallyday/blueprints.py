@@ -2,6 +2,8 @@
 
 from tallyday.accounts import routes as account_routes
 from tallyday.auth import routes as auth_routes
+from tallyday.billing import commands as billing_commands
+from tallyday.billing import routes as billing_routes
 from tallyday.booking import owner_routes as booking_owner_routes
 from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
@@ -14,6 +16,8 @@ from tallyday.telegram import webhook as telegram_webhook
 BLUEPRINTS = [
     account_routes.blueprint,
     auth_routes.blueprint,
+    billing_commands.blueprint,
+    billing_routes.blueprint,
     booking_owner_routes.blueprint,
     google_routes.blueprint,
     health_routes.blueprint,

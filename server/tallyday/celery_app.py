@@ -10,6 +10,7 @@ from kombu import Queue
 
 TASK_MODULES = [
     "tallyday.auth.tasks",
+    "tallyday.billing.tasks",
     "tallyday.messaging.tasks",
     "tallyday.rates.tasks",
     "tallyday.telegram.tasks",
@@ -38,6 +39,10 @@ BEAT_SCHEDULE = {
         "task": "tallyday.messaging.tasks.enqueue_due_reminders",
         "schedule": timedelta(seconds=15),
         "options": {"expires": 60},
+    },
+    "enqueue-purchase-checks": {
+        "task": "tallyday.billing.tasks.enqueue_purchase_checks",
+        "schedule": timedelta(minutes=5),
     },
     "prune-expired-credentials": {
         "task": "tallyday.auth.tasks.prune_expired_credentials",

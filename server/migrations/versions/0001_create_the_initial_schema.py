@@ -31,10 +31,11 @@ def upgrade() -> None:
     op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.BigInteger(), nullable=False),
-        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
         "users",
@@ -42,6 +43,8 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("plan", sa.Text(), nullable=False),
         sa.Column("plan_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("plan_granted_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("subscription", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("telegram_chat_id", sa.Text(), nullable=True),
         sa.Column("booking_slug", sa.Text(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -279,7 +282,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
         ),
@@ -587,6 +592,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sms_usage")),
     )
     op.create_table(
+        "store_purchases",
+        sa.Column("store", sa.Text(), nullable=False),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("entitled_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_store_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "purchase_id", name=op.f("pk_store_purchases")),
+    )
+    op.create_index(
+        op.f("ix_store_purchases_next_check_at"), "store_purchases", ["next_check_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_store_purchases_user_id"), "store_purchases", ["user_id"], unique=False
+    )
+    op.create_table(
         "telegram_invites",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -706,6 +733,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_telegram_invites_user_id"), table_name="telegram_invites")
     op.drop_index(op.f("ix_telegram_invites_expires_at"), table_name="telegram_invites")
     op.drop_table("telegram_invites")
+    op.drop_index(op.f("ix_store_purchases_user_id"), table_name="store_purchases")
+    op.drop_index(op.f("ix_store_purchases_next_check_at"), table_name="store_purchases")
+    op.drop_table("store_purchases")
     op.drop_table("sms_usage")
     op.drop_index(op.f("ix_services_user_id_revision"), table_name="services")
     op.drop_table("services")

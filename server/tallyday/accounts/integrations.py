@@ -17,9 +17,9 @@ class Integrations(BaseModel):
 def get_integrations() -> Integrations:
     settings = get_settings()
     return Integrations(
-        app_store=settings.app_store_private_key_file is not None,
+        app_store="app_store" in get_gateways().stores,
         google=get_gateways().google_oauth is not None,
-        play_store=settings.play_store_service_account_file is not None,
+        play_store="play_store" in get_gateways().stores,
         sms=settings.has_sms,
         sms_daily_limit=settings.sms_daily_limit,
         telegram=settings.has_telegram,

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import BaseModel, ConfigDict
 
 from tallyday.accounts.integrations import Integrations
+from tallyday.billing.schemas import SubscriptionSummary
 from tallyday.field_types import CurrencyCode, Instant, LocaleTag, RegionCode, TimeZoneName
 
 
@@ -14,6 +15,7 @@ class UserResponse(BaseModel):
     email: str
     plan: Literal["free", "paid"]
     plan_expires_at: Instant | None
+    subscription: SubscriptionSummary | None = None
     telegram_bot_linked: bool
     booking_slug: str
 

@@ -1,8 +1,10 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, EmailStr, Field
 
 from tallyday.accounts.schemas import RegionalSettings, UserResponse
+from tallyday.field_types import Instant, ShortText
 
 # EmailStr strips surrounding whitespace.
 NormalizedEmail = Annotated[EmailStr, AfterValidator(str.lower)]
@@ -16,6 +18,11 @@ class CodeRequest(BaseModel):
 class VerifyRequest(RegionalSettings):
     email: NormalizedEmail
     code: SignInCodeText
+    device_name: ShortText | None = None
+
+
+class DeletionRequest(BaseModel):
+    code: SignInCodeText
 
 
 class RefreshResponse(BaseModel):
@@ -26,3 +33,14 @@ class VerifyResponse(BaseModel):
     access_token: str
     refresh_token: str
     user: UserResponse
+
+
+class SessionSummary(BaseModel):
+    id: UUID
+    device_name: str | None
+    last_active_at: Instant
+    is_current: bool
+
+
+class SessionListResponse(BaseModel):
+    sessions: list[SessionSummary]

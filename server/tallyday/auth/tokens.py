@@ -68,5 +68,7 @@ def render_expired_token(_header: Claims, _claims: Claims) -> ErrorResult:
 
 
 @jwt_manager.user_lookup_error_loader
-def render_ended_session(_header: Claims, _claims: Claims) -> ErrorResult:
+def render_ended_session(_header: Claims, claims: Claims) -> ErrorResult:
+    if db.session.get(User, UUID(claims["sub"])) is None:
+        return {"error": "account_deleted", "detail": "the token's user no longer exists"}, 401
     return {"error": "unauthorized", "detail": "session is revoked or expired"}, 401

@@ -5,7 +5,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyday.clock import get_current_time
-from tallyday.models.base import Base, SyncedModel, UserId
+from tallyday.models.base import Base, JsonObject, SyncedModel, UserId
 
 
 class User(Base):
@@ -15,6 +15,9 @@ class User(Base):
     email: Mapped[str] = mapped_column(unique=True)
     plan: Mapped[str] = mapped_column(default="free")
     plan_expires_at: Mapped[datetime | None]
+    plan_granted_until: Mapped[datetime | None]
+    # The SubscriptionSummary of the longest-lasting purchase, so that a pull needs no second query.
+    subscription: Mapped[JsonObject | None]
     telegram_chat_id: Mapped[str | None] = mapped_column(index=True)
     booking_slug: Mapped[str] = mapped_column(unique=True)
     # The highest revision given to any of this user's rows.
@@ -54,6 +57,7 @@ class SignInCode(Base):
     __tablename__ = "sign_in_codes"
 
     email: Mapped[str] = mapped_column(primary_key=True)
+    purpose: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
     attempt_count: Mapped[int]
@@ -67,4 +71,6 @@ class DeviceSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UserId] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_active_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    device_name: Mapped[str | None]

@@ -33,7 +33,7 @@ def test_email_is_trimmed_and_lower_cased(http_client):
 def test_code_is_stored_as_a_hash(http_client):
     code = request_code(http_client, EMAIL)
 
-    assert code not in db.session.get_one(SignInCode, EMAIL).code_hash
+    assert code not in db.session.get_one(SignInCode, (EMAIL, "sign_in")).code_hash
 
 
 def test_wrong_code_is_refused(http_client):
