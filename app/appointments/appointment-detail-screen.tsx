@@ -8,6 +8,7 @@ import { NoteSection } from '@/components/appointments/detail/note-section';
 import { ServicesSection } from '@/components/appointments/detail/services-section';
 import { StatusActions } from '@/components/appointments/detail/status-actions';
 import { SummaryCard } from '@/components/appointments/detail/summary-card';
+import { AppointmentCharges } from '@/components/balances/appointment-charges';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenContent } from '@/components/ui/screen';
@@ -44,6 +45,7 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
       <ScreenContent>
         <SummaryCard appointment={appointment} />
         <ServicesSection appointment={appointment} />
+        <AppointmentCharges appointment={appointment} />
         <NoteSection note={appointment.note} />
         <BookAgainSection appointment={appointment} />
       </ScreenContent>

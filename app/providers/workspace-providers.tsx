@@ -69,7 +69,7 @@ export function WorkspaceProviders({ workspace, children }: WorkspaceProvidersPr
     return () => {
       unsubscribe();
       dismissSnackbar();
-      resolveConfirmation(false);
+      resolveConfirmation('cancel');
     };
   }, [workspace, queryClient]);
 

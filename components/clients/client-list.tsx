@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ClientBalanceRow } from '@/components/balances/client-balance-row';
 import { List } from '@/components/ui/list';
 import { useVisitCaptions } from '@/hooks/clients/use-visit-captions';
 import type { ClientSortOrder } from '@/lib/clients/queries';
 import type { Client } from '@/lib/db/schema/clients';
-
-import { ClientRow } from './client-row';
 
 interface ClientListProps {
   clients: Client[];
@@ -31,7 +30,7 @@ export function ClientList({ clients, sortOrder, onEndReached }: ClientListProps
       keyExtractor={(client) => client.id}
       onEndReached={onEndReached}
       renderItem={({ item: client }) => (
-        <ClientRow
+        <ClientBalanceRow
           client={client}
           subtitle={describeVisit(client)}
           onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MaterialFields } from '@/components/stock/material-fields';
 import { ArchiveActions } from '@/components/ui/archive-actions';
 import { Card } from '@/components/ui/card';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
@@ -9,6 +10,7 @@ import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
 import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
 import { PALETTE } from '@/constants/theme';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
@@ -46,7 +48,14 @@ export function ServiceEditor({ title, serviceId, allServices }: ServiceEditorPr
     schema: (values: ServiceFormValues) => createServiceSchema(values.currency, locale),
     defaultValues: service
       ? buildServiceFormValues(service, locale)
-      : { name: '', price: '', currency, duration_min: '30', color: findUnusedColor(allServices) },
+      : {
+          name: '',
+          price: '',
+          currency,
+          duration_min: '30',
+          color: findUnusedColor(allServices),
+          materials: [],
+        },
     onSave: (input) => store.write((writer) => writer.saveRow(services, serviceId, input)),
   });
   const { control } = editor.form;
@@ -89,6 +98,12 @@ export function ServiceEditor({ title, serviceId, allServices }: ServiceEditorPr
             name="color"
             render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
           />
+        </Card>
+      </Section>
+      <Section title={t('stock.materials.title')}>
+        <Card>
+          <Text color="secondaryText">{t('stock.materials.hint')}</Text>
+          <MaterialFields />
         </Card>
       </Section>
       {service && (

@@ -20,7 +20,7 @@ export function ConfirmationDialog(): ReactElement | null {
     <Portal>
       <Modal
         visible
-        onDismiss={() => resolveConfirmation(false)}
+        onDismiss={() => resolveConfirmation('cancel')}
         overlayAccessibilityLabel={t('common.dismiss')}
         contentContainerStyle={styles.dialog}
       >
@@ -28,19 +28,28 @@ export function ConfirmationDialog(): ReactElement | null {
           <Text role="heading" variant="section">
             {confirmation.title}
           </Text>
-          <Text color="secondaryText">{confirmation.message}</Text>
-          <Row gap="sm" align="stretch" style={styles.actions}>
+          <Text color="secondaryText" style={styles.message}>
+            {confirmation.message}
+          </Text>
+          {confirmation.alternativeLabel ? (
+            <Button
+              variant="tonal"
+              label={confirmation.alternativeLabel}
+              onPress={() => resolveConfirmation('alternative')}
+            />
+          ) : null}
+          <Row gap="sm" align="stretch">
             <Button
               fill
               variant="outlined"
               label={confirmation.cancelLabel ?? t('common.cancel')}
-              onPress={() => resolveConfirmation(false)}
+              onPress={() => resolveConfirmation('cancel')}
             />
             <Button
               fill
               variant={confirmation.isDestructive ? 'destructive' : 'primary'}
               label={confirmation.confirmLabel}
-              onPress={() => resolveConfirmation(true)}
+              onPress={() => resolveConfirmation('confirm')}
             />
           </Row>
         </Column>
@@ -58,5 +67,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  actions: { marginTop: SPACING.md },
+  message: { marginBottom: SPACING.md },
 }));

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
+import { removePayment } from '@/lib/balances/payments';
 import { appointments } from '@/lib/db/schema/appointments';
 
 /** Returns a function that deletes after confirmation, and resolves to whether it deleted. */
@@ -13,17 +14,21 @@ export function useDeleteAppointment(): (appointment: AppointmentSummary) => Pro
   const { store } = useWorkspace();
   const { formatDateTime } = useFormatter();
   const runAction = useRunAction();
+  const confirmRemoval = useConfirmChargeRemoval();
 
-  return async (appointment) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('appointments.delete.title', { name: appointment.clientName }),
-      message: t('appointments.delete.message', { time: formatDateTime(appointment.start_at) }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+  return async ({ id, clientName, start_at }) => {
+    const link = { appointment_id: id };
+    const removal = await confirmRemoval({
+      link,
+      title: t('appointments.delete.title', { name: clientName }),
+      deletionMessage: t('appointments.delete.message', { time: formatDateTime(start_at) }),
     });
-    if (!isConfirmed) return false;
+    if (!removal) return false;
     return runAction(() =>
-      store.write((writer) => writer.deleteRows(appointments, [appointment.id])),
+      store.write(async (writer) => {
+        await removePayment(writer, link, removal.keepsAsCredit);
+        await writer.deleteRows(appointments, [id]);
+      }),
     );
   };
 }

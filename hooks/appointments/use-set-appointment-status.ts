@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { isOpenStatus } from '@/lib/appointments/status';
+import { removePayment } from '@/lib/balances/payments';
 import { appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';
 
 import { useConfirmOverlap } from './use-confirm-overlap';
@@ -17,18 +19,35 @@ export function useSetAppointmentStatus(): SetStatus {
   const { store } = useWorkspace();
   const runAction = useRunAction();
   const confirmOverlap = useConfirmOverlap();
+  const confirmRemoval = useConfirmChargeRemoval();
 
-  const writeStatus = (id: string, status: AppointmentStatus): Promise<boolean> =>
-    runAction(() => store.write((writer) => writer.updateRow(appointments, id, { status })));
+  function restoreStatus({ id, status, fee_minor }: AppointmentSummary): Promise<boolean> {
+    return runAction(() =>
+      store.write((writer) => writer.updateRow(appointments, id, { status, fee_minor })),
+    );
+  }
 
   return async (appointment, status) => {
-    const { id, status: previousStatus } = appointment;
-    const isReopening = isOpenStatus(status) && !isOpenStatus(previousStatus);
+    const { id, clientName } = appointment;
+    const isReopening = isOpenStatus(status) && !isOpenStatus(appointment.status);
     if (isReopening && !(await confirmOverlap(appointment, id))) return false;
-    if (!(await writeStatus(id, status))) return false;
+    const link = { appointment_id: id };
+    const title = t('balances.removal.statusTitle', { name: clientName });
+    const removal = await confirmRemoval({ link, title });
+    if (!removal) return false;
+
+    const isChanged = await runAction(() =>
+      store.write(async (writer) => {
+        await writer.updateRow(appointments, id, { status, fee_minor: 0 });
+        await removePayment(writer, link, removal.keepsAsCredit);
+      }),
+    );
+    if (!isChanged) return false;
+    const undoAction = { label: t('common.undo'), onPress: () => void restoreStatus(appointment) };
     showSnackbar({
       text: t(`appointments.statusChanged.${status}`),
-      action: { label: t('common.undo'), onPress: () => void writeStatus(id, previousStatus) },
+      // Undo could not restore the payment, whose removal the owner has just confirmed.
+      action: removal.hasSettlement ? undefined : undoAction,
     });
     return true;
   };

@@ -9,8 +9,15 @@ export interface ConfirmationOptions {
   isDestructive?: boolean;
 }
 
-interface Confirmation extends ConfirmationOptions {
-  resolve: (isConfirmed: boolean) => void;
+interface Question extends ConfirmationOptions {
+  /** Adds a second way to proceed. */
+  alternativeLabel?: string;
+}
+
+type Answer = 'confirm' | 'alternative' | 'cancel';
+
+interface Confirmation extends Question {
+  resolve: (answer: Answer) => void;
 }
 
 export const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
@@ -18,15 +25,19 @@ export const useConfirmationStore = create<{ confirmation: Confirmation | null }
 }));
 
 /** Opens the confirmation dialog, and resolves with the owner's answer. */
-export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+export function requestAnswer(question: Question): Promise<Answer> {
   Keyboard.dismiss();
-  resolveConfirmation(false);
+  resolveConfirmation('cancel');
   return new Promise((resolve) => {
-    useConfirmationStore.setState({ confirmation: { ...options, resolve } });
+    useConfirmationStore.setState({ confirmation: { ...question, resolve } });
   });
 }
 
-export function resolveConfirmation(isConfirmed: boolean): void {
-  useConfirmationStore.getState().confirmation?.resolve(isConfirmed);
+export async function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+  return (await requestAnswer(options)) === 'confirm';
+}
+
+export function resolveConfirmation(answer: Answer): void {
+  useConfirmationStore.getState().confirmation?.resolve(answer);
   useConfirmationStore.setState({ confirmation: null });
 }

@@ -1,3 +1,4 @@
+import { reassignAppointmentPayment } from '@/lib/balances/checkout';
 import { findRow } from '@/lib/db/find-row';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
@@ -40,6 +41,9 @@ export async function saveAppointment(
     if (conflict) {
       throw new UserFacingError(t('appointments.overlapError', { name: conflict.clientName }));
     }
+  }
+  if (previous && previous.client_id !== input.client_id) {
+    await reassignAppointmentPayment(writer, previous.id, input.client_id);
   }
   return writer.saveRow(appointments, appointmentId, input);
 }

@@ -97,7 +97,7 @@ describe('balance', () => {
     await insertAppointment({ status: 'completed', client_id: debtor.id });
     await settleAmount(2000);
 
-    const rows = await db.select().from(clients).where(matchClientsWithDebt(db, clients.id));
+    const rows = await db.select().from(clients).where(matchClientsWithDebt(clients.id));
 
     expect(rows).toMatchObject([{ name: 'Ben' }]);
   });

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
@@ -35,21 +35,21 @@ export function findBalance(
 }
 
 /** Matches a `clientId` that has debt in any currency. */
-export function matchClientsWithDebt(db: Db, clientId: SQLWrapper): SQL {
-  const debtorIds = db
-    .select({ client_id: clientBalances.client_id })
-    .from(clientBalances)
-    .where(and(IS_NONZERO, gt(clientBalances.balance_minor, 0)));
-  return inArray(clientId, debtorIds);
+export function matchClientsWithDebt(clientId: SQLWrapper): SQL {
+  return sql`${clientId} in (
+    select client_id from ${clientBalances} where ${IS_NONZERO} and balance_minor > 0
+  )`;
 }
 
-/** Returns everything that the client was ever charged in `currency`, paid or not. */
-export async function sumCharges(db: Db, clientId: string, currency: string): Promise<number> {
-  const { client_id, kind, amount_minor } = ledgerEntries;
-  const row = await db
-    .select({ totalMinor: sql<number | null>`sum(${amount_minor})` })
+/** Sums everything that the client was ever charged, paid or not. */
+export function sumChargesByCurrency(
+  db: Db,
+  clientId: string,
+): Promise<{ currency: string; amountMinor: number }[]> {
+  const { client_id, currency, kind, amount_minor } = ledgerEntries;
+  return db
+    .select({ currency, amountMinor: sql<number>`sum(${amount_minor})` })
     .from(ledgerEntries)
-    .where(and(eq(client_id, clientId), eq(ledgerEntries.currency, currency), ne(kind, 'payment')))
-    .get();
-  return row?.totalMinor ?? 0;
+    .where(and(eq(client_id, clientId), ne(kind, 'payment')))
+    .groupBy(currency);
 }

@@ -1,10 +1,11 @@
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import { transactions } from '@/lib/db/schema/finance';
 import type { UsedMaterial } from '@/lib/db/schema/stock';
 import { getProfile } from '@/lib/profile/profile';
 import type { Writer } from '@/lib/sync/writer';
 import { toWallClock } from '@/lib/time/zoned-time';
 
-import { listLinkedTransactions, type Payment, savePayment } from './payments';
+import { listLinkedTransactions, type Payment, removePayment, savePayment } from './payments';
 
 export interface CheckoutInput {
   materials: UsedMaterial[];
@@ -44,6 +45,13 @@ export async function checkOutAppointment(
   await saveAppointmentPayment(writer, appointment, payment);
 }
 
+/** Restores the status and materials that `appointment` had before checkout, and deletes its payment. */
+export async function undoCheckout(writer: Writer, appointment: Appointment): Promise<void> {
+  const { id, status, materials } = appointment;
+  await writer.updateRow(appointments, id, { status, materials });
+  await removePayment(writer, { appointment_id: id }, false);
+}
+
 /** Sets the fee of a no-show or a cancelled appointment. */
 export async function chargeAppointmentFee(
   writer: Writer,
@@ -52,4 +60,24 @@ export async function chargeAppointmentFee(
 ): Promise<void> {
   const appointment = await writer.updateRow(appointments, appointmentId, { fee_minor });
   await saveAppointmentPayment(writer, appointment, payment);
+}
+
+export async function waiveAppointmentFee(
+  writer: Writer,
+  appointmentId: string,
+  keepsPaymentAsCredit: boolean,
+): Promise<void> {
+  await writer.updateRow(appointments, appointmentId, { fee_minor: 0 });
+  await removePayment(writer, { appointment_id: appointmentId }, keepsPaymentAsCredit);
+}
+
+/** Moves the appointment's payment to its client, after an edit that changed the client. */
+export async function reassignAppointmentPayment(
+  writer: Writer,
+  appointmentId: string,
+  clientId: string,
+): Promise<void> {
+  for (const { id } of await listLinkedTransactions(writer.db, { appointment_id: appointmentId })) {
+    await writer.updateRow(transactions, id, { client_id: clientId });
+  }
 }

@@ -30,10 +30,12 @@ const ENTRY_DETAIL = sql<string>`coalesce(
   ''
 )`;
 
+export function getFeeTitle(status: AppointmentStatus | null): string {
+  return t(status === 'no_show' ? 'balances.fee.no_show' : 'balances.fee.cancelled');
+}
+
 function getEntryTitle(entry: LedgerEntry, status: AppointmentStatus | null): string {
-  if (entry.kind === 'fee') {
-    return t(status === 'no_show' ? 'balances.fee.no_show' : 'balances.fee.cancelled');
-  }
+  if (entry.kind === 'fee') return getFeeTitle(status);
   const isRefund = entry.kind === 'payment' && entry.amount_minor > 0;
   return t(`balances.entryKinds.${isRefund ? 'refund' : entry.kind}`);
 }

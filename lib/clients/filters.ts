@@ -1,6 +1,7 @@
 import { eq, type SQL, type Table } from 'drizzle-orm';
 import type { ParseKeys } from 'i18next';
 
+import { BALANCE_TABLES, matchClientsWithDebt } from '@/lib/balances/balances';
 import { clients } from '@/lib/db/schema/clients';
 
 export interface ClientFilter {
@@ -21,5 +22,16 @@ export const ARCHIVED_CLIENTS_FILTER: ClientFilter = {
   condition: eq(clients.archived, true),
 };
 
+/** Includes archived clients, because archiving does not cancel a debt. */
+const DEBTORS_FILTER: ClientFilter = {
+  labelKey: 'balances.owesFilter',
+  condition: matchClientsWithDebt(clients.id),
+  tables: BALANCE_TABLES,
+};
+
 /** The chips above the client list, in order. */
-export const CLIENT_FILTERS: ClientFilter[] = [ACTIVE_CLIENTS_FILTER, ARCHIVED_CLIENTS_FILTER];
+export const CLIENT_FILTERS: ClientFilter[] = [
+  ACTIVE_CLIENTS_FILTER,
+  DEBTORS_FILTER,
+  ARCHIVED_CLIENTS_FILTER,
+];

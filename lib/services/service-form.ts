@@ -3,11 +3,16 @@ import { z } from 'zod';
 import type { Service } from '@/lib/db/schema/services';
 import { createAmountField, createIntegerField, nameField } from '@/lib/forms/fields';
 import { formatAmountInput } from '@/lib/money/amount-text';
+import {
+  buildMaterialFormValues,
+  createMaterialsSchema,
+  type MaterialsForm,
+} from '@/lib/stock/materials-form';
 
 export const MIN_DURATION_MIN = 5;
 const MAX_SERVICE_DURATION_MIN = 720;
 
-export interface ServiceFormValues {
+export interface ServiceFormValues extends MaterialsForm {
   name: string;
   price: string;
   currency: string;
@@ -17,7 +22,7 @@ export interface ServiceFormValues {
 
 export type ServiceInput = Pick<
   Service,
-  'name' | 'price_minor' | 'currency' | 'duration_min' | 'color'
+  'name' | 'price_minor' | 'currency' | 'duration_min' | 'color' | 'materials'
 >;
 
 export function buildServiceFormValues(service: Service, locale: string): ServiceFormValues {
@@ -27,6 +32,7 @@ export function buildServiceFormValues(service: Service, locale: string): Servic
     currency: service.currency,
     duration_min: String(service.duration_min),
     color: service.color,
+    materials: buildMaterialFormValues(service.materials, locale),
   };
 }
 
@@ -41,6 +47,11 @@ export function createServiceSchema(
       currency: z.string(),
       duration_min: createIntegerField(MIN_DURATION_MIN, MAX_SERVICE_DURATION_MIN),
       color: z.string(),
+      materials: createMaterialsSchema(locale),
     })
-    .transform(({ price, ...values }) => ({ ...values, price_minor: price }));
+    .transform(({ price, materials, ...values }) => ({
+      ...values,
+      price_minor: price,
+      materials: materials.map(({ product_id, qty }) => ({ product_id, qty })),
+    }));
 }

@@ -54,7 +54,7 @@ function buildDocumentMovements(document: StockDocument): NewMovement[] {
     date: document.date,
     occurred_at: document.created_at,
     qty_milli: toMilli(line.qty),
-    value_minor: line.value_minor,
+    value_minor: line.value_minor ?? null,
     total_minor: line.total_minor,
     currency: document.currency,
   }));

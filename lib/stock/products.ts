@@ -1,5 +1,5 @@
 import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { invariant, sortBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
@@ -14,6 +14,7 @@ import { EMPTY_STOCK, type StockState } from './valuation';
 
 export interface StockedProduct extends Product, StockState {
   hasMovements: boolean;
+  normalizedName: string;
 }
 
 export type StockWarning = 'negative' | 'out' | 'low';
@@ -36,21 +37,45 @@ function matchLatestMovement(db: Db, date?: PlainDate): SQL {
   return sql`${stockMovements}.rowid = ${latestRowId}`;
 }
 
-/** Returns every product by name, archived ones included, with its stock at the end of `date`. */
-export async function listProducts(db: Db, date?: PlainDate): Promise<StockedProduct[]> {
+async function selectProducts(db: Db, filter?: SQL, date?: PlainDate): Promise<StockedProduct[]> {
   const rows = await db
     .select({ product: products, state: STOCK_STATE_COLUMNS })
     .from(products)
-    .leftJoin(stockMovements, matchLatestMovement(db, date));
-  const namedRows = rows.map((row) => ({ ...row, sortKey: normalizeText(row.product.name) }));
-  return sortBy(namedRows, ['sortKey']).map(({ product, state }) => ({
+    .leftJoin(stockMovements, matchLatestMovement(db, date))
+    .where(filter);
+  return rows.map(({ product, state }) => ({
     ...product,
     ...(state ?? EMPTY_STOCK),
     hasMovements: state !== null,
+    normalizedName: normalizeText(product.name),
   }));
 }
 
+/** Returns every product by name, archived ones included, with its stock at the end of `date`. */
+export async function listProducts(db: Db, date?: PlainDate): Promise<StockedProduct[]> {
+  return sortBy(await selectProducts(db, undefined, date), ['normalizedName']);
+}
+
+/** Products are archived and never deleted, so a known `productId` always has a row. */
+export async function getProduct(db: Db, productId: string): Promise<StockedProduct> {
+  const [product] = await selectProducts(db, eq(products.id, productId));
+  invariant(product, `products has no row with id ${productId}`);
+  return product;
+}
+
+export function searchProducts(
+  allProducts: StockedProduct[],
+  { query, isArchived }: { query: string; isArchived: boolean },
+): StockedProduct[] {
+  const terms = normalizeText(query).split(' ');
+  return allProducts.filter(
+    ({ archived, normalizedName }) =>
+      archived === isArchived && terms.every((term) => normalizedName.includes(term)),
+  );
+}
+
 export function getStockWarning(product: StockedProduct): StockWarning | null {
+  if (product.archived) return null;
   if (product.stock_qty_milli < 0) return 'negative';
   if (product.low_stock_qty === null) return null;
   if (product.stock_qty_milli === 0) return 'out';

@@ -22,10 +22,10 @@ export function fromMilli(qtyMilli: number): string {
   return new Big(qtyMilli).div(MILLI_PER_UNIT).toFixed();
 }
 
-/** Returns `amountMinor × partMilli ÷ wholeMilli`, rounded once, or 0 when `wholeMilli` is 0. */
-export function prorateAmount(amountMinor: number, partMilli: number, wholeMilli: number): number {
-  if (wholeMilli === 0) return 0;
-  return divideRounded(BigInt(amountMinor) * BigInt(partMilli), BigInt(wholeMilli));
+/** Returns `amountMinor × part ÷ whole`, rounded once, or 0 when `whole` is 0. */
+export function prorateAmount(amountMinor: number, part: number, whole: number): number {
+  if (whole === 0) return 0;
+  return divideRounded(BigInt(amountMinor) * BigInt(part), BigInt(whole));
 }
 
 /** Parses the text of a quantity into the API's decimal string. */
@@ -45,6 +45,11 @@ export function createQuantityField(
     .refine((qty) => qty.lte(MAX_QTY), t('stock.quantityErrors.tooLarge'))
     .refine((qty) => sign !== 'positive' || qty.gt(0), t('stock.quantityErrors.notPositive'))
     .transform((qty) => qty.toFixed());
+}
+
+/** Returns the decimal string of a valid positive quantity, or else null. */
+export function parseQuantity(text: string, locale: string): string | null {
+  return createQuantityField(locale).safeParse(text).data ?? null;
 }
 
 export function formatQuantityInput(qtyMilli: number, locale: string): string {

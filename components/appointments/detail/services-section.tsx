@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddSaleButton } from '@/components/stock/add-sale-button';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
@@ -23,6 +24,7 @@ export function ServicesSection({
         <ServiceLines appointment={appointment} />
         <Divider />
         <Row gap="sm">
+          <AddSaleButton appointment={appointment} />
           <Row fill gap="sm" justify="flex-end">
             <Text color="secondaryText">{t('common.total')}</Text>
             <Text variant="section" tabular>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChargeButton } from '@/components/balances/charge-button';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
 import { useSetAppointmentStatus } from '@/hooks/appointments/use-set-appointment-status';
@@ -23,11 +24,7 @@ export function StatusActions({ appointment }: { appointment: AppointmentSummary
   }
   return (
     <>
-      <Button
-        icon="check"
-        label={t('appointments.complete')}
-        onPress={() => setStatus(appointment, 'completed')}
-      />
+      <ChargeButton appointment={appointment} icon="check" label={t('appointments.complete')} />
       <Row gap="sm">
         <Button
           fill

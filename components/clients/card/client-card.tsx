@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/card';
+import { ClientBalance } from '@/components/balances/client-balance';
+import { Card, Divider } from '@/components/ui/card';
 import { ScreenContent } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import type { Client } from '@/lib/db/schema/clients';
@@ -15,6 +16,8 @@ export function ClientCard({ client }: { client: Client }): ReactElement {
       <Column gap="sm">
         <ClientProfile client={client} />
         <Card>
+          <ClientBalance clientId={client.id} showsStatementButton />
+          <Divider />
           <ClientStats client={client} />
         </Card>
         <ClientHistory client={client} />

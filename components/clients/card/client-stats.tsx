@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SpentStat } from '@/components/balances/spent-stat';
 import { Row } from '@/components/ui/stack';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { countClientAppointments } from '@/lib/clients/visits';
@@ -19,6 +20,7 @@ export function ClientStats({ client }: { client: Client }): ReactElement {
   return (
     <Row align="stretch">
       <ClientStat isFirst label={t('clients.card.visits')} value={counts?.visitCount} />
+      <SpentStat clientId={client.id} />
       <ClientStat label={t('clients.card.noShows')} value={counts?.noShowCount} />
     </Row>
   );

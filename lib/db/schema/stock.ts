@@ -7,9 +7,9 @@ type ApiDocument = ApiSchemas['PullResponse.DocumentRow'];
 export type DocumentKind = ApiDocument['kind'];
 export type AdjustmentReason = NonNullable<ApiDocument['adjustment_reason']>;
 export type MovementKind = 'sale' | 'purchase' | 'material' | AdjustmentReason;
-export type ProductIcon = ApiSchemas['PullResponse.ProductRow']['icon'];
+export type ProductIcon = NonNullable<ApiSchemas['PullResponse.ProductRow']['icon']>;
 export type Material = ApiSchemas['PullResponse.Material'];
-export type UsedMaterial = ApiSchemas['PullResponse.UsedMaterial'];
+export type UsedMaterial = Required<ApiSchemas['PullResponse.UsedMaterial']>;
 export type DocumentLine = ApiSchemas['PullResponse.DocumentLine'];
 
 export const products = sqliteTable('products', {

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AccountField } from '@/components/finance/account-field';
+import { Row } from '@/components/ui/stack';
+import { FormAmountField } from '@/components/ui/text-field';
+import { useSuggestedAmount } from '@/hooks/balances/use-suggested-amount';
+import { useDeviceSetting } from '@/hooks/use-device-setting';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import type { PaymentForm } from '@/lib/balances/payment-form';
+import type { Account } from '@/lib/db/schema/finance';
+import { exchangeRates } from '@/lib/db/schema/rates';
+import { LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
+import { formatAmountInput } from '@/lib/money/amount-text';
+import { loadConverter } from '@/lib/rates/converter';
+import type { PlainDate } from '@/lib/time/plain-date';
+
+interface ConversionProps {
+  /** Null while the typed amount is invalid. */
+  paidMinor: number | null;
+  currency: string;
+  date: PlainDate;
+}
+
+function AccountAmountField(props: ConversionProps & { accountCurrency: string }): ReactElement {
+  const { paidMinor, currency, date, accountCurrency } = props;
+  const { t } = useTranslation();
+  const { locale } = useFormatter();
+  const { control } = useFormContext<PaymentForm>();
+  const { data: convert } = useLocalQuery({
+    key: ['paymentConverter', accountCurrency, date],
+    tables: [exchangeRates],
+    read: (db) => loadConverter(db, accountCurrency, { startDate: date, endDate: date }),
+  });
+  const convertedMinor = paidMinor && convert?.(paidMinor, currency, date);
+  useSuggestedAmount(
+    'payment.account_amount',
+    convertedMinor ? formatAmountInput(convertedMinor, accountCurrency, locale) : '',
+  );
+  return (
+    <FormAmountField
+      control={control}
+      name="payment.account_amount"
+      label={t('balances.payment.accountAmount', { currency: accountCurrency })}
+      hint={t('balances.payment.accountAmountHint', { currency: accountCurrency })}
+      currency={accountCurrency}
+    />
+  );
+}
+
+/** An account in another currency also asks for the amount in that currency. */
+export function AmountAndAccountFields({
+  isAmountFixed,
+  ...conversion
+}: ConversionProps & { isAmountFixed?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<PaymentForm>();
+  const { field, fieldState } = useController({ control, name: 'payment.account_id' });
+  const accountCurrency = useWatch({ control, name: 'payment.account_currency' });
+  const [, setLastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID);
+
+  function selectAccount(account: Account): void {
+    if (account.currency !== accountCurrency) setValue('payment.account_amount', '');
+    setValue('payment.account_currency', account.currency);
+    field.onChange(account.id);
+    setLastAccountId(account.id);
+  }
+
+  return (
+    <>
+      <Row gap="sm" align="flex-start">
+        {!isAmountFixed && (
+          <FormAmountField
+            fill
+            control={control}
+            name="payment.amount"
+            label={t('balances.payment.amount')}
+            currency={conversion.currency}
+          />
+        )}
+        <AccountField
+          fill
+          accountId={field.value}
+          onChange={selectAccount}
+          error={fieldState.error?.message}
+        />
+      </Row>
+      {accountCurrency !== conversion.currency && (
+        <AccountAmountField {...conversion} accountCurrency={accountCurrency} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/ui/query-view';
+import { Sheet } from '@/components/ui/sheet';
+import { Skeleton } from '@/components/ui/skeleton';
+import { RADIUS } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import { useRelativeDate } from '@/hooks/use-relative-date';
+import type { AppointmentSummary } from '@/lib/appointments/queries';
+import { canChargeFee } from '@/lib/balances/appointment-postings';
+import { loadPaymentContext, PAYMENT_CONTEXT_TABLES } from '@/lib/balances/payment-context';
+import { getFeeTitle } from '@/lib/balances/statement';
+import { toWallClock } from '@/lib/time/zoned-time';
+
+import { CheckoutForm } from './checkout-form';
+import { FeeForm } from './fee-form';
+
+const FORM_SKELETON_HEIGHT = 380;
+
+interface AppointmentChargeSheetProps {
+  appointment: AppointmentSummary;
+  onDismiss: () => void;
+}
+
+/** Charges the fee of a no-show or a cancellation, or else checks the appointment out. */
+export function AppointmentChargeSheet({
+  appointment,
+  onDismiss,
+}: AppointmentChargeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWallTime, timeZone } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
+  const query = useLocalQuery({
+    key: ['paymentContext', appointment.id],
+    tables: PAYMENT_CONTEXT_TABLES,
+    read: (db) => loadPaymentContext(db, { appointment_id: appointment.id }),
+  });
+  const { date, time } = toWallClock(appointment.start_at, timeZone);
+  const isFee = canChargeFee(appointment);
+  const Form = isFee ? FeeForm : CheckoutForm;
+
+  return (
+    <Sheet
+      title={isFee ? getFeeTitle(appointment.status) : t('balances.checkout.title')}
+      subtitle={`${appointment.clientName} · ${formatRelativeDate(date)}, ${formatWallTime(time)}`}
+      onDismiss={onDismiss}
+    >
+      <QueryView
+        query={query}
+        skeleton={<Skeleton width="100%" height={FORM_SKELETON_HEIGHT} radius={RADIUS.card} />}
+      >
+        {(context) => <Form appointment={appointment} context={context} onSaved={onDismiss} />}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice } from '@/components/ui/banner';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useSuggestedAmount } from '@/hooks/balances/use-suggested-amount';
+import { useFormatter } from '@/hooks/use-formatter';
+import {
+  getAmountDue,
+  getPaidAmount,
+  getTipAmount,
+  type PaymentForm,
+  type PaymentTerms,
+} from '@/lib/balances/payment-form';
+import { formatAmountInput } from '@/lib/money/amount-text';
+import type { PlainDate } from '@/lib/time/plain-date';
+
+import { AmountAndAccountFields } from './amount-and-account-fields';
+import { BalanceOutcome } from './balance-outcome';
+import { ExcessField } from './excess-field';
+
+const TIMINGS = ['now', 'later'] as const;
+
+interface PaymentFieldsProps {
+  terms: PaymentTerms;
+  clientId: string | null;
+  date: PlainDate;
+}
+
+/** Asks what is paid now for a charge. It needs a FormProvider whose values are a PaymentForm. */
+export function PaymentFields({ terms, clientId, date }: PaymentFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, locale } = useFormatter();
+  const { control, setValue } = useFormContext<PaymentForm>();
+  const values = useWatch({ control, name: 'payment' });
+  const { currency, totalMinor } = terms;
+  const dueMinor = getAmountDue(terms);
+  useSuggestedAmount('payment.amount', formatAmountInput(dueMinor, currency, locale));
+
+  const paidMinor = getPaidAmount(values, terms, locale);
+  const conversion = { paidMinor, currency, date };
+  if (!clientId) return <AmountAndAccountFields {...conversion} isAmountFixed />;
+
+  const priorBalanceMinor = terms.priorBalanceMinor ?? 0;
+  const excessMinor = (paidMinor ?? 0) - totalMinor;
+  const balanceMinor = priorBalanceMinor - excessMinor + getTipAmount(values, excessMinor);
+  const creditText = formatMoney(totalMinor - dueMinor, currency);
+  return (
+    <>
+      {dueMinor < totalMinor && (
+        <InlineNotice
+          color="primary"
+          icon="wallet-outline"
+          title={t('balances.payment.creditApplied', { amount: creditText })}
+        />
+      )}
+      <SegmentedControl
+        options={TIMINGS.map((value) => ({ value, label: t(`balances.payment.${value}`) }))}
+        value={values.timing}
+        onChange={(timing) => setValue('payment.timing', timing, { shouldDirty: true })}
+      />
+      {values.timing === 'now' && <AmountAndAccountFields {...conversion} />}
+      {excessMinor > 0 && (
+        <ExcessField
+          amountText={formatMoney(excessMinor, currency)}
+          hasPriorDebt={priorBalanceMinor > 0}
+        />
+      )}
+      <BalanceOutcome
+        clientId={clientId}
+        balanceMinor={balanceMinor}
+        currency={currency}
+        isPaidInFull={totalMinor > 0 && excessMinor >= 0 && balanceMinor <= 0}
+      />
+    </>
+  );
+}

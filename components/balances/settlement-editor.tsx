@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/card';
+import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
+import { FormDateTimeField } from '@/components/ui/date-time-field';
+import { EditorScreen } from '@/components/ui/editor-screen';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { FormSelectField } from '@/components/ui/select-field';
+import { Row } from '@/components/ui/stack';
+import { FormTextField } from '@/components/ui/text-field';
+import {
+  type SettlementEditorOptions,
+  useSettlementEditor,
+} from '@/hooks/balances/use-settlement-editor';
+import { useSuggestedAmount } from '@/hooks/balances/use-suggested-amount';
+import { useFormatter } from '@/hooks/use-formatter';
+import { DIRECTION_SIGNS, type SettlementFormValues } from '@/lib/balances/settlement-form';
+import { parseAmount } from '@/lib/money/amount-text';
+
+import { AmountAndAccountFields } from './amount-and-account-fields';
+import { BalanceAmount } from './balance-amount';
+import { BalanceOutcome } from './balance-outcome';
+import { DeleteSettlementButton } from './delete-settlement-button';
+
+const DIRECTIONS = ['payment', 'refund'] as const;
+
+interface SettlementFieldsProps {
+  priorBalanceMinor: number;
+  suggestedAmount: string;
+}
+
+function SettlementFields(props: SettlementFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useFormatter();
+  const { control, setValue } = useFormContext<SettlementFormValues>();
+  const [direction, clientId, currency, date, amount] = useWatch({
+    control,
+    name: ['direction', 'client_id', 'currency', 'date', 'payment.amount'],
+  });
+  const paidMinor = parseAmount(amount, currency, locale).amountMinor;
+  const balanceMinor = props.priorBalanceMinor - DIRECTION_SIGNS[direction] * (paidMinor ?? 0);
+  useSuggestedAmount('payment.amount', props.suggestedAmount);
+  return (
+    <Card>
+      <SegmentedControl
+        options={DIRECTIONS.map((value) => ({ value, label: t(`balances.entryKinds.${value}`) }))}
+        value={direction}
+        onChange={(value) => setValue('direction', value, { shouldDirty: true })}
+      />
+      <AmountAndAccountFields paidMinor={paidMinor} currency={currency} date={date} />
+      <BalanceOutcome clientId={clientId} balanceMinor={balanceMinor} currency={currency} />
+    </Card>
+  );
+}
+
+export function SettlementEditor({
+  title,
+  ...options
+}: SettlementEditorOptions & { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const { priorBalanceMinor, suggestedAmount, ...editor } = useSettlementEditor(options);
+  const { control } = editor.form;
+  const currency = useWatch({ control, name: 'currency' });
+  return (
+    <EditorScreen title={title} editor={editor}>
+      {!options.savedSettlement && (
+        <Card>
+          <BalanceAmount balanceMinor={priorBalanceMinor} currency={currency} />
+        </Card>
+      )}
+      <SettlementFields priorBalanceMinor={priorBalanceMinor} suggestedAmount={suggestedAmount} />
+      <Section title={t('common.details')}>
+        <Card>
+          <Row gap="sm" align="flex-start">
+            <FormDateTimeField
+              fill
+              control={control}
+              name="date"
+              mode="date"
+              label={t('common.date')}
+            />
+            <FormSelectField
+              fill
+              control={control}
+              name="currency"
+              label={t('balances.settle.currency')}
+              options={CURRENCY_OPTIONS}
+            />
+          </Row>
+          <FormTextField control={control} name="note" label={t('common.note')} />
+        </Card>
+      </Section>
+      {options.savedSettlement && (
+        <DeleteSettlementButton settlement={options.savedSettlement} onDeleted={editor.close} />
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { PaymentFields } from '@/components/balances/payment-fields';
+import { Card } from '@/components/ui/card';
+import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
+import { FormDateTimeField } from '@/components/ui/date-time-field';
+import { EditorScreen } from '@/components/ui/editor-screen';
+import { Section } from '@/components/ui/section';
+import { FormSelectField } from '@/components/ui/select-field';
+import { Row } from '@/components/ui/stack';
+import { FormTextField } from '@/components/ui/text-field';
+import { type DocumentEditorOptions, useDocumentEditor } from '@/hooks/stock/use-document-editor';
+import { useFormatter } from '@/hooks/use-formatter';
+import { buildDocumentTerms } from '@/lib/stock/document-form';
+
+import { LinesSection } from './lines-section';
+import { SaleClientField } from './sale-client-field';
+
+export function DocumentEditor({
+  title,
+  ...options
+}: DocumentEditorOptions & { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, locale } = useFormatter();
+  const editor = useDocumentEditor(options);
+  const { control } = editor.form;
+  const [client_id, currency, date, lines] = useWatch({
+    control,
+    name: ['client_id', 'currency', 'date', 'lines'],
+  });
+  const terms = buildDocumentTerms({ client_id, currency, lines }, options.context, locale);
+  const isSale = options.kind === 'sale';
+
+  return (
+    <EditorScreen title={title} editor={editor}>
+      <Section title={t('common.details')}>
+        <Card>
+          {isSale ? (
+            <SaleClientField />
+          ) : (
+            <FormTextField
+              control={control}
+              name="supplier_name"
+              label={t('stock.documents.supplier')}
+              placeholder={t('stock.optional')}
+              autoCapitalize="words"
+            />
+          )}
+          <Row gap="sm" align="flex-start">
+            <FormDateTimeField
+              fill
+              control={control}
+              name="date"
+              mode="date"
+              label={t('common.date')}
+            />
+            <FormSelectField
+              fill
+              control={control}
+              name="currency"
+              label={t('common.currency')}
+              options={CURRENCY_OPTIONS}
+            />
+          </Row>
+        </Card>
+      </Section>
+      <LinesSection
+        totalText={formatMoney(terms.totalMinor, currency)}
+        savedSale={isSale ? options.context.savedDocument : null}
+      />
+      <Section title={t('balances.payment.title')}>
+        <Card>
+          <PaymentFields terms={terms} clientId={client_id} date={date} />
+        </Card>
+      </Section>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { showSnackbar } from '@/hooks/feedback/snackbar-store';
+import { type SaveForm, useSaveForm } from '@/hooks/forms/use-save-form';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useRunAction } from '@/hooks/use-run-action';
+import { useWorkspace } from '@/hooks/use-workspace';
+import type { AppointmentSummary } from '@/lib/appointments/queries';
+import { checkOutAppointment, type CheckoutInput, undoCheckout } from '@/lib/balances/checkout';
+import {
+  buildAppointmentTerms,
+  type CheckoutFormValues,
+  createCheckoutSchema,
+} from '@/lib/balances/checkout-form';
+import type { PaymentContext } from '@/lib/balances/payment-context';
+import type { PaymentTerms } from '@/lib/balances/payment-form';
+import { buildMaterialFormValues, listCheckoutMaterials } from '@/lib/stock/materials-form';
+
+import { useBuildPaymentValues } from './use-build-payment-values';
+
+export function useCheckoutForm(
+  appointment: AppointmentSummary,
+  context: PaymentContext,
+  onSaved: () => void,
+): SaveForm<CheckoutFormValues, CheckoutInput> & { terms: PaymentTerms } {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const { locale } = useFormatter();
+  const runAction = useRunAction();
+  const buildPaymentValues = useBuildPaymentValues(context.accounts);
+  const terms = buildAppointmentTerms(appointment, appointment.price_minor, context);
+  const isCorrection = appointment.status === 'completed';
+
+  function offerUndo(): void {
+    showSnackbar({
+      text: t('appointments.statusChanged.completed'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => runAction(() => store.write((writer) => undoCheckout(writer, appointment))),
+      },
+    });
+  }
+
+  const saveForm = useSaveForm({
+    schema: (values: CheckoutFormValues) => createCheckoutSchema(values, terms, locale),
+    defaultValues: {
+      materials: buildMaterialFormValues(listCheckoutMaterials(appointment), locale),
+      payment: buildPaymentValues(terms, isCorrection ? context.linkedPayment : undefined),
+    },
+    async onSave(input) {
+      await store.write((writer) => checkOutAppointment(writer, appointment.id, input));
+      onSaved();
+      if (!isCorrection) offerUndo();
+    },
+  });
+  return { ...saveForm, terms };
+}
