@@ -34,6 +34,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     fileSharing,
     generateId: randomUUID,
     getDeviceLocale,
+    googleDriveUrl: 'https://www.googleapis.com',
     homeWidget: createHomeWidget(),
     imageFiles,
     imagePicker,

@@ -11,6 +11,8 @@ import { createFakePorts } from './fakes';
 import { browserNetwork, getBrowserLocale } from './preview/browser-ports';
 import { PreviewDateTimePicker } from './preview/preview-date-time-picker';
 
+// The test server serves the exported preview and the API from one origin.
+const apiUrl = __DEV__ ? buildDevApiUrl(location.hostname) : location.origin;
 const fakePorts = createFakePorts();
 fakePorts.imageFiles.base64ByPath = localStorage;
 
@@ -20,13 +22,13 @@ window.configureFakePorts?.(fakePorts);
 
 registerApp({
   ...fakePorts,
-  // The test server serves the exported preview and the API from one origin.
-  apiUrl: __DEV__ ? buildDevApiUrl(location.hostname) : location.origin,
+  apiUrl,
   appLifecycle,
   databaseFiles,
   DateTimePicker: PreviewDateTimePicker,
   deepLinkPrefixes: [],
   getDeviceLocale: getBrowserLocale,
+  googleDriveUrl: `${apiUrl}/dev/google`,
   network: browserNetwork,
   secureStorage: AsyncStorage,
   settingsStorage: AsyncStorage,

@@ -40,7 +40,7 @@ export function createFakePorts() {
     settingsStorage: new MemoryStorage(),
     smsComposer: new FakeSmsComposer(),
     systemActions: new FakeSystemActions(),
-  } satisfies Omit<Ports, 'apiUrl' | 'databaseFiles'>;
+  } satisfies Omit<Ports, 'apiUrl' | 'databaseFiles' | 'googleDriveUrl'>;
 }
 
 export type FakePorts = ReturnType<typeof createFakePorts>;

@@ -28,7 +28,7 @@ export function createTestPorts(
   apiUrl: string,
   databaseFiles: DatabaseFiles = memoryDatabaseFiles,
 ): FakePorts & Ports {
-  return { ...createFakePorts(), apiUrl, databaseFiles };
+  return { ...createFakePorts(), googleDriveUrl: `${apiUrl}/dev/google`, apiUrl, databaseFiles };
 }
 
 /** Signs in to `account` with an empty database. The device syncs only when a test tells it to. */

@@ -25,6 +25,10 @@ export function listAttachments(db: Db, ownerId: string): Promise<StoredAttachme
     .orderBy(attachments.created_at, sql`${attachments}.rowid`);
 }
 
+export async function countAttachments(db: Db, ownerId: string): Promise<number> {
+  return db.$count(attachments, eq(attachments.owner_id, ownerId));
+}
+
 export function listPendingUploads(db: Db): Promise<AttachmentFile[]> {
   return db.select().from(attachmentFiles).where(IS_AWAITING_UPLOAD);
 }

@@ -22,6 +22,7 @@ export interface Ports {
   fileSharing: FileSharing;
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
+  googleDriveUrl: string;
   homeWidget: HomeWidget;
   imageFiles: ImageFiles;
   imagePicker: ImagePicker;

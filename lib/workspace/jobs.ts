@@ -1,5 +1,6 @@
 import { attachmentCleanupJob } from '@/lib/attachments/local-files';
 import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
+import { driveSyncJob } from '@/lib/drive/drive-sync-job';
 import { googleTokensJob } from '@/lib/google/token-storage';
 import { integrationsJob } from '@/lib/settings/integrations';
 import { widgetJob } from '@/lib/widget/widget-job';
@@ -9,6 +10,7 @@ import type { WorkspaceJob } from './types';
 export const WORKSPACE_JOBS: WorkspaceJob[] = [
   attachmentCleanupJob,
   callerSnapshotJob,
+  driveSyncJob,
   googleTokensJob,
   integrationsJob,
   widgetJob,

@@ -1,10 +1,12 @@
 import appointments from './appointments.json';
+import attachments from './attachments.json';
 import auth from './auth.json';
 import balances from './balances.json';
 import calendar from './calendar.json';
 import calls from './calls.json';
 import clients from './clients.json';
 import common from './common.json';
+import drive from './drive.json';
 import errors from './errors.json';
 import finance from './finance.json';
 import google from './google.json';
@@ -24,12 +26,14 @@ import widget from './widget.json';
 
 export const en = {
   appointments,
+  attachments,
   auth,
   balances,
   calendar,
   calls,
   clients,
   common,
+  drive,
   errors,
   finance,
   google,
