@@ -1,9 +1,10 @@
 import { type ReactElement, useRef } from 'react';
 
+import { PhotosSection } from '@/components/attachments/photos-section';
 import { EditorScreen } from '@/components/ui/editor-screen';
+import { usePhotoDraft } from '@/hooks/attachments/use-photo-draft';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useWorkspace } from '@/hooks/use-workspace';
 import {
   type AppointmentFormValues,
   createAppointmentSchema,
@@ -32,15 +33,16 @@ export function AppointmentEditor({
   defaultValues,
   onSaved,
 }: AppointmentEditorProps): ReactElement {
-  const { store } = useWorkspace();
+  const photos = usePhotoDraft('appointment', appointmentId);
   const { locale } = useFormatter();
   const allowsOverlap = useRef(false);
   const editor = useEditorForm({
     schema: (values: AppointmentFormValues) => createAppointmentSchema(values.currency, locale),
     defaultValues,
+    hasExternalEdits: photos.isDirty,
     async onSave(input) {
       const options = { appointmentId, allowsOverlap: allowsOverlap.current };
-      onSaved(await store.write((writer) => saveAppointment(writer, input, options)));
+      onSaved(await photos.saveWithOwner((writer) => saveAppointment(writer, input, options)));
     },
   });
 
@@ -66,6 +68,7 @@ export function AppointmentEditor({
       <ClientSection isNew={!appointmentId} />
       {timeSection}
       <AppointmentDetailFields />
+      <PhotosSection collection={photos} />
     </EditorScreen>
   );
 }

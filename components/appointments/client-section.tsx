@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CallLogPicker } from '@/components/calls/call-log-picker';
 import { ClientField } from '@/components/clients/client-field';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
@@ -25,11 +26,13 @@ export function ClientSection({ isNew }: { isNew: boolean }): ReactElement {
   return (
     <Section title={t('appointments.whoSection')}>
       <Card>
-        <ClientField
-          clientId={field.value}
-          error={fieldState.error?.message}
-          onChange={selectClient}
-        />
+        <CallLogPicker onSelect={selectClient}>
+          <ClientField
+            clientId={field.value}
+            error={fieldState.error?.message}
+            onChange={selectClient}
+          />
+        </CallLogPicker>
         <ServiceChips />
       </Card>
     </Section>

@@ -13,9 +13,17 @@ export interface EditorForm<Values extends FieldValues, Output> extends SaveForm
   close: () => void;
 }
 
+interface EditorFormOptions<Values extends FieldValues, Output> extends SaveFormOptions<
+  Values,
+  Output
+> {
+  /** Whether the editor has unsaved edits outside the form's values, such as photos. */
+  hasExternalEdits?: boolean;
+}
+
 /** The form of an editor screen, which closes after a save and asks before discarding edits. */
 export function useEditorForm<Values extends FieldValues, Output>(
-  options: SaveFormOptions<Values, Output>,
+  options: EditorFormOptions<Values, Output>,
 ): EditorForm<Values, Output> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,8 +31,9 @@ export function useEditorForm<Values extends FieldValues, Output>(
   const { isDirty, submitCount } = useFormState({ control: saveForm.form.control });
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   const isClosing = isCloseRequested || saveForm.isSaved;
+  const hasEdits = options.hasExternalEdits || isDirty;
 
-  usePreventRemove(isDirty && !isClosing, async ({ data }) => {
+  usePreventRemove(hasEdits && !isClosing, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
