@@ -10,7 +10,7 @@ from tallyday.billing.plans import grant_plan
 from tallyday.extensions import db
 from tallyday.models.users import User
 
-blueprint = APIBlueprint("plans", __name__, enable_openapi=False)
+blueprint = APIBlueprint("plans", __name__, cli_group="plans", enable_openapi=False)
 blueprint.cli.help = "Manage plans without a store purchase."
 
 

@@ -19,6 +19,7 @@ def test_grant_lasts_through_the_date_in_the_time_zone_of_the_owner(app):
 
 def test_past_date_ends_a_grant(app, owner):
     run_grant_command(app, "owner@example.com", "2999-03-31")
+    assert get_plan(owner) == "paid"
 
     run_grant_command(app, "owner@example.com", "2020-01-01")
 
