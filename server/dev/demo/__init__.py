@@ -9,6 +9,8 @@ from dev.demo.appointments import create_appointments
 from dev.demo.business import DemoBusiness
 from dev.demo.clients import create_clients
 from dev.demo.finance import create_finance
+from dev.demo.payments import create_payments
+from dev.demo.stock import create_stock
 from dev.demo.studio import create_studio
 from tallyday.sync.writer import open_user_writer
 
@@ -22,3 +24,5 @@ def create_demo_business(user_id: UUID, time_zone: str, now: datetime) -> None:
         create_clients(business)
         create_appointments(business)
         create_finance(business)
+        create_stock(business)
+        create_payments(business)
