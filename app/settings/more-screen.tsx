@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PersonalCalendarsSettingsRow } from '@/components/personal-calendars/personal-calendars-settings-row';
+import { SchedulesSettingsRow } from '@/components/schedules/schedules-settings-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { UsageCard } from '@/components/subscription/usage-card';
 import { SyncSettingsRow } from '@/components/sync/sync-settings-row';
@@ -15,10 +17,13 @@ export function MoreScreen(): ReactElement {
       <ScreenContent>
         <UsageCard />
         <Section title={t('settings.businessSection')}>
-          <RowGroup>{null}</RowGroup>
+          <RowGroup>
+            <SchedulesSettingsRow />
+          </RowGroup>
         </Section>
         <Section title={t('settings.appSection')}>
           <RowGroup>
+            <PersonalCalendarsSettingsRow />
             <SyncSettingsRow />
             <SignOutRow />
           </RowGroup>

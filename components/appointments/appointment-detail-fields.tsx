@@ -7,17 +7,14 @@ import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
 import { Row } from '@/components/ui/stack';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
-import { useSchedules } from '@/hooks/schedules/use-schedules';
+import { useScheduleOptions } from '@/hooks/schedules/use-schedules';
 import type { AppointmentFormValues } from '@/lib/appointments/appointment-form';
 
 export function AppointmentDetailFields(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<AppointmentFormValues>();
   const [currency, scheduleId] = useWatch({ control, name: ['currency', 'schedule_id'] });
-  const { data: schedules = [] } = useSchedules();
-  const scheduleOptions = schedules
-    .filter(({ id, archived }) => !archived || id === scheduleId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const scheduleOptions = useScheduleOptions(scheduleId);
 
   return (
     <Section title={t('common.details')}>

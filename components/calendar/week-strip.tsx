@@ -1,67 +1,67 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/stack';
+import { ColorDot } from '@/components/ui/color-dot';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { GRID_MAX_FONT_SCALE } from '@/constants/timeline';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
-import { createStyles } from '@/hooks/use-theme';
-import { addDays, getWeekStart, listDates, type PlainDate } from '@/lib/time/plain-date';
+import { useTheme } from '@/hooks/use-theme';
+import { listWeekDates } from '@/lib/calendar/periods';
+import type { PlainDate } from '@/lib/time/plain-date';
+
+import { DayNumber } from './day-number';
 
 interface WeekStripProps {
+  /** Any date of the week to show. */
+  weekDate: PlainDate;
   selectedDate: PlainDate;
+  /** A date with appointments gets a dot. */
+  appointmentCounts?: Record<PlainDate, number>;
   onSelect: (date: PlainDate) => void;
 }
 
-export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const today = useToday();
+export function WeekStrip({
+  weekDate,
+  selectedDate,
+  appointmentCounts,
+  onSelect,
+}: WeekStripProps): ReactElement {
+  const { colors } = useTheme();
   const { formatDate, firstWeekday } = useFormatter();
+  const today = useToday();
   return (
     <Row>
-      <IconButton
-        variant="plain"
-        icon="chevron-left"
-        accessibilityLabel={t('calendar.previousWeek')}
-        onPress={() => onSelect(addDays(selectedDate, -7))}
-      />
-      {listDates(getWeekStart(selectedDate, firstWeekday), 7).map((date) => (
+      {listWeekDates(weekDate, firstWeekday).map((date) => (
         <Touchable
           key={date}
           accessibilityLabel={formatDate(date, 'full')}
+          accessibilityState={{ selected: date === selectedDate }}
           onPress={() => onSelect(date)}
           style={styles.day}
         >
-          <Text variant="caption" color={date === today ? 'primary' : 'secondaryText'}>
+          <Text
+            variant="caption"
+            color={date === today ? 'primary' : 'secondaryText'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          >
             {formatDate(date, 'weekday')}
           </Text>
-          <Column
-            align="center"
-            justify="center"
-            style={[styles.number, date === selectedDate && styles.selected]}
-          >
-            <Text variant="rowTitle" color={date === selectedDate ? 'onPrimary' : 'text'} tabular>
-              {Number(date.slice(8))}
-            </Text>
-          </Column>
+          <DayNumber date={date} isSelected={date === selectedDate} isToday={date === today} />
+          <View style={styles.mark}>
+            {appointmentCounts?.[date] ? <ColorDot color={colors.primary} size={4} /> : null}
+          </View>
         </Touchable>
       ))}
-      <IconButton
-        variant="plain"
-        icon="chevron-right"
-        accessibilityLabel={t('calendar.nextWeek')}
-        onPress={() => onSelect(addDays(selectedDate, 7))}
-      />
     </Row>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  day: { flex: 1, alignItems: 'center' },
-  number: { width: 30, height: 30, borderRadius: RADIUS.full },
-  selected: { backgroundColor: colors.primary },
-}));
+const styles = StyleSheet.create({
+  day: { flex: 1, alignItems: 'center', gap: 2 },
+  mark: { height: SPACING.sm },
+});

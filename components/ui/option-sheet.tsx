@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +31,7 @@ interface OptionSheetProps<Value> {
   onSelect: (value: Value) => void;
   /** Also called after a selection. */
   onDismiss: () => void;
+  footer?: ReactNode;
 }
 
 /** Picks one of `options`. A long list gets a search field. */
@@ -40,6 +41,7 @@ export function OptionSheet<Value>({
   value,
   onSelect,
   onDismiss,
+  footer,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -76,6 +78,7 @@ export function OptionSheet<Value>({
     return (
       <Sheet title={title} onDismiss={onDismiss}>
         <View role="radiogroup">{options.map(renderOption)}</View>
+        {footer}
       </Sheet>
     );
   }
@@ -91,6 +94,7 @@ export function OptionSheet<Value>({
         renderItem={({ item }) => renderOption(item)}
         ListEmptyComponent={<NoResults query={query} onClear={() => setQuery('')} />}
       />
+      {footer}
     </Sheet>
   );
 }

@@ -7,3 +7,11 @@ import { listSchedules } from '@/lib/schedules/queries';
 export function useSchedules(): UseQueryResult<WorkSchedule[]> {
   return useLocalQuery({ key: ['schedules'], tables: [workSchedules], read: listSchedules });
 }
+
+/** Returns the active schedules as picker options, and `selectedId` even when it is archived. */
+export function useScheduleOptions(selectedId?: string | null): { value: string; label: string }[] {
+  const { data: schedules = [] } = useSchedules();
+  return schedules
+    .filter(({ id, archived }) => !archived || id === selectedId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+}

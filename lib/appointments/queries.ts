@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, getTableColumns, gt, lt, ne, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, lt, ne, or, type SQL } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
@@ -20,6 +20,12 @@ export interface AppointmentSummary extends Appointment {
 }
 
 export const APPOINTMENT_SUMMARY_TABLES = [appointments, clients, services];
+
+/** Has the form of the condition of the partial index appointments_open, which serves it. */
+export const IS_OPEN = or(
+  eq(appointments.status, 'booked'),
+  eq(appointments.status, 'pending_online'),
+);
 
 interface SummaryQuery {
   filter: SQL | undefined;

@@ -1,15 +1,15 @@
-import { and, count, desc, eq, exists, gte, inArray, lt, lte, ne, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, inArray, lte, ne, type SQL } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { type Client, clients, clientSearchTokens } from '@/lib/db/schema/clients';
+import { matchPrefix } from '@/lib/db/sql';
 import type { Instant } from '@/lib/time/instant';
 
 import { ACTIVE_CLIENTS_FILTER, type ClientFilter } from './filters';
 import { buildQueryTerms } from './search-index';
 
-const MAX_CODE_POINT = '\u{10ffff}';
 const COMMON_PREFIX_TOKEN_COUNT = 2_000;
 const RECENT_CLIENT_COUNT = 5;
 const RECENT_APPOINTMENT_COUNT = 50;
@@ -35,7 +35,7 @@ export interface ClientSearch {
  */
 async function matchTokenPrefix(db: Db, prefix: string): Promise<SQL> {
   const { token, client_id } = clientSearchTokens;
-  const hasPrefix = and(gte(token, prefix), lt(token, prefix + MAX_CODE_POINT));
+  const hasPrefix = matchPrefix(token, prefix);
   const sample = db.select({ token }).from(clientSearchTokens).where(hasPrefix);
   const [tokens] = await db
     .select({ count: count() })

@@ -6,6 +6,7 @@ import type { Db } from '@/lib/db/database';
 import { clients, clientSearchTokens } from '@/lib/db/schema/clients';
 import { isAnyOf } from '@/lib/db/sql';
 import { normalizeText } from '@/lib/text/normalize-text';
+import { splitWords } from '@/lib/text/split-words';
 
 import { parsePhone } from './phone';
 
@@ -13,13 +14,6 @@ const MIN_PHONE_SUFFIX_LENGTH = 4;
 const PHONE_QUERY = /^[\d\s()+.-]*\d[\d\s()+.-]*$/;
 
 const extractDigits = (text: string): string => text.replace(/\D/g, '');
-
-function splitWords(text: string): string[] {
-  return normalizeText(text)
-    .replace(/['’]/g, '')
-    .split(/[\s,.()"/-]+/)
-    .filter(Boolean);
-}
 
 /** A query matches a token by prefix, so indexing suffixes finds digits anywhere in a number. */
 function buildPhoneTokens(phone: string): string[] {

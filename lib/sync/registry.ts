@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import { invariant } from 'es-toolkit';
 
 import { refreshAppointmentServices } from '@/lib/appointments/derived-rows';
+import { refreshAppointmentNoteTokens } from '@/lib/appointments/note-index';
 import { refreshAttachmentFiles } from '@/lib/attachments/derived-rows';
 import {
   refreshAppointmentPostings,
@@ -47,6 +48,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
     explicitColumns: ['status', 'materials', 'fee_minor'],
     refreshDerivedRows: chainRefreshes(
       refreshAppointmentServices,
+      refreshAppointmentNoteTokens,
       refreshAppointmentPostings,
       refreshLastVisitsOfAppointments,
     ),

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Column, Row } from '@/components/ui/stack';
+import { CALENDAR_VIEWS, type CalendarView } from '@/lib/calendar/periods';
+
+import { TimeZoneNotice } from './time-zone-notice';
+
+interface CalendarToolbarProps {
+  view: CalendarView;
+  onViewChange: (view: CalendarView) => void;
+}
+
+export function CalendarToolbar({ view, onViewChange }: CalendarToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const options = CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }));
+  return (
+    <>
+      <Row gap="sm">
+        <Column fill>
+          <SegmentedControl options={options} value={view} onChange={onViewChange} />
+        </Column>
+        <IconButton
+          icon="magnify"
+          accessibilityLabel={t('appointments.search.title')}
+          onPress={() => navigation.navigate('AppointmentSearch')}
+        />
+      </Row>
+      <TimeZoneNotice />
+    </>
+  );
+}
