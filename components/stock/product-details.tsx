@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { QueryView } from '@/components/ui/query-view';
@@ -56,6 +57,7 @@ export function ProductDetails({ product, initialPeriod }: ProductDetailsProps):
         <ListHeader>
           <ProductSummary product={product} />
           <StockCard product={product} />
+          <StoredPhotosSection ownerType="product" ownerId={productId} />
           {period && <PeriodChip period={period} onClear={() => setPeriod(undefined)} />}
           <GroupLabel title={t('stock.products.history')} />
         </ListHeader>

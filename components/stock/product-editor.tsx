@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PhotosSection } from '@/components/attachments/photos-section';
 import { Card } from '@/components/ui/card';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
 import { EditorScreen } from '@/components/ui/editor-screen';
@@ -9,11 +10,11 @@ import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
 import { Row } from '@/components/ui/stack';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
+import { usePhotoDraft } from '@/hooks/attachments/use-photo-draft';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
-import { useWorkspace } from '@/hooks/use-workspace';
 import {
   buildProductFields,
   createProductSchema,
@@ -39,7 +40,7 @@ export function ProductEditor({
   initialName = '',
 }: ProductEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
+  const photos = usePhotoDraft('product', product?.id);
   const { locale } = useFormatter();
   const currency = useProfile().base_currency;
   const date = useToday();
@@ -49,7 +50,8 @@ export function ProductEditor({
   const editor = useEditorForm({
     schema: (values: ProductFormValues) => createProductSchema(values, locale),
     defaultValues: { ...fields, openingStock: { reason: 'opening', date, qty: '', unit_cost: '' } },
-    onSave: (input) => store.write((writer) => saveProduct(writer, input, product?.id)),
+    hasExternalEdits: photos.isDirty,
+    onSave: (input) => photos.saveWithOwner((writer) => saveProduct(writer, input, product?.id)),
   });
   const { control } = editor.form;
 
@@ -96,6 +98,7 @@ export function ProductEditor({
           <ProductStockFields isNew={!product} />
         </Card>
       </Section>
+      <PhotosSection collection={photos} />
     </EditorScreen>
   );
 }
