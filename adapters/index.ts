@@ -15,6 +15,7 @@ import { createHomeWidget } from './home-widget';
 import { imageFiles } from './image-files';
 import { imagePicker } from './image-picker';
 import { network } from './network';
+import { pdfPrinter } from './pdf-printer';
 import { personalCalendars } from './personal-calendars';
 import { phoneCalls } from './phone-calls';
 import { secureStorage } from './secure-storage';
@@ -39,6 +40,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     imageFiles,
     imagePicker,
     network,
+    pdfPrinter,
     personalCalendars,
     phoneCalls,
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),

@@ -6,6 +6,7 @@ import { FakeFileSharing } from './fake-file-sharing';
 import { FakeHomeWidget } from './fake-home-widget';
 import { FakeImageFiles } from './fake-image-files';
 import { FakeImagePicker } from './fake-image-picker';
+import { FakePdfPrinter } from './fake-pdf-printer';
 import { FakePersonalCalendars } from './fake-personal-calendars';
 import { FakePhoneCalls } from './fake-phone-calls';
 import { FakeSmsComposer } from './fake-sms-composer';
@@ -33,6 +34,7 @@ export function createFakePorts() {
     imageFiles: new FakeImageFiles(),
     imagePicker: new FakeImagePicker(),
     network: new FakeNetwork(),
+    pdfPrinter: new FakePdfPrinter(),
     personalCalendars: new FakePersonalCalendars(),
     phoneCalls: new FakePhoneCalls(),
     reportError: console.error,

@@ -6,6 +6,7 @@ import type { HomeWidget } from './home-widget';
 import type { ImageFiles } from './image-files';
 import type { ImagePicker } from './image-picker';
 import type { KeyValueStorage } from './key-value-storage';
+import type { PdfPrinter } from './pdf-printer';
 import type { PersonalCalendars } from './personal-calendars';
 import type { PhoneCalls } from './phone-calls';
 import type { SmsComposer } from './sms-composer';
@@ -27,6 +28,7 @@ export interface Ports {
   imageFiles: ImageFiles;
   imagePicker: ImagePicker;
   network: Network;
+  pdfPrinter: PdfPrinter;
   personalCalendars: PersonalCalendars;
   /** Null on iOS, and in a build without the call features. */
   phoneCalls: PhoneCalls | null;

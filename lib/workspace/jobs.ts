@@ -2,6 +2,7 @@ import { attachmentCleanupJob } from '@/lib/attachments/local-files';
 import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
 import { driveSyncJob } from '@/lib/drive/drive-sync-job';
 import { googleTokensJob } from '@/lib/google/token-storage';
+import { rateDownloadJob } from '@/lib/rates/download-rates';
 import { integrationsJob } from '@/lib/settings/integrations';
 import { widgetJob } from '@/lib/widget/widget-job';
 
@@ -13,5 +14,6 @@ export const WORKSPACE_JOBS: WorkspaceJob[] = [
   driveSyncJob,
   googleTokensJob,
   integrationsJob,
+  rateDownloadJob,
   widgetJob,
 ];

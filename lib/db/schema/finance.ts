@@ -7,7 +7,7 @@ import { archivableColumns, syncedColumns } from '@/lib/db/synced-columns';
 type ApiCategory = ApiSchemas['PullResponse.CategoryRow'];
 type ApiTransaction = ApiSchemas['PullResponse.TransactionRow'];
 export type CategoryKind = ApiCategory['kind'];
-export type TransactionScope = ApiTransaction['scope'];
+export type TransactionScope = NonNullable<ApiTransaction['scope']>;
 export type TransactionSplit = ApiSchemas['PullResponse.TransactionSplit'];
 
 export const accounts = sqliteTable('accounts', {

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TransactionScope } from '@/lib/db/schema/finance';
+
+import { SelectChip } from './select-chip';
+
+const SCOPES = [undefined, 'business', 'personal'] as const;
+
+interface ScopeChipProps {
+  /** Undefined includes both scopes. */
+  value: TransactionScope | undefined;
+  onChange: (value: TransactionScope | undefined) => void;
+}
+
+export function ScopeChip(props: ScopeChipProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SelectChip
+      {...props}
+      title={t('finance.scopeFilter')}
+      icon="briefcase-outline"
+      options={SCOPES.map((value) => ({ value, label: t(`finance.scopes.${value ?? 'all'}`) }))}
+    />
+  );
+}

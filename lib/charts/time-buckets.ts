@@ -1,0 +1,88 @@
+import { groupBy, sum, unzip } from 'es-toolkit';
+
+import { ALL_TIME, type Period } from '@/lib/finance/period';
+import type { Formatter } from '@/lib/format/formatter';
+import { addDays, addMonths, getMonthStart, type PlainDate } from '@/lib/time/plain-date';
+
+const MAX_DAILY_BUCKET_COUNT = 45;
+const MAX_MONTHLY_BUCKET_COUNT = 24;
+
+/** One position on a bar chart's horizontal axis. */
+export interface BarGroup {
+  axisLabel: string;
+  label: string;
+  /** One amount for each series. A missing one is zero. */
+  amountsMinor: number[];
+}
+
+interface DatedAmounts {
+  date: PlainDate;
+  amountsMinor: number[];
+}
+
+interface BucketUnit {
+  getStart(date: PlainDate): PlainDate;
+  getNextStart(start: PlainDate): PlainDate;
+  formatLabel(start: PlainDate, formatter: Formatter): string;
+  formatAxisLabel(start: PlainDate, formatter: Formatter, index: number): string;
+}
+
+const DAY: BucketUnit = {
+  getStart: (date) => date,
+  getNextStart: (start) => addDays(start, 1),
+  formatLabel: (start, { formatDate }) => formatDate(start, 'monthDay'),
+  formatAxisLabel: (start, { formatDate }, index) =>
+    index === 0 ? formatDate(start, 'monthDay') : String(Number(start.slice(8))),
+};
+
+const MONTH: BucketUnit = {
+  getStart: getMonthStart,
+  getNextStart: (start) => addMonths(start, 1),
+  formatLabel: (start, { formatDate }) => formatDate(start, 'monthYear'),
+  formatAxisLabel: (start, { formatDate }) => formatDate(start, 'month'),
+};
+
+const YEAR: BucketUnit = {
+  getStart: (date) => `${date.slice(0, 4)}-01-01`,
+  getNextStart: (start) => addMonths(start, 12),
+  formatLabel: (start) => start.slice(0, 4),
+  formatAxisLabel: (start) => start.slice(0, 4),
+};
+
+function chooseUnit({ startDate, endDate }: Period): BucketUnit {
+  if (endDate < addDays(startDate, MAX_DAILY_BUCKET_COUNT)) return DAY;
+  return endDate < addMonths(startDate, MAX_MONTHLY_BUCKET_COUNT) ? MONTH : YEAR;
+}
+
+/** Omits the empty future, and for all time also the empty past. */
+function trimPeriod(period: Period, dates: PlainDate[], today: PlainDate): Period {
+  const sortedDates = [...dates, today].sort();
+  const [firstDate = today, lastDate = today] = [sortedDates.at(0), sortedDates.at(-1)];
+  return {
+    startDate: period.startDate === ALL_TIME.startDate ? firstDate : period.startDate,
+    endDate: lastDate < period.endDate ? lastDate : period.endDate,
+  };
+}
+
+/** Sums `days` by day, month or year, whichever fits `period` on a phone's width. */
+export function buildTimeBuckets(
+  days: DatedAmounts[],
+  period: Period,
+  today: PlainDate,
+  formatter: Formatter,
+): BarGroup[] {
+  const dates = days.map((day) => day.date);
+  const { startDate, endDate } = trimPeriod(period, dates, today);
+  const unit = chooseUnit({ startDate, endDate });
+  const daysByStart = groupBy(days, (day) => unit.getStart(day.date));
+  const groups: BarGroup[] = [];
+  for (let start = unit.getStart(startDate); start <= endDate; start = unit.getNextStart(start)) {
+    const amountsByDay = daysByStart[start]?.map((day) => day.amountsMinor) ?? [];
+    groups.push({
+      axisLabel: unit.formatAxisLabel(start, formatter, groups.length),
+      label: unit.formatLabel(start, formatter),
+      amountsMinor: unzip(amountsByDay).map((amounts) => sum(amounts)),
+    });
+  }
+  return groups;
+}

@@ -1,0 +1,45 @@
+import { uniq, without } from 'es-toolkit';
+
+import { type RollForward, sumRollForwards } from '@/lib/balances/roll-forward';
+import type { SettlementRow } from '@/lib/balances/settlements-report';
+import type { Money } from '@/lib/finance/split-totals';
+import { t } from '@/lib/i18n';
+import type { TurnoverRow } from '@/lib/stock/turnover-report';
+
+export type RollForwardName = 'turnover' | 'settlements';
+
+export interface RollForwardReport {
+  rows: RollForward[];
+  totals: RollForward;
+}
+
+export function listRollForwardLabels(name: RollForwardName): string[] {
+  return [
+    t('reports.columns.opening'),
+    t(`reports.${name}.increase`),
+    t(`reports.${name}.decrease`),
+    t('reports.columns.closing'),
+  ];
+}
+
+export function listRollForwardAmounts(amounts: RollForward): number[] {
+  return [amounts.openingMinor, amounts.increaseMinor, amounts.decreaseMinor, amounts.closingMinor];
+}
+
+export function listTurnoverQuantities(row: TurnoverRow): number[] {
+  return [row.openingQtyMilli, row.incomingQtyMilli, row.outgoingQtyMilli, row.closingQtyMilli];
+}
+
+/** Names a converted balance's own currency, since a client has one row per currency. */
+export function getSettlementTitle(row: SettlementRow): string {
+  const { clientName, currency, originalCurrency } = row;
+  return currency === originalCurrency ? clientName : `${clientName} (${originalCurrency})`;
+}
+
+/** Returns, by currency, the closing amounts that `totals` excludes. */
+export function listUnconvertedClosings({ rows, totals }: RollForwardReport): Money[] {
+  return without(uniq(rows.map((row) => row.currency)), totals.currency).map((currency) => ({
+    currency,
+    amountMinor: sumRollForwards(rows, currency).closingMinor,
+  }));
+}
