@@ -12,6 +12,7 @@ const APPLICATION_ID = 'app.tallyday';
 module.exports = function createAppConfig({ projectRoot }) {
   // Expo resolves paths from projectRoot, which is dev/ for a development build.
   const resolvePath = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
+  const hasCallFeatures = process.env.CALL_FEATURES !== 'off';
 
   return {
     name: 'Tallyday',
@@ -34,7 +35,11 @@ module.exports = function createAppConfig({ projectRoot }) {
         foregroundImage: resolvePath('assets/adaptive-icon.png'),
         backgroundColor: BRAND_COLOR,
       },
-      blockedPermissions: ['android.permission.RECORD_AUDIO'],
+      blockedPermissions: [
+        'android.permission.RECORD_AUDIO',
+        // Expo's template requests this permission for every app.
+        ...(hasCallFeatures ? [] : ['android.permission.SYSTEM_ALERT_WINDOW']),
+      ],
     },
     plugins: [
       'expo-background-task',
@@ -45,6 +50,15 @@ module.exports = function createAppConfig({ projectRoot }) {
           remindersPermission: false,
         },
       ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            'Tallyday uses the camera to add photos to clients, appointments, goods and transactions.',
+          photosPermission: 'Tallyday adds the photos that you choose to your records.',
+          microphonePermission: false,
+        },
+      ],
       'expo-localization',
       'expo-sqlite',
       ['expo-secure-store', { configureAndroidBackup: false }],
@@ -53,10 +67,15 @@ module.exports = function createAppConfig({ projectRoot }) {
         { image: resolvePath('assets/splash.png'), imageWidth: 200, backgroundColor: BRAND_COLOR },
       ],
       '@react-native-community/datetimepicker',
+      [
+        resolvePath('plugins/with-agenda-widget.js'),
+        { previewImage: resolvePath('assets/widget-preview.png') },
+      ],
+      ...(hasCallFeatures ? [resolvePath('plugins/with-phone-calls.js')] : []),
       // The plugin uploads source maps, and fails a release build that has no credentials.
       ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
     ],
     experiments: { reactCompiler: true },
-    extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+    extra: { apiUrl: process.env.API_URL, hasCallFeatures, sentryDsn: process.env.SENTRY_DSN },
   };
 };

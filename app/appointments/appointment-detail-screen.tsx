@@ -8,6 +8,7 @@ import { NoteSection } from '@/components/appointments/detail/note-section';
 import { ServicesSection } from '@/components/appointments/detail/services-section';
 import { StatusActions } from '@/components/appointments/detail/status-actions';
 import { SummaryCard } from '@/components/appointments/detail/summary-card';
+import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { AppointmentCharges } from '@/components/balances/appointment-charges';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
@@ -47,6 +48,7 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
         <ServicesSection appointment={appointment} />
         <AppointmentCharges appointment={appointment} />
         <NoteSection note={appointment.note} />
+        <StoredPhotosSection ownerType="appointment" ownerId={appointment.id} />
         <BookAgainSection appointment={appointment} />
       </ScreenContent>
     </Screen>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DriveSettingsRow } from '@/components/drive/drive-settings-row';
 import { RejectedOpCard } from '@/components/sync/rejected-op-card';
 import { SyncStatusCard } from '@/components/sync/sync-status-card';
+import { RowGroup } from '@/components/ui/card';
 import { Screen, ScreenContent } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -20,6 +22,9 @@ export function SyncScreen(): ReactElement {
     <Screen title={t('sync.title')}>
       <ScreenContent>
         <SyncStatusCard />
+        <RowGroup>
+          <DriveSettingsRow />
+        </RowGroup>
         {rejectedOps.length > 0 && (
           <Section title={t('sync.rejectedSection')} detail={String(rejectedOps.length)}>
             {rejectedOps.map((op) => (
