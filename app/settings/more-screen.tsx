@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallsSettingsRow } from '@/components/calls/calls-settings-row';
+import { DriveSettingsRow } from '@/components/drive/drive-settings-row';
 import { PersonalCalendarsSettingsRow } from '@/components/personal-calendars/personal-calendars-settings-row';
 import { SchedulesSettingsRow } from '@/components/schedules/schedules-settings-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
@@ -9,6 +11,7 @@ import { SyncSettingsRow } from '@/components/sync/sync-settings-row';
 import { RowGroup } from '@/components/ui/card';
 import { Screen, ScreenContent } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { WidgetSettingsRow } from '@/components/widget/widget-settings-row';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +28,9 @@ export function MoreScreen(): ReactElement {
           <RowGroup>
             <PersonalCalendarsSettingsRow />
             <SyncSettingsRow />
+            <DriveSettingsRow />
+            <CallsSettingsRow />
+            <WidgetSettingsRow />
             <SignOutRow />
           </RowGroup>
         </Section>
