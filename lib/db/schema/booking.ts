@@ -15,6 +15,18 @@ export const bookingSettings = sqliteTable('booking_settings', {
   max_advance_days: integer().notNull().default(60),
   slot_padding_min: integer().notNull().default(0),
   block_other_schedules: integer({ mode: 'boolean' }).notNull().default(true),
+  logo_id: text(),
+});
+
+/** What a visitor sent from the page. Its id is the id of the appointment that it created. */
+export const bookingRequests = sqliteTable('booking_requests', {
+  ...syncedColumns,
+  request_id: text().notNull(),
+  phone: text().notNull(),
+  email: text(),
+  initial_status: text().notNull(),
+  /** Null when an existing client matched. */
+  created_client_id: text(),
 });
 
 /** One row per device: the times of its personal events, without titles. */

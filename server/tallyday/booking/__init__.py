@@ -1,0 +1,1 @@
+"""Online booking: the public page, self-service links and the owner's page settings."""

@@ -10,12 +10,11 @@ from tallyday.models.appointments import Appointment
 from tallyday.models.booking import SelfServiceLink
 from tallyday.sync.writer import UserWriter
 
-SELF_SERVICE_PATH = "/manage"
 TOKEN_BYTE_COUNT = 16
 
 
-def build_public_url(path: str) -> str:
-    return f"{str(get_settings().public_base_url).rstrip('/')}{path}"
+def build_self_service_url(token: str) -> str:
+    return f"{str(get_settings().public_base_url).rstrip('/')}/manage/{token}"
 
 
 def get_self_service_url(writer: UserWriter, appointment_id: UUID) -> str:
@@ -32,4 +31,4 @@ def get_self_service_url(writer: UserWriter, appointment_id: UUID) -> str:
     if link is None:
         link = SelfServiceLink(**key, token=secrets.token_urlsafe(TOKEN_BYTE_COUNT))
         db.session.add(link)
-    return build_public_url(f"{SELF_SERVICE_PATH}/{link.token}")
+    return build_self_service_url(link.token)

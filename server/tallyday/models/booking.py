@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyday.models.base import Base, JsonList, SyncedModel, UserId
@@ -16,6 +17,23 @@ class BookingSettings(SyncedModel):
     max_advance_days: Mapped[int]
     slot_padding_min: Mapped[int]
     block_other_schedules: Mapped[bool]
+    logo_id: Mapped[UUID | None]
+
+
+class BookingRequest(SyncedModel):
+    """What a visitor sent from the page. Its id is the id of the appointment that it created."""
+
+    __tablename__ = "booking_requests"
+
+    request_id: Mapped[UUID]
+    phone: Mapped[str]
+    email: Mapped[str | None]
+    initial_status: Mapped[str]
+    created_client_id: Mapped[UUID | None]
+
+
+Index(None, BookingRequest.user_id, BookingRequest.request_id, unique=True)
+Index(None, BookingRequest.user_id, BookingRequest.phone)
 
 
 class PersonalBusyTimes(SyncedModel):
@@ -24,6 +42,14 @@ class PersonalBusyTimes(SyncedModel):
     __tablename__ = "personal_busy_times"
 
     intervals: Mapped[JsonList]
+
+
+class BusinessLogo(Base):
+    __tablename__ = "business_logos"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(unique=True)
+    content: Mapped[bytes]
 
 
 class SelfServiceLink(Base):

@@ -1,10 +1,12 @@
-from typing import Self
+from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import Field, StrictBool, model_validator
 
-from tallyday.field_types import EmbeddedInstant
+from tallyday.field_types import EmbeddedInstant, Phone
 from tallyday.sync.rows.base import StoredSchema, SyncedRow
+
+OpenStatus = Literal["booked", "pending_online"]
 
 
 class BookingSettingsRow(SyncedRow):
@@ -18,6 +20,19 @@ class BookingSettingsRow(SyncedRow):
     max_advance_days: int = Field(default=60, strict=True, ge=1, le=730)
     slot_padding_min: int = Field(default=0, strict=True, ge=0, le=240)
     block_other_schedules: StrictBool = True
+    logo_id: UUID | None = None
+
+
+class BookingRequestRow(SyncedRow):
+    request_id: UUID
+    phone: Phone
+    email: str | None
+    initial_status: OpenStatus
+    created_client_id: UUID | None = Field(description="null when an existing client matched")
+
+
+# Only the server writes a request.
+BOOKING_REQUEST_COLUMNS = BookingRequestRow.model_fields.keys() - SyncedRow.model_fields.keys()
 
 
 class BusyInterval(StoredSchema):
