@@ -22,13 +22,6 @@ from tallyday.errors import ApiError
 from tallyday.extensions import limiter
 from tallyday.messaging import formatting
 
-SECURITY_HEADERS = {
-    "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
-    # A self-service URL is a secret.
-    "Referrer-Policy": "no-referrer",
-    "X-Content-Type-Options": "nosniff",
-}
-
 blueprint = APIBlueprint(
     "booking_pages",
     __name__,
@@ -42,13 +35,6 @@ blueprint = APIBlueprint(
 @blueprint.context_processor
 def get_template_helpers() -> dict[str, object]:
     return {"display": display, "formatting": formatting}
-
-
-@blueprint.after_request
-def add_headers(response: Response) -> Response:
-    response.headers.update(SECURITY_HEADERS)
-    response.headers.setdefault("Cache-Control", "no-store")
-    return response
 
 
 @blueprint.errorhandler(ApiError)
