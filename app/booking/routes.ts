@@ -1,1 +1,15 @@
-export const bookingRoutes = {};
+import { EDITOR_OPTIONS } from '@/app/navigation/route-options';
+
+import { BookingDetailsEditorScreen } from './booking-details-editor-screen';
+import { BookingRequestsScreen } from './booking-requests-screen';
+import { BookingServicesScreen } from './booking-services-screen';
+import { BookingSettingsScreen } from './booking-settings-screen';
+import { BookingSlugEditorScreen } from './booking-slug-editor-screen';
+
+export const bookingRoutes = {
+  BookingSettings: BookingSettingsScreen,
+  BookingRequests: BookingRequestsScreen,
+  BookingServices: BookingServicesScreen,
+  BookingDetailsEditor: { screen: BookingDetailsEditorScreen, options: EDITOR_OPTIONS },
+  BookingSlugEditor: { screen: BookingSlugEditorScreen, options: EDITOR_OPTIONS },
+};

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { SettingsRow, SwitchRow } from '@/components/ui/settings-row';
+import { useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
+import { useSchedules } from '@/hooks/schedules/use-schedules';
+import { useServices } from '@/hooks/services/use-services';
+import { listOfferedServiceIds } from '@/lib/booking/settings';
+import type { BookingSettings } from '@/lib/db/schema/booking';
+
+import { OptionRow } from './option-row';
+
+export function OfferSection({ settings }: { settings: BookingSettings }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateSettings = useUpdateBookingSettings();
+  const services = useServices().data?.filter((service) => !service.archived) ?? [];
+  const schedules = useSchedules().data?.filter((schedule) => !schedule.archived) ?? [];
+  const serviceCounts = {
+    offeredCount: listOfferedServiceIds(settings, services).length,
+    totalCount: services.length,
+  };
+
+  return (
+    <Section title={t('booking.offer.section')}>
+      <RowGroup>
+        <SettingsRow
+          icon="tag-outline"
+          title={t('booking.offer.services')}
+          value={settings.service_ids ? t('booking.offer.serviceCount', serviceCounts) : t('booking.offer.all')}
+          onPress={() => navigation.navigate('BookingServices')}
+        />
+        <OptionRow
+          icon="clock-outline"
+          title={t('booking.offer.schedule')}
+          options={schedules.map(({ id, name }) => ({ value: id, label: name }))}
+          value={settings.schedule_id}
+          onChange={(schedule_id) => updateSettings({ schedule_id })}
+        />
+        <SwitchRow
+          icon="calendar-lock-outline"
+          title={t('booking.offer.blockOtherSchedules')}
+          description={t('booking.offer.blockOtherSchedulesDescription')}
+          value={settings.block_other_schedules}
+          onChange={(block_other_schedules) => updateSettings({ block_other_schedules })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
