@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
 import { syncState } from '@/lib/db/schema/sync';
-import { listPersonalEvents } from '@/lib/personal-calendars/personal-events';
+import { listPersonalEvents, PERSONAL_CALENDARS_SETTING } from '@/lib/personal-calendars/personal-events';
 import type { Ports } from '@/lib/ports';
 import { getProfile } from '@/lib/profile/profile';
 import { addMinutes, type Instant, type Interval } from '@/lib/time/instant';
@@ -69,5 +69,6 @@ async function publishBusyTimes(workspace: Workspace): Promise<void> {
 /** While booking is on, keeps the times of this device's personal events on the server. */
 export const busyTimesJob: WorkspaceJob = {
   tables: [bookingSettings, syncState],
+  settings: [PERSONAL_CALENDARS_SETTING],
   run: publishBusyTimes,
 };

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { type AppointmentSummary, listAppointmentSummaries } from '@/lib/appointments/queries';
@@ -13,8 +13,7 @@ import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { t } from '@/lib/i18n';
 import type { Writer } from '@/lib/sync/writer';
 
-/** A literal, because SQLite matches a partial index when it prepares the statement. */
-const IS_PENDING = sql`${appointments.status} = 'pending_online'`;
+const IS_PENDING = eq(appointments.status, 'pending_online');
 
 export type RequestAnswer = 'booked' | 'cancelled';
 export type AnswerChannel = 'telegram' | 'email' | 'hand';

@@ -1,4 +1,4 @@
-"""Cancellation by the client, from the self-service page or a Telegram reply."""
+"""Cancellation by the client."""
 
 from uuid import UUID
 
