@@ -82,6 +82,17 @@ CREATE TABLE `posting_time_zones` (
 	`time_zone` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `booking_requests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`request_id` text NOT NULL,
+	`phone` text NOT NULL,
+	`email` text,
+	`initial_status` text NOT NULL,
+	`created_client_id` text
+);
+--> statement-breakpoint
 CREATE TABLE `booking_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -93,7 +104,8 @@ CREATE TABLE `booking_settings` (
 	`notice_period_min` integer DEFAULT 120 NOT NULL,
 	`max_advance_days` integer DEFAULT 60 NOT NULL,
 	`slot_padding_min` integer DEFAULT 0 NOT NULL,
-	`block_other_schedules` integer DEFAULT true NOT NULL
+	`block_other_schedules` integer DEFAULT true NOT NULL,
+	`logo_id` text
 );
 --> statement-breakpoint
 CREATE TABLE `personal_busy_times` (

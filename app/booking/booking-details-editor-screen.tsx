@@ -23,7 +23,12 @@ export function BookingDetailsEditorScreen(): ReactElement {
   return (
     <EditorScreen title={t('booking.page.details')} editor={editor}>
       <Card>
-        <FormTextField control={control} name="business_name" label={t('booking.page.businessName')} autoCapitalize="words" />
+        <FormTextField
+          control={control}
+          name="business_name"
+          label={t('booking.page.businessName')}
+          autoCapitalize="words"
+        />
         <FormTextField
           control={control}
           name="business_address"

@@ -30,7 +30,11 @@ export function AnswerButtons({ request, onAnswer }: AnswerButtonsProps): ReactE
   return (
     <Column gap="sm">
       <Row gap="xs">
-        <Icon name={channel ? CHANNEL_ICONS[channel] : 'clock-alert-outline'} size={16} color={color} />
+        <Icon
+          name={channel ? CHANNEL_ICONS[channel] : 'clock-alert-outline'}
+          size={16}
+          color={color}
+        />
         <Text variant="caption" color={color}>
           {channel ? t(`booking.requests.channels.${channel}`) : t('booking.requests.expired')}
         </Text>

@@ -37,7 +37,10 @@ export function LinkCard({ slug }: { slug: string }): ReactElement {
   return (
     <Card style={{ backgroundColor: colors.surfaceVariant }}>
       <Row gap="lg">
-        <Touchable accessibilityLabel={t('booking.link.showQrCode')} onPress={() => setIsQrCodeOpen(true)}>
+        <Touchable
+          accessibilityLabel={t('booking.link.showQrCode')}
+          onPress={() => setIsQrCodeOpen(true)}
+        >
           <QrCode value={url} size={THUMBNAIL_SIZE} />
         </Touchable>
         <Column fill gap="xs">
@@ -53,7 +56,9 @@ export function LinkCard({ slug }: { slug: string }): ReactElement {
           icon="share-variant-outline"
           label={t('common.share')}
           accessibilityLabel={t('booking.link.shareLabel')}
-          onPress={() => runAction(() => systemActions.shareText(t('booking.link.shareText', { url })))}
+          onPress={() =>
+            runAction(() => systemActions.shareText(t('booking.link.shareText', { url })))
+          }
         />
         <Button
           fill
@@ -73,7 +78,11 @@ export function LinkCard({ slug }: { slug: string }): ReactElement {
         <InlineNotice icon="cloud-off-outline" title={t('booking.link.unsynced')} />
       )}
       {isQrCodeOpen && (
-        <Sheet title={t('booking.link.qrTitle')} subtitle={t('booking.link.qrHint')} onDismiss={() => setIsQrCodeOpen(false)}>
+        <Sheet
+          title={t('booking.link.qrTitle')}
+          subtitle={t('booking.link.qrHint')}
+          onDismiss={() => setIsQrCodeOpen(false)}
+        >
           <QrCode value={url} />
           <Text selectable color="secondaryText" align="center">
             {url}

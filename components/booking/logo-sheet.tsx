@@ -32,14 +32,20 @@ export function LogoSheet({ logoId, onDismiss }: LogoSheetProps): ReactElement {
   }
 
   const change = useMutation({
-    mutationFn: (action: 'pick' | 'remove') => (action === 'pick' ? pickLogo() : removeLogo(workspace)),
+    mutationFn: (action: 'pick' | 'remove') =>
+      action === 'pick' ? pickLogo() : removeLogo(workspace),
   });
 
   return (
     <Sheet title={t('booking.logo.title')} subtitle={t('booking.logo.hint')} onDismiss={onDismiss}>
       <Column align="center">
         {logoId ? (
-          <Image source={buildLogoUrl(workspace, logoId)} accessibilityLabel={t('booking.logo.title')} contentFit="contain" style={styles.logo} />
+          <Image
+            source={buildLogoUrl(workspace, logoId)}
+            accessibilityLabel={t('booking.logo.title')}
+            contentFit="contain"
+            style={styles.logo}
+          />
         ) : (
           <IconTile icon="image-outline" size={PREVIEW_SIZE} />
         )}
@@ -54,7 +60,12 @@ export function LogoSheet({ logoId, onDismiss }: LogoSheetProps): ReactElement {
           onPress={() => change.mutate('pick')}
         />
         {logoId !== null && (
-          <Button variant="destructive" label={t('booking.logo.remove')} disabled={change.isPending} onPress={() => change.mutate('remove')} />
+          <Button
+            variant="destructive"
+            label={t('booking.logo.remove')}
+            disabled={change.isPending}
+            onPress={() => change.mutate('remove')}
+          />
         )}
       </Column>
     </Sheet>

@@ -30,7 +30,11 @@ export function OfferSection({ settings }: { settings: BookingSettings }): React
         <SettingsRow
           icon="tag-outline"
           title={t('booking.offer.services')}
-          value={settings.service_ids ? t('booking.offer.serviceCount', serviceCounts) : t('booking.offer.all')}
+          value={
+            settings.service_ids
+              ? t('booking.offer.serviceCount', serviceCounts)
+              : t('booking.offer.all')
+          }
           onPress={() => navigation.navigate('BookingServices')}
         />
         <OptionRow

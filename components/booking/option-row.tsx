@@ -11,7 +11,12 @@ interface OptionRowProps<Value> extends Pick<SettingsRowProps, 'icon' | 'title' 
 }
 
 /** A settings row that picks one of `options` in a sheet. */
-export function OptionRow<Value>({ options, value, onChange, ...rowProps }: OptionRowProps<Value>): ReactElement {
+export function OptionRow<Value>({
+  options,
+  value,
+  onChange,
+  ...rowProps
+}: OptionRowProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? t('common.none');
@@ -19,7 +24,13 @@ export function OptionRow<Value>({ options, value, onChange, ...rowProps }: Opti
     <>
       <SettingsRow {...rowProps} value={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <OptionSheet title={rowProps.title} options={options} value={value} onSelect={onChange} onDismiss={() => setIsOpen(false)} />
+        <OptionSheet
+          title={rowProps.title}
+          options={options}
+          value={value}
+          onSelect={onChange}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
     </>
   );

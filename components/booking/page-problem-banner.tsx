@@ -9,7 +9,11 @@ import { useDocumentUsage } from '@/hooks/subscription/use-document-usage';
 import { findPageProblem, type PageProblem } from '@/lib/booking/settings';
 import type { BookingSettings } from '@/lib/db/schema/booking';
 
-export function PageProblemBanner({ settings }: { settings: BookingSettings }): ReactElement | null {
+export function PageProblemBanner({
+  settings,
+}: {
+  settings: BookingSettings;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices().data;
@@ -28,12 +32,12 @@ export function PageProblemBanner({ settings }: { settings: BookingSettings }): 
       label: t('booking.problems.noOfferedServices.action'),
       onPress: () => navigation.navigate('BookingServices'),
     },
-    documentLimit: {
-      label: t('booking.problems.documentLimit.action'),
-      onPress: () => navigation.navigate('Subscription'),
-    },
   };
   return (
-    <Banner title={t('booking.problems.title')} message={t(`booking.problems.${problem}.message`)} action={actions[problem]} />
+    <Banner
+      title={t('booking.problems.title')}
+      message={t(`booking.problems.${problem}.message`)}
+      action={actions[problem]}
+    />
   );
 }

@@ -16,7 +16,9 @@ interface RequestActionsProps {
 /** It wraps the other actions, so that its message sheet stays open after the status changes. */
 export function RequestActions({ appointment, children }: RequestActionsProps): ReactElement {
   const { submitAnswer, handMessage } = useAnswerRequest();
-  const request = usePendingRequests().data?.find((pending) => pending.appointment.id === appointment.id);
+  const request = usePendingRequests().data?.find(
+    (pending) => pending.appointment.id === appointment.id,
+  );
   return (
     <>
       {appointment.status === 'pending_online'

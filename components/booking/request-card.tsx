@@ -26,7 +26,10 @@ export function RequestCard({ request, onAnswer }: AnswerButtonsProps): ReactEle
   const { appointment, client, isNewClient } = request;
   const { date } = toWallClock(appointment.start_at, formatter.timeZone);
   const phone = client?.phones[0];
-  const clientFacts = [isNewClient && t('booking.requests.newClient'), phone && formatter.formatPhone(phone)];
+  const clientFacts = [
+    isNewClient && t('booking.requests.newClient'),
+    phone && formatter.formatPhone(phone),
+  ];
 
   return (
     <Card>

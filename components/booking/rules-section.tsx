@@ -18,7 +18,11 @@ const ADVANCE_DAYS = [7, 14, 30, 60, 90, 180, 365];
 const PADDINGS_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
 
 /** Includes `current`, which the API allows to be outside `presets`. */
-function buildOptions(presets: number[], current: number, format: (value: number) => string): Option<number>[] {
+function buildOptions(
+  presets: number[],
+  current: number,
+  format: (value: number) => string,
+): Option<number>[] {
   return union(presets, [current]).map((value) => ({ value, label: format(value) }));
 }
 
@@ -30,7 +34,9 @@ export function RulesSection({ settings }: { settings: BookingSettings }): React
   const formatDays = (count: number): string => t('booking.rules.days', { count });
   function formatMinutes(minutes: number): string {
     if (minutes === 0) return t('common.none');
-    return minutes % MINUTES_PER_DAY ? formatDuration(minutes) : formatDays(minutes / MINUTES_PER_DAY);
+    return minutes % MINUTES_PER_DAY
+      ? formatDuration(minutes)
+      : formatDays(minutes / MINUTES_PER_DAY);
   }
 
   return (

@@ -16,11 +16,20 @@ interface QrCodeProps {
 export function QrCode({ value, size = 200 }: QrCodeProps): ReactElement {
   return (
     <View role="img" aria-label={value} style={[styles.frame, { padding: size * MARGIN_RATIO }]}>
-      <QrCodeSvg value={value} size={size} color={BRAND_COLORS.dark} backgroundColor={BRAND_COLORS.onBrand} />
+      <QrCodeSvg
+        value={value}
+        size={size}
+        color={BRAND_COLORS.dark}
+        backgroundColor={BRAND_COLORS.onBrand}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: RADIUS.control, backgroundColor: BRAND_COLORS.onBrand },
+  frame: {
+    alignSelf: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: BRAND_COLORS.onBrand,
+  },
 });

@@ -6,5 +6,6 @@ import { type AnswerChannel, getAnswerChannel, type PendingRequest } from '@/lib
 export function useAnswerChannel(): (request: PendingRequest) => AnswerChannel | null {
   const now = useNow();
   const hasTelegram = useIntegrations().telegram ?? true;
-  return (request) => (request.appointment.start_at > now ? getAnswerChannel(request, hasTelegram) : null);
+  return (request) =>
+    request.appointment.start_at > now ? getAnswerChannel(request, hasTelegram) : null;
 }

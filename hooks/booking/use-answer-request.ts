@@ -48,7 +48,9 @@ export function useAnswerRequest(): RequestAnswering {
             isDestructive: true,
           });
     if (!isConfirmed) return;
-    const isSaved = await runAction(() => store.write((writer) => answerRequest(writer, appointment, answer)));
+    const isSaved = await runAction(() =>
+      store.write((writer) => answerRequest(writer, appointment, answer)),
+    );
     if (!isSaved) return;
 
     if (client && getChannel(request) === 'hand') {

@@ -8,12 +8,18 @@ import { type BookingSettings, bookingSettings } from '@/lib/db/schema/booking';
 import type { RowChanges } from '@/lib/db/synced-columns';
 
 export function useBookingSettings(): UseQueryResult<BookingSettings> {
-  return useLocalQuery({ key: ['booking', 'settings'], tables: [bookingSettings], read: getBookingSettings });
+  return useLocalQuery({
+    key: ['booking', 'settings'],
+    tables: [bookingSettings],
+    read: getBookingSettings,
+  });
 }
 
 export function useUpdateBookingSettings(): (changes: RowChanges<typeof bookingSettings>) => void {
   const { store } = useWorkspace();
   const runAction = useRunAction();
   return (changes) =>
-    void runAction(() => store.write((writer) => writer.updateRow(bookingSettings, store.userId, changes)));
+    void runAction(() =>
+      store.write((writer) => writer.updateRow(bookingSettings, store.userId, changes)),
+    );
 }

@@ -21,7 +21,9 @@ export function useDeleteSpam(): (appointment: AppointmentSummary) => Promise<vo
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const isDeleted = await runAction(() => store.write((writer) => deleteRequestAsSpam(writer, id)));
+    const isDeleted = await runAction(() =>
+      store.write((writer) => deleteRequestAsSpam(writer, id)),
+    );
     if (isDeleted) showSnackbar({ text: t('booking.requests.spamDeleted') });
   };
 }

@@ -2,7 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { APPOINTMENT_SUMMARY_TABLES } from '@/lib/appointments/queries';
-import { countPendingRequests, listPendingRequests, type PendingRequest } from '@/lib/booking/requests';
+import {
+  countPendingRequests,
+  listPendingRequests,
+  type PendingRequest,
+} from '@/lib/booking/requests';
 import { appointments } from '@/lib/db/schema/appointments';
 import { bookingRequests } from '@/lib/db/schema/booking';
 
@@ -15,6 +19,10 @@ export function usePendingRequests(): UseQueryResult<PendingRequest[]> {
 }
 
 export function usePendingRequestCount(): number {
-  const query = useLocalQuery({ key: ['booking', 'requestCount'], tables: [appointments], read: countPendingRequests });
+  const query = useLocalQuery({
+    key: ['booking', 'requestCount'],
+    tables: [appointments],
+    read: countPendingRequests,
+  });
   return query.data ?? 0;
 }

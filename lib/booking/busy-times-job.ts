@@ -2,7 +2,10 @@ import { isEqual } from 'es-toolkit';
 
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
 import { syncState } from '@/lib/db/schema/sync';
-import { listPersonalEvents, PERSONAL_CALENDARS_SETTING } from '@/lib/personal-calendars/personal-events';
+import {
+  listPersonalEvents,
+  PERSONAL_CALENDARS_SETTING,
+} from '@/lib/personal-calendars/personal-events';
 import type { Ports } from '@/lib/ports';
 import { getProfile } from '@/lib/profile/profile';
 import { addMinutes, type Instant, type Interval } from '@/lib/time/instant';
@@ -56,7 +59,9 @@ async function publishBusyTimes(workspace: Workspace): Promise<void> {
 
   // Emptied instead of deleted: a deleted id could never be written again if the device returns.
   for (const expiredId of listRowIdsOlderThan(EXPIRY_DAYS).filter((rowId) => rowId !== id)) {
-    await store.write((writer) => writer.updateRow(personalBusyTimes, expiredId, { intervals: [] }));
+    await store.write((writer) =>
+      writer.updateRow(personalBusyTimes, expiredId, { intervals: [] }),
+    );
   }
 
   const ownRow = rows.find((row) => row.id === id);

@@ -18,7 +18,10 @@ export const pageDetailsSchema = z.object({
 });
 
 export const slugSchema = z.object({
-  slug: z.string().transform(normalizeSlug).pipe(z.string().regex(SLUG_PATTERN, t('booking.slug.invalid'))),
+  slug: z
+    .string()
+    .transform(normalizeSlug)
+    .pipe(z.string().regex(SLUG_PATTERN, t('booking.slug.invalid'))),
 });
 
 /** Turns a typed name such as "Zoë’s Studio" into "zoes-studio". */
@@ -43,13 +46,17 @@ export async function changeSlug({ api, syncEngine }: Workspace, slug: string): 
   await syncEngine.runSync();
 }
 
-export async function uploadLogo({ api, syncEngine }: Workspace, image: PickedImage): Promise<void> {
+export async function uploadLogo(
+  { api, syncEngine }: Workspace,
+  image: PickedImage,
+): Promise<void> {
   try {
     const form = new FormData();
     image.appendToForm(form, 'file');
     await api.putForm('/booking/logo', form);
   } catch (error) {
-    const isRefused = hasErrorCode(error, 'invalid_image') || hasErrorCode(error, 'request_too_large');
+    const isRefused =
+      hasErrorCode(error, 'invalid_image') || hasErrorCode(error, 'request_too_large');
     throw isRefused ? new UserFacingError(t('booking.logo.invalid')) : error;
   } finally {
     image.deleteFile();

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { type AppointmentSummary, listAppointmentSummaries } from '@/lib/appointments/queries';
-import { hasClientHistory } from '@/lib/clients/queries';
+import { hasClientHistory } from '@/lib/clients/history';
 import type { Db } from '@/lib/db/database';
 import { findRow } from '@/lib/db/find-row';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
@@ -35,7 +35,10 @@ export async function listPendingRequests(db: Db): Promise<PendingRequest[]> {
   const pending = await listAppointmentSummaries(db, { filter: IS_PENDING });
   const ids = pending.map(({ id }) => id);
   const clientIds = pending.map(({ client_id }) => client_id);
-  const requestRows = await db.select().from(bookingRequests).where(isAnyOf(bookingRequests.id, ids));
+  const requestRows = await db
+    .select()
+    .from(bookingRequests)
+    .where(isAnyOf(bookingRequests.id, ids));
   const clientRows = await db.select().from(clients).where(isAnyOf(clients.id, clientIds));
   const requestsById = keyBy(requestRows, ({ id }) => id);
   const clientsById = keyBy(clientRows, ({ id }) => id);

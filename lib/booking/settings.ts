@@ -31,7 +31,12 @@ export function listOfferedServiceIds(
 }
 
 /** Returns why an enabled page would offer no slot on any date. */
-export function findPageProblem({ settings, services, schedules, usage }: PageState): PageProblem | null {
+export function findPageProblem({
+  settings,
+  services,
+  schedules,
+  usage,
+}: PageState): PageProblem | null {
   const schedule = schedules.find(({ id }) => id === settings.schedule_id);
   if (services.every((service) => service.archived)) return 'noServices';
   if (listOfferedServiceIds(settings, services).length === 0) return 'noOfferedServices';

@@ -13,7 +13,7 @@ import { refreshClientSearchIndex } from '@/lib/clients/search-index';
 import { refreshLastVisitsOfAppointments, refreshLastVisitsOfClients } from '@/lib/clients/visits';
 import { appointments } from '@/lib/db/schema/appointments';
 import { attachments } from '@/lib/db/schema/attachments';
-import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
+import { bookingRequests, bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
 import { clients } from '@/lib/db/schema/clients';
 import { accounts, categories, places, projects, transactions } from '@/lib/db/schema/finance';
 import { messages, reminderSettings } from '@/lib/db/schema/messaging';
@@ -31,7 +31,8 @@ import { chainRefreshes, type TableConfig } from './table-config';
 
 export const TABLE_CONFIGS: TableConfig[] = [
   { table: profiles, refreshDerivedRows: refreshPostingTimeZone },
-  { table: bookingSettings },
+  { table: bookingSettings, serverOwnedColumns: ['logo_id'] },
+  { table: bookingRequests },
   { table: personalBusyTimes },
   { table: workSchedules },
   { table: scheduleOverrides },
@@ -45,7 +46,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
   {
     table: appointments,
     serverOwnedColumns: ['reminder_status', 'telegram_chat_id', 'confirmation'],
-    explicitColumns: ['status', 'materials', 'fee_minor'],
+    explicitColumns: ['status', 'source', 'start_at', 'end_at', 'materials', 'fee_minor'],
     refreshDerivedRows: chainRefreshes(
       refreshAppointmentServices,
       refreshAppointmentNoteTokens,

@@ -2,6 +2,7 @@ import appointments from './appointments.json';
 import attachments from './attachments.json';
 import auth from './auth.json';
 import balances from './balances.json';
+import booking from './booking.json';
 import calendar from './calendar.json';
 import calls from './calls.json';
 import clients from './clients.json';
@@ -29,6 +30,7 @@ export const en = {
   attachments,
   auth,
   balances,
+  booking,
   calendar,
   calls,
   clients,

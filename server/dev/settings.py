@@ -17,6 +17,7 @@ class DevSettings(Settings):
     redis_url: str = "redis://localhost"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
     public_base_url: HttpUrl = HttpUrl("http://localhost:8000")
+    booking_ip_rate_limit: str = "10000 per hour"
     sign_in_ip_rate_limit: str = "10000 per hour"
     mail_server: str = "localhost"
     mail_default_sender: str = "Tallyday <hello@tallyday.example>"

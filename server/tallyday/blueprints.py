@@ -5,6 +5,8 @@ from tallyday.auth import routes as auth_routes
 from tallyday.billing import commands as billing_commands
 from tallyday.billing import routes as billing_routes
 from tallyday.booking import owner_routes as booking_owner_routes
+from tallyday.booking import page_routes as booking_page_routes
+from tallyday.booking import public_routes as booking_public_routes
 from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
 from tallyday.notifications import routes as notification_routes
@@ -19,6 +21,8 @@ BLUEPRINTS = [
     billing_commands.blueprint,
     billing_routes.blueprint,
     booking_owner_routes.blueprint,
+    booking_page_routes.blueprint,
+    booking_public_routes.blueprint,
     google_routes.blueprint,
     health_routes.blueprint,
     notification_routes.blueprint,

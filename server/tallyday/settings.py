@@ -18,6 +18,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_base_url: HttpUrl
     trusted_proxy_count: NonNegativeInt = 0
+    booking_ip_rate_limit: str = "20 per hour"
     sign_in_ip_rate_limit: str = "60 per hour"
 
     application_id: str = "app.tallyday"

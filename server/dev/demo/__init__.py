@@ -6,6 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dev.demo.appointments import create_appointments
+from dev.demo.booking import create_booking_request
 from dev.demo.business import DemoBusiness
 from dev.demo.clients import create_clients
 from dev.demo.finance import create_finance
@@ -23,6 +24,7 @@ def create_demo_business(user_id: UUID, time_zone: str, now: datetime) -> None:
         create_studio(business)
         create_clients(business)
         create_appointments(business)
+        create_booking_request(business)
         create_finance(business)
         create_stock(business)
         create_payments(business)

@@ -1,12 +1,13 @@
 """An open booking page with one request that waits for an answer."""
 
+from datetime import timedelta
+
 from dev.demo.appointments import build_appointment
 from dev.demo.business import DemoBusiness
 from tallyday.models.appointments import Appointment
 from tallyday.models.booking import BookingSettings
 from tallyday.models.clients import Client
 from tallyday.models.services import Service
-from datetime import timedelta
 
 
 def create_booking_request(business: DemoBusiness) -> None:

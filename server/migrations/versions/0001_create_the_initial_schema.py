@@ -165,6 +165,41 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "booking_requests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("initial_status", sa.Text(), nullable=False),
+        sa.Column("created_client_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_booking_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_booking_requests")),
+    )
+    op.create_index(
+        op.f("ix_booking_requests_user_id_phone"),
+        "booking_requests",
+        ["user_id", "phone"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_requests_user_id_request_id"),
+        "booking_requests",
+        ["user_id", "request_id"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_booking_requests_user_id_revision"),
+        "booking_requests",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "booking_settings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -176,6 +211,7 @@ def upgrade() -> None:
         sa.Column("max_advance_days", sa.BigInteger(), nullable=False),
         sa.Column("slot_padding_min", sa.BigInteger(), nullable=False),
         sa.Column("block_other_schedules", sa.Boolean(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -189,6 +225,17 @@ def upgrade() -> None:
         "booking_settings",
         ["user_id", "revision"],
         unique=False,
+    )
+    op.create_table(
+        "business_logos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_business_logos_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_business_logos")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_business_logos_user_id")),
     )
     op.create_table(
         "categories",
@@ -232,6 +279,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_clients_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_clients")),
+    )
+    op.create_index(
+        op.f("ix_clients_phones"), "clients", ["phones"], unique=False, postgresql_using="gin"
     )
     op.create_index(
         op.f("ix_clients_telegram_chat_id"),
@@ -785,11 +835,17 @@ def downgrade() -> None:
         table_name="clients",
         postgresql_where=sa.text("telegram_chat_id IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_clients_phones"), table_name="clients", postgresql_using="gin")
     op.drop_table("clients")
     op.drop_index(op.f("ix_categories_user_id_revision"), table_name="categories")
     op.drop_table("categories")
+    op.drop_table("business_logos")
     op.drop_index(op.f("ix_booking_settings_user_id_revision"), table_name="booking_settings")
     op.drop_table("booking_settings")
+    op.drop_index(op.f("ix_booking_requests_user_id_revision"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_user_id_request_id"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_user_id_phone"), table_name="booking_requests")
+    op.drop_table("booking_requests")
     op.drop_index(op.f("ix_attachments_user_id_revision"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
     op.drop_table("attachments")

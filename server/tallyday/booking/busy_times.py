@@ -60,7 +60,7 @@ PERSONAL_EVENTS = (
 # Two integer arrays decode much faster than a row of timestamps per interval.
 BUSY_STATEMENT = select(
     *(
-        func.array_agg(cast(func.date_part("epoch", instant), BigInteger))
+        func.array_agg(cast(func.date_part("epoch", instant), BigInteger)).label(instant.name)
         for instant in union_all(PADDED_APPOINTMENTS, PERSONAL_EVENTS).subquery().columns
     )
 )
@@ -82,5 +82,5 @@ def list_busy_intervals(
         "earliest_start_at": start_at - padding - MAX_APPOINTMENT_DURATION,
         "latest_start_at": end_at + padding,
     }
-    starts, ends = db.session.connection().execute(BUSY_STATEMENT, parameters).one()
-    return list(zip(starts or [], ends or [], strict=True))
+    arrays = db.session.connection().execute(BUSY_STATEMENT, parameters).one()
+    return list(zip(arrays.start_at or [], arrays.end_at or [], strict=True))

@@ -13,8 +13,12 @@ from tallyday.sync.writer import UserWriter
 TOKEN_BYTE_COUNT = 16
 
 
+def build_public_url(path: str) -> str:
+    return f"{str(get_settings().public_base_url).rstrip('/')}{path}"
+
+
 def build_self_service_url(token: str) -> str:
-    return f"{str(get_settings().public_base_url).rstrip('/')}/manage/{token}"
+    return build_public_url(f"/manage/{token}")
 
 
 def get_self_service_url(writer: UserWriter, appointment_id: UUID) -> str:

@@ -17,7 +17,7 @@ blueprint = APIBlueprint("booking_owner", __name__, url_prefix="/booking")
 
 
 class LogoUpload(Schema):
-    file = File(required=True)
+    file = File(required=True)  # type: ignore[no-untyped-call]
 
 
 @blueprint.post("/appointments/<uuid:appointment_id>/link")

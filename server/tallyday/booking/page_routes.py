@@ -61,7 +61,9 @@ def show_booking_page(slug: str) -> tuple[str, int]:
 @blueprint.get("/manage/<token>")
 def show_status(token: str) -> str:
     has_telegram = get_settings().has_telegram
-    return render_template("booking/status.html", booking=load_booking(token), has_telegram=has_telegram)
+    return render_template(
+        "booking/status.html", booking=load_booking(token), has_telegram=has_telegram
+    )
 
 
 @blueprint.get("/manage/<token>/appointment.ics")

@@ -28,7 +28,9 @@ def handle_pushed_appointments(
             announce_outcome(writer, previous_rows[row["id"]], row)
     now = get_current_time()
     placed_rows = [
-        row for row in rows if row["end_at"] > now and takes_new_slot(previous_rows.get(row["id"]), row)
+        row
+        for row in rows
+        if row["end_at"] > now and takes_new_slot(previous_rows.get(row["id"]), row)
     ]
     if placed_rows:
         report_collisions(writer, placed_rows)
@@ -55,7 +57,8 @@ def report_collisions(writer: UserWriter, placed_rows: list[Row]) -> None:
     """Notify the owner once for each online booking that any of `placed_rows` overlaps."""
     statement = select(Appointment.__table__).where(
         Appointment.user_id == writer.user.id,
-        Appointment.start_at > min(row["start_at"] for row in placed_rows) - MAX_APPOINTMENT_DURATION,
+        Appointment.start_at
+        > min(row["start_at"] for row in placed_rows) - MAX_APPOINTMENT_DURATION,
         Appointment.start_at < max(row["end_at"] for row in placed_rows),
         Appointment.source == "online",
         Appointment.status.in_(OPEN_STATUSES),

@@ -58,7 +58,9 @@ class BookingSubmission(BaseModel):
     name: Annotated[Name, BeforeValidator(clean_line)]
     phone: Annotated[str, Field(max_length=50), BeforeValidator(clean_line)]
     email: Annotated[EmailStr | None, BeforeValidator(clean_optional_line)] = None
-    note: Annotated[str | None, Field(max_length=MAX_NOTE_LENGTH), BeforeValidator(clean_text)] = None
+    note: Annotated[str | None, Field(max_length=MAX_NOTE_LENGTH), BeforeValidator(clean_text)] = (
+        None
+    )
 
 
 class RescheduleRequest(BaseModel):

@@ -74,7 +74,9 @@ def load_link(token: str) -> SelfServiceLink:
 
 def load_booking(token: str) -> Booking:
     link = load_link(token)
-    statement = select(Appointment.__table__).filter_by(user_id=link.user_id, id=link.appointment_id)
+    statement = select(Appointment.__table__).filter_by(
+        user_id=link.user_id, id=link.appointment_id
+    )
     appointment = db.session.execute(statement).mappings().one_or_none()
     if appointment is None:
         raise UnknownLinkError
@@ -93,7 +95,9 @@ def lock_booking(token: str) -> Iterator[tuple[UserWriter, Booking]]:
 
 def check_reschedulable(booking: Booking) -> None:
     if not booking.can_reschedule:
-        raise ChangeNotAllowedError("the appointment is not changeable, or its schedule is not offered")
+        raise ChangeNotAllowedError(
+            "the appointment is not changeable, or its schedule is not offered"
+        )
 
 
 def list_reschedule_slots(token: str, dates: DateRange) -> SlotsResponse:

@@ -20,3 +20,4 @@ class Client(SyncedModel):
 
 
 Index(None, Client.telegram_chat_id, postgresql_where=Client.telegram_chat_id.is_not(None))
+Index(None, Client.phones, postgresql_using="gin")

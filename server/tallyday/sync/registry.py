@@ -2,7 +2,7 @@
 
 from tallyday.models.appointments import Appointment
 from tallyday.models.attachments import Attachment
-from tallyday.models.booking import BookingSettings, PersonalBusyTimes
+from tallyday.models.booking import BookingRequest, BookingSettings, PersonalBusyTimes
 from tallyday.models.clients import Client
 from tallyday.models.finance import Account, Category, Place, Project, Transaction
 from tallyday.models.messaging import Message, ReminderSettings
@@ -13,7 +13,12 @@ from tallyday.models.stock import Document, Product
 from tallyday.models.users import Profile
 from tallyday.sync.rows.appointments import AppointmentRow
 from tallyday.sync.rows.attachments import AttachmentRow
-from tallyday.sync.rows.booking import BookingSettingsRow, PersonalBusyTimesRow
+from tallyday.sync.rows.booking import (
+    BOOKING_REQUEST_COLUMNS,
+    BookingRequestRow,
+    BookingSettingsRow,
+    PersonalBusyTimesRow,
+)
 from tallyday.sync.rows.clients import ClientRow
 from tallyday.sync.rows.finance import AccountRow, CategoryRow, TransactionRow, TreeNodeRow
 from tallyday.sync.rows.messaging import MessageRow, ReminderSettingsRow
@@ -26,7 +31,10 @@ from tallyday.sync.synced_table import SyncedTable
 
 SYNCED_TABLES = [
     SyncedTable(Profile, ProfileRow, is_singleton=True),
-    SyncedTable(BookingSettings, BookingSettingsRow, is_singleton=True),
+    SyncedTable(
+        BookingSettings, BookingSettingsRow, server_owned_columns={"logo_id"}, is_singleton=True
+    ),
+    SyncedTable(BookingRequest, BookingRequestRow, server_owned_columns=BOOKING_REQUEST_COLUMNS),
     SyncedTable(PersonalBusyTimes, PersonalBusyTimesRow),
     SyncedTable(WorkSchedule, WorkScheduleRow),
     SyncedTable(ScheduleOverride, ScheduleOverrideRow),

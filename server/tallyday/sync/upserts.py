@@ -5,9 +5,12 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
+from tallyday.booking.pushed_appointments import handle_pushed_appointments
 from tallyday.errors import describe_validation_error
+from tallyday.models.appointments import Appointment
 from tallyday.sync.document_limit import FREE_DOCUMENT_LIMIT, DocumentQuota, is_limited_document
 from tallyday.sync.ops import OpRejectedError, Upsert
+from tallyday.sync.registry import TABLES_BY_MODEL
 from tallyday.sync.schemas import RejectedOp
 from tallyday.sync.synced_table import Row, SyncedTable
 from tallyday.sync.writer import UserWriter
@@ -17,7 +20,8 @@ class TableBatch:
     """Merges one table's upserts in memory, between one bulk read and one bulk write."""
 
     def __init__(self, writer: UserWriter, table: SyncedTable, row_ids: set[UUID]) -> None:
-        self.current_rows = writer.load_rows(table.model, row_ids)
+        self.stored_rows = writer.load_rows(table.model, row_ids)
+        self.current_rows = dict(self.stored_rows)
         self.deleted_ids = writer.find_deleted_ids(table.model, row_ids)
         self.changed_rows: dict[UUID, Row] = {}
 
@@ -61,4 +65,8 @@ def apply_upserts(writer: UserWriter, upserts: list[Upsert]) -> list[RejectedOp]
 
     for table, batch in batches.items():
         writer.store_rows(table.model, batch.changed_rows.values())
+    if appointments := batches.get(TABLES_BY_MODEL[Appointment]):
+        handle_pushed_appointments(
+            writer, appointments.stored_rows, appointments.changed_rows.values()
+        )
     return rejections

@@ -11,7 +11,8 @@ const MESSAGES_BY_CODE = {
   network: 'That didn’t go through. Check your connection and try again.',
   slot_unavailable: 'Sorry, that time was just taken. Please choose another.',
   rate_limited: 'Too many attempts. Please try again later.',
-  too_many_open_requests: 'We can’t take more requests for this number. Please get in touch directly.',
+  too_many_open_requests:
+    'We can’t take more requests for this number. Please get in touch directly.',
   booking_disabled: 'Online booking was just turned off. Please get in touch directly.',
   change_not_allowed: 'This can’t be changed here any more. Please get in touch directly.',
   not_found: 'This link is no longer in use. Please get in touch directly.',
