@@ -59,6 +59,10 @@ module.exports = function createAppConfig({ projectRoot }) {
           microphonePermission: false,
         },
       ],
+      [
+        'expo-local-authentication',
+        { faceIDPermission: 'Tallyday uses Face ID to unlock your records.' },
+      ],
       'expo-localization',
       'expo-sqlite',
       ['expo-secure-store', { configureAndroidBackup: false }],
@@ -76,6 +80,11 @@ module.exports = function createAppConfig({ projectRoot }) {
       ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
     ],
     experiments: { reactCompiler: true },
-    extra: { apiUrl: process.env.API_URL, hasCallFeatures, sentryDsn: process.env.SENTRY_DSN },
+    extra: {
+      apiUrl: process.env.API_URL,
+      legalUrls: { terms: process.env.TERMS_URL, privacy: process.env.PRIVACY_URL },
+      hasCallFeatures,
+      sentryDsn: process.env.SENTRY_DSN,
+    },
   };
 };

@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
 
 import type { Dependencies } from '@/hooks/use-dependencies';
 
 import { appLifecycle } from './app-lifecycle';
+import { appearance } from './appearance';
 import { authBrowser } from './auth-browser';
 import { backgroundTask } from './background-task';
+import { createBilling } from './billing';
 import { startCrashReporter } from './crash-reporter';
 import { DateTimePicker } from './date-time-picker';
+import { deviceAuthentication } from './device-authentication';
 import { getDeviceLocale } from './device-locale';
 import { fileSharing } from './file-sharing';
 import { createHomeWidget } from './home-widget';
@@ -26,12 +30,16 @@ import { systemActions } from './system-actions';
 export function createDeviceDependencies(apiUrl: string): Dependencies {
   return {
     apiUrl,
+    appearance,
     appLifecycle,
     authBrowser,
     backgroundTask,
+    billing: createBilling(),
     databaseFiles,
     DateTimePicker,
     deepLinkPrefixes: ['tallyday://'],
+    deviceAuthentication,
+    deviceName: modelName,
     fileSharing,
     generateId: randomUUID,
     getDeviceLocale,
@@ -39,6 +47,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     homeWidget: createHomeWidget(),
     imageFiles,
     imagePicker,
+    legalUrls: Constants.expoConfig?.extra?.legalUrls ?? {},
     network,
     pdfPrinter,
     personalCalendars,

@@ -9,6 +9,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
+import { AppLockGate } from '@/components/settings/app-lock-gate';
 import { type AppContextValue, useDependencies } from '@/hooks/use-dependencies';
 
 import { SignInScreen } from './auth/sign-in-screen';
@@ -44,7 +45,9 @@ function SessionSwitch(): ReactElement | null {
   if (state.status === 'signedOut') return <SignInScreen expiredEmail={state.expiredEmail} />;
   return (
     <WorkspaceProviders workspace={state.handle.workspace}>
-      <RootNavigation />
+      <AppLockGate>
+        <RootNavigation />
+      </AppLockGate>
     </WorkspaceProviders>
   );
 }

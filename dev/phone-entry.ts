@@ -1,10 +1,12 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { createDeviceDependencies } from '@/adapters';
 import { registerApp } from '@/app/register-app';
 
 import { buildDevApiUrl } from './api-url';
 import { FakeAuthBrowser } from './fakes/fake-auth-browser';
+import { EXAMPLE_LEGAL_URLS, FakeBilling } from './fakes/fake-billing';
 
 const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
 const apiUrl = buildDevApiUrl(metroUrl.hostname);
@@ -13,5 +15,7 @@ const apiUrl = buildDevApiUrl(metroUrl.hostname);
 registerApp({
   ...createDeviceDependencies(apiUrl),
   authBrowser: new FakeAuthBrowser(),
+  billing: new FakeBilling(Platform.OS === 'ios' ? 'app_store' : 'play_store'),
   googleDriveUrl: `${apiUrl}/dev/google`,
+  legalUrls: EXAMPLE_LEGAL_URLS,
 });

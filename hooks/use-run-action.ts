@@ -1,16 +1,31 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use } from 'react';
+import { Keyboard } from 'react-native';
+
 import { describeError, isUnexpectedError } from '@/lib/errors/describe-error';
+import { DocumentLimitError } from '@/lib/subscription/document-usage';
 
 import { showSnackbar } from './feedback/snackbar-store';
 import { useDependencies } from './use-dependencies';
 
-/** Returns a function that runs a user's action, shows its failure, and reports its success. */
+/**
+ * Returns a function that runs a user's action, shows its failure, and reports its success.
+ * At the document limit it opens Subscription over the current screen, which keeps its draft.
+ */
 export function useRunAction(): (action: () => Promise<unknown>) => Promise<boolean> {
   const { reportError } = useDependencies();
+  // Unlike useNavigation, this allows a caller outside the navigator, such as the app lock.
+  const navigation = use(NavigationContainerRefContext);
   return async (action) => {
     try {
       await action();
       return true;
     } catch (error) {
+      if (error instanceof DocumentLimitError && navigation) {
+        Keyboard.dismiss();
+        navigation.navigate('Subscription', { hasDraft: true });
+        return false;
+      }
       if (isUnexpectedError(error)) reportError(error);
       showSnackbar({ text: describeError(error) });
       return false;

@@ -1,10 +1,13 @@
 import { memoize } from 'es-toolkit';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
+import { LIGHT_THEME, type Theme } from '@/constants/theme';
+
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return use(ThemeContext);
 }
 
 /** Returns a hook that gives the styles for the current theme, built once per theme. */

@@ -6,8 +6,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { usePreferredTheme } from '@/hooks/settings/use-preferred-theme';
 import { AppContext, type AppContextValue } from '@/hooks/use-dependencies';
-import { useTheme } from '@/hooks/use-theme';
+import { ThemeContext } from '@/hooks/use-theme';
 import { i18n } from '@/lib/i18n';
 
 import { buildPaperTheme } from './library-themes';
@@ -19,7 +20,7 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ context, children }: AppProvidersProps): ReactElement {
-  const theme = useTheme();
+  const theme = usePreferredTheme(context);
   const [queryClient] = useState(() => createQueryClient(context.reportError));
   return (
     <AppContext value={context}>
@@ -27,10 +28,12 @@ export function AppProviders({ context, children }: AppProvidersProps): ReactEle
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PaperProvider theme={buildPaperTheme(theme)}>
-                <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-                {children}
-              </PaperProvider>
+              <ThemeContext value={theme}>
+                <PaperProvider theme={buildPaperTheme(theme)}>
+                  <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+                  {children}
+                </PaperProvider>
+              </ThemeContext>
             </KeyboardProvider>
           </SafeAreaProvider>
         </QueryClientProvider>

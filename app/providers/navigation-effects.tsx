@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { usePurchaseUpdates } from '@/hooks/billing/use-purchase-updates';
+
 /** Mounted once around the tabs, for hooks that follow device events and may navigate. */
 export function NavigationEffects({ children }: { children: ReactNode }): ReactNode {
+  usePurchaseUpdates();
   return children;
 }

@@ -5,7 +5,9 @@ import { CallsSettingsRow } from '@/components/calls/calls-settings-row';
 import { DriveSettingsRow } from '@/components/drive/drive-settings-row';
 import { PersonalCalendarsSettingsRow } from '@/components/personal-calendars/personal-calendars-settings-row';
 import { SchedulesSettingsRow } from '@/components/schedules/schedules-settings-row';
-import { SignOutRow } from '@/components/settings/sign-out-row';
+import { ProfileRow } from '@/components/settings/profile-row';
+import { ThemeRow } from '@/components/settings/theme-row';
+import { PlanButton } from '@/components/subscription/plan-button';
 import { UsageCard } from '@/components/subscription/usage-card';
 import { SyncSettingsRow } from '@/components/sync/sync-settings-row';
 import { RowGroup } from '@/components/ui/card';
@@ -18,7 +20,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen kind="tab" title={t('common.tabs.More')}>
       <ScreenContent>
-        <UsageCard />
+        <UsageCard action={<PlanButton />} />
         <Section title={t('settings.businessSection')}>
           <RowGroup>
             <SchedulesSettingsRow />
@@ -31,7 +33,8 @@ export function MoreScreen(): ReactElement {
             <DriveSettingsRow />
             <CallsSettingsRow />
             <WidgetSettingsRow />
-            <SignOutRow />
+            <ThemeRow />
+            <ProfileRow />
           </RowGroup>
         </Section>
       </ScreenContent>

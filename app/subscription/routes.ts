@@ -1,1 +1,3 @@
-export const subscriptionRoutes = {};
+import { SubscriptionScreen } from './subscription-screen';
+
+export const subscriptionRoutes = { Subscription: SubscriptionScreen };

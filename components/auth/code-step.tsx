@@ -1,18 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useCodeEntry } from '@/hooks/auth/use-code-entry';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { hasErrorCode, isConnectionError } from '@/lib/api/api-error';
-import { describeError } from '@/lib/errors/describe-error';
-import { requestSignInCode, SIGN_IN_CODE_LENGTH } from '@/lib/session/sign-in';
+import { isConnectionError } from '@/lib/api/api-error';
+import { requestSignInCode } from '@/lib/session/sign-in';
 
 import { BrandLayout } from './brand-layout';
-import { CodeInput } from './code-input';
+import { CodeEntryField } from './code-entry-field';
 import { ResendButton } from './resend-button';
 
 interface CodeStepProps {
@@ -23,31 +21,12 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const [code, setCode] = useState('');
-  const [sentAtMs, setSentAtMs] = useState(() => Date.now());
-  const signIn = useMutation({
-    mutationFn: (enteredCode: string) => dependencies.session.signIn(email, enteredCode),
-    onError(error) {
-      if (!isConnectionError(error)) setCode('');
-    },
+  const entry = useCodeEntry({
+    requestCode: () => requestSignInCode(dependencies, email),
+    submitCode: (code) => dependencies.session.signIn(email, code),
+    submitsWhenComplete: true,
   });
-  const resend = useMutation({
-    mutationFn: () => requestSignInCode(dependencies, email),
-    onSuccess() {
-      signIn.reset();
-      setCode('');
-      setSentAtMs(Date.now());
-    },
-  });
-  const error = resend.error ?? signIn.error;
-
-  function changeCode(newCode: string): void {
-    if (signIn.isPending || newCode === code) return;
-    setCode(newCode);
-    signIn.reset();
-    resend.reset();
-    if (newCode.length === SIGN_IN_CODE_LENGTH) signIn.mutate(newCode);
-  }
+  const isRetry = entry.isComplete && isConnectionError(entry.error);
 
   return (
     <BrandLayout title={t('auth.code.title')}>
@@ -55,29 +34,20 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         <Text color="secondaryText">{t('auth.code.message')}</Text>
         <Text variant="control">{email}</Text>
       </Column>
-      <Column gap="sm">
-        <CodeInput
-          value={code}
-          isInvalid={hasErrorCode(error, 'invalid_code')}
-          onChange={changeCode}
-        />
-        {error ? (
-          <InlineNotice color="error" title={describeError(error)} />
-        ) : (
-          <Text variant="caption" color="secondaryText">
-            {t('auth.code.lifetime')}
-          </Text>
-        )}
-      </Column>
+      <CodeEntryField entry={entry} />
       <Button
-        label={t(isConnectionError(signIn.error) ? 'common.retry' : 'auth.code.submit')}
-        disabled={code.length < SIGN_IN_CODE_LENGTH}
-        loading={signIn.isPending}
-        onPress={() => signIn.mutate(code)}
+        label={t(isRetry ? 'common.retry' : 'auth.code.submit')}
+        disabled={!entry.isComplete}
+        loading={entry.isSubmitting}
+        onPress={entry.submitCode}
       />
       <Row justify="space-between" wrap>
         <Button variant="text" compact label={t('auth.code.changeEmail')} onPress={onChangeEmail} />
-        <ResendButton sentAtMs={sentAtMs} loading={resend.isPending} onPress={resend.mutate} />
+        <ResendButton
+          sentAtMs={entry.sentAtMs}
+          loading={entry.isResending}
+          onPress={entry.resendCode}
+        />
       </Row>
     </BrandLayout>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { retryRejectedOp } from '@/lib/sync/rejected-ops';
 
 export function RejectedOpCard({ op }: { op: SyncOp }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { store, syncEngine } = useWorkspace();
   const runAction = useRunAction();
   const name = describeOp(op, useFormatter());
@@ -43,12 +45,21 @@ export function RejectedOpCard({ op }: { op: SyncOp }): ReactElement {
       </Row>
       <Text color="secondaryText">{t(`sync.rejections.${reason}.message`)}</Text>
       <Row gap="sm">
-        <Button
-          fill
-          variant="tonal"
-          label={t('common.retry')}
-          onPress={() => runAction(() => store.write((writer) => retryRejectedOp(writer, op.id)))}
-        />
+        {reason === 'over_limit' ? (
+          <Button
+            fill
+            variant="tonal"
+            label={t('subscription.seePlans')}
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        ) : (
+          <Button
+            fill
+            variant="tonal"
+            label={t('common.retry')}
+            onPress={() => runAction(() => store.write((writer) => retryRejectedOp(writer, op.id)))}
+          />
+        )}
         <Button
           fill
           variant="destructive"

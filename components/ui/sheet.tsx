@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -37,6 +38,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = use(NavigationContext);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_DISTANCE);
@@ -46,11 +48,13 @@ export function Sheet({
   useEffect(() => offset.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [offset]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      // A screen that was pushed over the open sheet handles the press.
+      if (navigation && !navigation.isFocused()) return false;
       onDismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, [navigation, onDismiss]);
 
   return (
     <Portal>

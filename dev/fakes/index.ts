@@ -1,7 +1,11 @@
+import { noop } from 'es-toolkit';
+
 import type { Ports } from '@/lib/ports';
 
 import { FakeAuthBrowser } from './fake-auth-browser';
 import { FakeAppLifecycle, FakeBackgroundTask, FakeNetwork } from './fake-background';
+import { EXAMPLE_LEGAL_URLS, FakeBilling } from './fake-billing';
+import { FakeDeviceAuthentication } from './fake-device-authentication';
 import { FakeFileSharing } from './fake-file-sharing';
 import { FakeHomeWidget } from './fake-home-widget';
 import { FakeImageFiles } from './fake-image-files';
@@ -17,9 +21,13 @@ import { MemoryStorage } from './memory-storage';
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- inferred as FakePorts
 export function createFakePorts() {
   return {
+    appearance: { setThemePreference: noop },
     appLifecycle: new FakeAppLifecycle(),
     authBrowser: new FakeAuthBrowser(),
     backgroundTask: new FakeBackgroundTask(),
+    billing: new FakeBilling(),
+    deviceAuthentication: new FakeDeviceAuthentication(),
+    deviceName: 'Pixel 9',
     fileSharing: new FakeFileSharing(),
     generateId: (): string => crypto.randomUUID(),
     getDeviceLocale: () => ({
@@ -33,6 +41,7 @@ export function createFakePorts() {
     homeWidget: new FakeHomeWidget(),
     imageFiles: new FakeImageFiles(),
     imagePicker: new FakeImagePicker(),
+    legalUrls: EXAMPLE_LEGAL_URLS,
     network: new FakeNetwork(),
     pdfPrinter: new FakePdfPrinter(),
     personalCalendars: new FakePersonalCalendars(),

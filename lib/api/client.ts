@@ -7,11 +7,13 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Tokens = Pick<ApiSchemas['VerifyResponse'], 'access_token' | 'refresh_token'>;
 
+export type SessionEndReason = 'revoked' | 'accountDeleted';
+
 interface AuthenticatedClientOptions {
   baseUrl: string;
   tokens: Tokens;
   onTokensChange: (tokens: Tokens) => Promise<void>;
-  onSessionEnd: () => void;
+  onSessionEnd: (reason: SessionEndReason) => void;
 }
 
 function createAxios(baseURL: string): AxiosInstance {
@@ -48,7 +50,8 @@ export function createAuthenticatedClient(options: AuthenticatedClientOptions): 
       tokens = { ...tokens, access_token: response.data.access_token };
       await options.onTokensChange(tokens);
     } catch (error) {
-      if (hasErrorCode(error, 'unauthorized')) options.onSessionEnd();
+      if (hasErrorCode(error, 'unauthorized')) options.onSessionEnd('revoked');
+      if (hasErrorCode(error, 'account_deleted')) options.onSessionEnd('accountDeleted');
       throw error;
     } finally {
       pendingRefresh = null;

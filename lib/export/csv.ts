@@ -11,7 +11,7 @@ const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 /** A `number` is an integer, such as a count. `decimal` is written with a point, as in the API. */
 export type CsvCell = string | number | { decimal: string } | null;
 
-export function toAmountCell(amountMinor: number, currency: string): CsvCell {
+export function toAmountCell(amountMinor: number, currency: string): { decimal: string } {
   return { decimal: toMajorUnits(amountMinor, currency).toFixed(getMinorUnitDigits(currency)) };
 }
 

@@ -1,5 +1,8 @@
+import type { Appearance } from './appearance';
 import type { AuthBrowser } from './auth-browser';
 import type { AppLifecycle, BackgroundTask, Network } from './background';
+import type { Billing } from './billing';
+import type { DeviceAuthentication } from './device-authentication';
 import type { DeviceLocale } from './device-locale';
 import type { FileSharing } from './file-sharing';
 import type { HomeWidget } from './home-widget';
@@ -16,10 +19,15 @@ import type { SystemActions } from './system-actions';
 /** The device capabilities that an entry point passes to the app. */
 export interface Ports {
   apiUrl: string;
+  appearance: Appearance;
   appLifecycle: AppLifecycle;
   authBrowser: AuthBrowser;
   backgroundTask: BackgroundTask;
+  billing: Billing;
   databaseFiles: DatabaseFiles;
+  deviceAuthentication: DeviceAuthentication;
+  /** The model's name, for the list of signed-in devices. */
+  deviceName: string | null;
   fileSharing: FileSharing;
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
@@ -27,6 +35,7 @@ export interface Ports {
   homeWidget: HomeWidget;
   imageFiles: ImageFiles;
   imagePicker: ImagePicker;
+  legalUrls: { terms?: string; privacy?: string };
   network: Network;
   pdfPrinter: PdfPrinter;
   personalCalendars: PersonalCalendars;

@@ -5,6 +5,7 @@ import { createDiskDatabaseFiles } from '@/dev/testing/node-sqlite';
 import { createTestPorts, openTestDevice } from '@/dev/testing/test-device';
 import { startTestServer } from '@/dev/testing/test-server';
 import { clients } from '@/lib/db/schema/clients';
+import { deleteAccount, requestDeletionCode } from '@/lib/settings/account';
 
 import { createSession } from './session';
 import { requestSignInCode } from './sign-in';
@@ -69,4 +70,18 @@ test('sign-out leaves no database or token on the device', async () => {
 
   expect(readdirSync(ports.databaseFiles.directory)).toEqual([]);
   expect(ports.secureStorage.values.size).toBe(0);
+});
+
+test('a deletion of the account on another device removes the database', async () => {
+  const tablet = await openTestDevice(server, account);
+  await requestDeletionCode(tablet.api);
+  await session.runBackgroundWork();
+  const { api } = getWorkspace();
+  await deleteAccount(tablet.api, account.code);
+
+  await expect(api.get('/account')).rejects.toThrow('account_deleted');
+  // restore waits for the transition in progress.
+  await session.restore();
+
+  expect(readdirSync(ports.databaseFiles.directory)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createAuthenticatedClient } from '@/lib/api/client';
+import { createAuthenticatedClient, type SessionEndReason } from '@/lib/api/client';
 import type { Ports } from '@/lib/ports';
 import { openWorkspace, type WorkspaceHandle } from '@/lib/workspace/open-workspace';
 
@@ -46,8 +46,10 @@ export function createSession(ports: Ports): Session {
       onTokensChange: async (tokens) => {
         if (isActive(credentials)) await saveTokens(ports, tokens);
       },
-      onSessionEnd: () => {
-        transitionMutex.runExclusive(() => expireSession(credentials)).catch(ports.reportError);
+      onSessionEnd: (reason) => {
+        transitionMutex
+          .runExclusive(() => endSession(credentials, reason))
+          .catch(ports.reportError);
       },
     });
     const handle = await openWorkspace(ports, credentials.user, api);
@@ -55,10 +57,11 @@ export function createSession(ports: Ports): Session {
     ports.backgroundTask.register().catch(ports.reportError);
   }
 
-  /** Returns to Sign-in, and keeps the database with its queue for the next sign-in. */
-  async function expireSession(credentials: Credentials): Promise<void> {
+  /** Returns to Sign-in. Unless the account is gone, the database stays for the next sign-in. */
+  async function endSession(credentials: Credentials, reason: SessionEndReason): Promise<void> {
     const current = state.getState();
     if (current.status !== 'signedIn' || !isActive(credentials)) return;
+    if (reason === 'accountDeleted') return signOut();
     state.setState({ status: 'signedOut', expiredEmail: credentials.user.email }, true);
     await deleteCredentials(ports);
     await current.handle.close();

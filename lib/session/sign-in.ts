@@ -22,6 +22,7 @@ export async function verifySignInCode(
   const body: ApiSchemas['VerifyRequest'] = {
     email,
     code,
+    device_name: ports.deviceName,
     time_zone: timeZone,
     locale,
     // A device can report a numeric area, such as 419 for Latin America.

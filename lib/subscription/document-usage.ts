@@ -8,9 +8,10 @@ import type { SyncedTable } from '@/lib/db/synced-columns';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { t } from '@/lib/i18n';
 import { getProfile } from '@/lib/profile/profile';
+import type { Store } from '@/lib/sync/store';
 import { getSyncState } from '@/lib/sync/sync-state';
 import type { Writer } from '@/lib/sync/writer';
-import type { Instant } from '@/lib/time/instant';
+import type { Instant, Interval } from '@/lib/time/instant';
 import { addMonths, getMonthStart, type PlainDate } from '@/lib/time/plain-date';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
@@ -22,6 +23,7 @@ export interface DocumentUsage {
   purchaseCount: number;
   documentCount: number;
   isLimited: boolean;
+  month: Interval;
   resetDate: PlainDate;
 }
 
@@ -29,6 +31,12 @@ export class DocumentLimitError extends UserFacingError {
   constructor() {
     super(t('subscription.limitReached', { limit: FREE_DOCUMENT_LIMIT }));
   }
+}
+
+/** Returns the device time, corrected by the server's clock offset. */
+export async function getServerTime(store: Store): Promise<Instant> {
+  const { clock_offset_ms } = await getSyncState(store.db);
+  return new Date(store.getDeviceTime() + clock_offset_ms).toISOString();
 }
 
 export function hasPaidPlan(user: User, now: Instant): boolean {
@@ -55,6 +63,7 @@ export async function getDocumentUsage(db: Db, now: Instant): Promise<DocumentUs
     purchaseCount,
     documentCount: appointmentCount + saleCount + purchaseCount,
     isLimited: !hasPaidPlan(user, now),
+    month: { start_at: startAt, end_at: endAt },
     resetDate,
   };
 }

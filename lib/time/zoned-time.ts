@@ -27,7 +27,7 @@ const getNumericFormat = memoize(
  * Uses only `format` with a `timeZone`, which Hermes implements on both platforms. @date-fns/tz
  * needs a DateTimeFormat polyfill there, which would replace the device's locale data.
  */
-function getUtcOffsetMs(timeMs: number, timeZone: string): number {
+export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   const fields = getNumericFormat(timeZone).format(timeMs).split(/\D+/).map(Number);
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;
   // With hour12 off, some engines write midnight as hour 24.

@@ -1,9 +1,12 @@
 import { attachmentCleanupJob } from '@/lib/attachments/local-files';
+import { purchaseDiscoveryJob, purchaseVerificationJob } from '@/lib/billing/jobs';
 import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
 import { driveSyncJob } from '@/lib/drive/drive-sync-job';
+import { sharedFilesJob } from '@/lib/export/shared-files-job';
 import { googleTokensJob } from '@/lib/google/token-storage';
 import { rateDownloadJob } from '@/lib/rates/download-rates';
 import { integrationsJob } from '@/lib/settings/integrations';
+import { overLimitRetryJob } from '@/lib/subscription/over-limit';
 import { widgetJob } from '@/lib/widget/widget-job';
 
 import type { WorkspaceJob } from './types';
@@ -14,6 +17,10 @@ export const WORKSPACE_JOBS: WorkspaceJob[] = [
   driveSyncJob,
   googleTokensJob,
   integrationsJob,
+  overLimitRetryJob,
+  purchaseDiscoveryJob,
+  purchaseVerificationJob,
   rateDownloadJob,
+  sharedFilesJob,
   widgetJob,
 ];

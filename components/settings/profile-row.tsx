@@ -1,20 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useSignOut } from '@/hooks/settings/use-sign-out';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
 
-export function SignOutRow(): ReactElement {
+export function ProfileRow(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const email = useSyncState().data?.user.email;
-  const signOut = useSignOut();
   return (
     <SettingsRow
-      icon="logout"
-      title={t('settings.signOut.action')}
+      icon="account-outline"
+      title={t('settings.profile.title')}
       value={email}
-      onPress={signOut}
+      onPress={() => navigation.navigate('Profile')}
     />
   );
 }
