@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PhotosSection } from '@/components/attachments/photos-section';
 import { Card } from '@/components/ui/card';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
 import { FormTextField } from '@/components/ui/text-field';
+import { usePhotoDraft } from '@/hooks/attachments/use-photo-draft';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useWorkspace } from '@/hooks/use-workspace';
 import { LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
 import { saveTransaction } from '@/lib/finance/save-transaction';
 import type { TransactionFormValues } from '@/lib/finance/transaction-form';
@@ -32,14 +33,15 @@ export function TransactionEditor({
   ...props
 }: TransactionEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
+  const photos = usePhotoDraft('transaction', transactionId);
   const formatter = useFormatter();
   const [, setLastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID);
   const editor = useEditorForm({
     schema: (values: TransactionFormValues) => createTransactionSchema(values, formatter),
     defaultValues: props.defaultValues,
+    hasExternalEdits: photos.isDirty,
     async onSave(input) {
-      await store.write((writer) => saveTransaction(writer, input, transactionId));
+      await photos.saveWithOwner((writer) => saveTransaction(writer, input, transactionId));
       if (!transactionId && input.type !== 'transfer') setLastAccountId(input.account_id);
     },
   });
@@ -58,6 +60,7 @@ export function TransactionEditor({
           <FormTextField multiline control={control} name="note" label={t('common.note')} />
         </Card>
       </Section>
+      <PhotosSection collection={photos} />
       {transactionId && (
         <DeleteTransactionButton transactionId={transactionId} onDeleted={editor.close} />
       )}
