@@ -10,6 +10,7 @@ import { StatusActions } from '@/components/appointments/detail/status-actions';
 import { SummaryCard } from '@/components/appointments/detail/summary-card';
 import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { AppointmentCharges } from '@/components/balances/appointment-charges';
+import { AppointmentReceiptButton } from '@/components/reports/share-buttons';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenContent } from '@/components/ui/screen';
@@ -40,7 +41,12 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
   return (
     <Screen
       title={t('appointments.detailTitle')}
-      actions={<HeaderActions appointment={appointment} />}
+      actions={
+        <>
+          <AppointmentReceiptButton appointment={appointment} />
+          <HeaderActions appointment={appointment} />
+        </>
+      }
       footer={<StatusActions appointment={appointment} />}
     >
       <ScreenContent>

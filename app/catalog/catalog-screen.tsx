@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PriceListButton } from '@/components/reports/share-buttons';
 import { ServiceList } from '@/components/services/service-list';
 import { DocumentKindChips } from '@/components/stock/document-kind-chips';
 import { DocumentList } from '@/components/stock/document-list';
@@ -29,6 +30,7 @@ export function CatalogScreen(): ReactElement {
 
   const actions = section !== 'documents' && (
     <>
+      {!isArchived && <PriceListButton />}
       <IconButton
         icon="archive-outline"
         variant={isArchived ? 'primary' : 'outlined'}

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CallsSettingsRow } from '@/components/calls/calls-settings-row';
 import { DriveSettingsRow } from '@/components/drive/drive-settings-row';
+import {
+  AccountsSettingsRow,
+  ReportsSettingsRow,
+  TreesSettingsRow,
+} from '@/components/finance/settings-rows';
 import { PersonalCalendarsSettingsRow } from '@/components/personal-calendars/personal-calendars-settings-row';
 import { SchedulesSettingsRow } from '@/components/schedules/schedules-settings-row';
 import { ProfileRow } from '@/components/settings/profile-row';
@@ -24,6 +29,9 @@ export function MoreScreen(): ReactElement {
         <Section title={t('settings.businessSection')}>
           <RowGroup>
             <SchedulesSettingsRow />
+            <AccountsSettingsRow />
+            <TreesSettingsRow />
+            <ReportsSettingsRow />
           </RowGroup>
         </Section>
         <Section title={t('settings.appSection')}>

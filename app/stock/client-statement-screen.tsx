@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClientBalance } from '@/components/balances/client-balance';
 import { StatementRow } from '@/components/balances/statement-row';
+import { StatementButton } from '@/components/reports/share-buttons';
 import { ListHeader } from '@/components/stock/list-header';
 import { PeriodChip } from '@/components/stock/period-chip';
 import { Card } from '@/components/ui/card';
@@ -59,7 +60,11 @@ export function ClientStatementScreen({ route }: Props): ReactElement {
     />
   );
   return (
-    <Screen title={t('balances.statement.title')} subtitle={subtitle}>
+    <Screen
+      title={t('balances.statement.title')}
+      subtitle={subtitle}
+      actions={<StatementButton clientId={clientId} period={period} />}
+    >
       <QueryView query={query}>
         {(entries) => (
           <List

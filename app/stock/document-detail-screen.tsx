@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SaleReceiptButton } from '@/components/reports/share-buttons';
 import { DocumentDetails } from '@/components/stock/document-details';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -40,6 +41,7 @@ export function DocumentDetailScreen({ route }: Props): ReactElement {
   const { kind } = document;
   const actions = (
     <>
+      {kind === 'sale' && <SaleReceiptButton sale={document} />}
       <IconButton
         icon="pencil-outline"
         accessibilityLabel={t(`stock.documents.editTitle.${kind}`)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TransactionLabels } from '@/components/finance/transaction-labels';
 import { useAccounts } from '@/hooks/finance/use-accounts';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -59,6 +60,7 @@ export function PaymentLines(props: PaymentLinesProps): ReactElement | null {
           amount={formatMoney(-unpaidMinor, currency)}
         />
       )}
+      <TransactionLabels transaction={linkedRows.find((row) => !isTip(row))} />
     </>
   );
 }

@@ -37,8 +37,9 @@ export function SaleReceiptButton({ sale }: { sale: DocumentSummary }): ReactEle
   );
 }
 
-export function AppointmentReceiptButton(props: { appointment: Appointment }): ReactElement {
+export function AppointmentReceiptButton(props: { appointment: Appointment }): ReactElement | null {
   const formatter = useFormatter();
+  if (props.appointment.status !== 'completed') return null;
   return (
     <SharePdfButton
       name="receipt"

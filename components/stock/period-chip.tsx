@@ -1,11 +1,10 @@
-import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/stack';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { Period } from '@/lib/finance/period';
+import { formatPeriod, type Period } from '@/lib/finance/period';
 
 interface PeriodChipProps {
   period: Period;
@@ -15,8 +14,7 @@ interface PeriodChipProps {
 /** Shows the report period that filters a list, and removes the filter when pressed. */
 export function PeriodChip({ period, onClear }: PeriodChipProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const label = uniq([formatDate(period.startDate), formatDate(period.endDate)]).join(' – ');
+  const label = formatPeriod(period, useFormatter());
   return (
     <Row>
       <Chip
