@@ -6,6 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dev.demo.appointments import create_appointments
+from dev.demo.attachments import create_attachments
 from dev.demo.booking import create_booking_request
 from dev.demo.business import DemoBusiness
 from dev.demo.clients import create_clients
@@ -23,6 +24,7 @@ def create_demo_business(user_id: UUID, time_zone: str, now: datetime) -> None:
         business = DemoBusiness(writer, now.astimezone(ZoneInfo(time_zone)), Random(1))
         create_studio(business)
         create_clients(business)
+        create_attachments(business)
         create_appointments(business)
         create_booking_request(business)
         create_finance(business)
