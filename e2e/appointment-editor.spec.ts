@@ -41,3 +41,27 @@ test('acceptance 3: an overlapping booking is blocked until it is overridden', a
   await expect(getButton(page, /^Ben, 10:15 – 10:45/)).toBeVisible();
   await expect(getText(page, '2/20')).toBeVisible();
 });
+
+test('a returning client is booked in four taps with their last services', async ({ page }) => {
+  await createService(page, { name: 'Color', duration: '90' });
+  await createClient(page, 'Ana');
+  await bookAppointment(page, 'Ana', '09:00', 'Color');
+
+  await pressButton(page, /^Add at 1:00\sPM/);
+  await pressButton(page, /^Client:/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Ana' }).first().click();
+  await pressButton(page, 'Save');
+
+  await expect(getButton(page, /^Ana, 1:00 – 2:30\sPM, Color/)).toBeVisible();
+});
+
+test('a new client is created without leaving the editor', async ({ page }) => {
+  await pressButton(page, /^Add at 1:00\sPM/);
+  await pressButton(page, /^Client:/);
+  await page.getByRole('dialog').getByRole('textbox').fill('Ben');
+  await pressButton(page, 'New client');
+  await pressButton(page, 'Add client');
+  await saveEditor(page);
+
+  await expect(getButton(page, /^Ben, 1:00 – 1:30\sPM/)).toBeVisible();
+});
