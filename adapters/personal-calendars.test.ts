@@ -22,7 +22,9 @@ afterEach(() => jest.restoreAllMocks());
 test('reads an all-day event on Android from UTC midnights', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
-  expect(await convertEvent({ allDay: true })).toMatchObject([{ startDate: '2027-02-01', endDate: '2027-02-02' }]);
+  expect(await convertEvent({ allDay: true })).toMatchObject([
+    { startDate: '2027-02-01', endDate: '2027-02-02' },
+  ]);
 });
 
 test("reads an all-day event on iOS in the device's zone", async () => {
@@ -30,7 +32,9 @@ test("reads an all-day event on iOS in the device's zone", async () => {
   const startDate = new Date(2027, 1, 1).toISOString();
   const endDate = new Date(2027, 1, 2, 23, 59, 59).toISOString();
 
-  expect(await convertEvent({ allDay: true, startDate, endDate })).toMatchObject([{ startDate: '2027-02-01', endDate: '2027-02-02' }]);
+  expect(await convertEvent({ allDay: true, startDate, endDate })).toMatchObject([
+    { startDate: '2027-02-01', endDate: '2027-02-02' },
+  ]);
 });
 
 test.each([
@@ -38,9 +42,12 @@ test.each([
   { allDay: false, availability: 'free', isBusy: false },
   { allDay: true, availability: 'notSupported', isBusy: false },
   { allDay: true, availability: 'busy', isBusy: true },
-])('allDay $allDay with availability $availability has isBusy $isBusy', async ({ isBusy, ...event }) => {
-  expect(await convertEvent(event)).toMatchObject([{ isBusy }]);
-});
+])(
+  'allDay $allDay with availability $availability has isBusy $isBusy',
+  async ({ isBusy, ...event }) => {
+    expect(await convertEvent(event)).toMatchObject([{ isBusy }]);
+  },
+);
 
 test('omits a cancelled event', async () => {
   expect(await convertEvent({ status: 'canceled' })).toEqual([]);

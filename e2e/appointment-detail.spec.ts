@@ -1,4 +1,4 @@
-import { confirmDialog, getButton, getText, pressButton, saveEditor } from './support/app';
+import { confirmDialog, getText, pressButton, saveEditor } from './support/app';
 import { bookAppointment } from './support/appointments';
 import { createClient } from './support/clients';
 import { expect, FIXED_NOW, test } from './support/fixtures';

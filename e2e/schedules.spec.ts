@@ -1,4 +1,12 @@
-import { fillField, getButton, getText, openTab, pickDateOrTime, pressButton, saveEditor } from './support/app';
+import {
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pickDateOrTime,
+  pressButton,
+  saveEditor,
+} from './support/app';
 import { bookAppointment } from './support/appointments';
 import { denyCalendarPermission, enablePersonalCalendars, openSchedules } from './support/calendar';
 import { createClient } from './support/clients';
@@ -17,7 +25,9 @@ test('copies a day with two intervals to another day', async ({ page }) => {
   await expect(getButton(page, /^Tuesday start/)).toHaveCount(2);
   await saveEditor(page);
 
-  await expect(getText(page, /^Mon–Tue 9:00\sAM – 1:00\sPM, 2:00\sPM – 4:00\sPM · Wed–Fri/)).toBeVisible();
+  await expect(
+    getText(page, /^Mon–Tue 9:00\sAM – 1:00\sPM, 2:00\sPM – 4:00\sPM · Wed–Fri/),
+  ).toBeVisible();
 });
 
 test('the selector hides the appointments of other schedules', async ({ page }) => {

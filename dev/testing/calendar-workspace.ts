@@ -39,14 +39,23 @@ export async function openCalendarWorkspace(options?: TestStoreOptions): Promise
   return workspace;
 }
 
-export function insertAppointment(store: Store, overrides?: Partial<Appointment>): Promise<Appointment> {
+export function insertAppointment(
+  store: Store,
+  overrides?: Partial<Appointment>,
+): Promise<Appointment> {
   return insertRow(store, appointments, buildAppointment(overrides));
 }
 
 /** Grants the calendar permission, and chooses a calendar that holds `events`. */
-export function enablePersonalEvents(workspace: TestWorkspace, events: DeviceEvent[]): Promise<void> {
+export function enablePersonalEvents(
+  workspace: TestWorkspace,
+  events: DeviceEvent[],
+): Promise<void> {
   const { personalCalendars } = workspace.ports;
   personalCalendars.permission.status = 'granted';
   personalCalendars.eventsByCalendarId.personal = events;
-  return workspace.deviceSettings.setValue(PERSONAL_CALENDARS_SETTING, { isEnabled: true, calendarIds: ['personal'] });
+  return workspace.deviceSettings.setValue(PERSONAL_CALENDARS_SETTING, {
+    isEnabled: true,
+    calendarIds: ['personal'],
+  });
 }

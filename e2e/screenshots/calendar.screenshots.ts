@@ -1,6 +1,21 @@
-import { confirmDialog, fillField, getButton, getText, openTab, pickDateOrTime, pressButton, saveEditor } from '../support/app';
+import {
+  confirmDialog,
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pickDateOrTime,
+  pressButton,
+  saveEditor,
+} from '../support/app';
 import { fillAppointment } from '../support/appointments';
-import { denyCalendarPermission, enablePersonalCalendars, HOUR_HEIGHT, openSchedules, startDrag } from '../support/calendar';
+import {
+  denyCalendarPermission,
+  enablePersonalCalendars,
+  HOUR_HEIGHT,
+  openSchedules,
+  startDrag,
+} from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
 import { expect, FIXED_NOW, test } from '../support/fixtures';
 

@@ -10,10 +10,30 @@ const LONG_PRESS_DURATION_MS = 700;
 /** Events in the week of FIXED_NOW. */
 const PERSONAL_EVENTS: Record<string, DeviceEvent[]> = {
   personal: [
-    { title: 'Yoga', isBusy: true, isAllDay: false, start_at: '2027-01-10T15:00:00.000Z', end_at: '2027-01-10T16:00:00.000Z' },
-    { title: 'Lunch with Sam', isBusy: true, isAllDay: false, start_at: '2027-01-13T16:45:00.000Z', end_at: '2027-01-13T17:15:00.000Z' },
+    {
+      title: 'Yoga',
+      isBusy: true,
+      isAllDay: false,
+      start_at: '2027-01-10T15:00:00.000Z',
+      end_at: '2027-01-10T16:00:00.000Z',
+    },
+    {
+      title: 'Lunch with Sam',
+      isBusy: true,
+      isAllDay: false,
+      start_at: '2027-01-13T16:45:00.000Z',
+      end_at: '2027-01-13T17:15:00.000Z',
+    },
   ],
-  family: [{ title: 'Mom’s birthday', isBusy: false, isAllDay: true, startDate: '2027-01-13', endDate: '2027-01-13' }],
+  family: [
+    {
+      title: 'Mom’s birthday',
+      isBusy: false,
+      isAllDay: true,
+      startDate: '2027-01-13',
+      endDate: '2027-01-13',
+    },
+  ],
 };
 
 /** Ends on the Personal calendars screen. */

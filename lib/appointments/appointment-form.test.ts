@@ -1,15 +1,29 @@
 import { buildInterval } from '@/dev/testing/calendar-workspace';
 import { buildAppointment } from '@/dev/testing/factories';
 
-import { buildAppointmentFormValues, createAppointmentSchema, sumServices } from './appointment-form';
+import {
+  buildAppointmentFormValues,
+  createAppointmentSchema,
+  sumServices,
+} from './appointment-form';
 
 const HAIRCUT = { id: 'haircut', price_minor: 2500, currency: 'USD', duration_min: 30 };
 const TRIM = { id: 'trim', price_minor: 1050, currency: 'USD', duration_min: 15 };
-const VALUES = { ...sumServices([HAIRCUT], 'USD', 'en-US'), client_id: 'ana', schedule_id: 'studio', start_at: '2027-02-01T10:00:00.000Z', note: '' };
+const VALUES = {
+  ...sumServices([HAIRCUT], 'USD', 'en-US'),
+  client_id: 'ana',
+  schedule_id: 'studio',
+  start_at: '2027-02-01T10:00:00.000Z',
+  note: '',
+};
 const schema = createAppointmentSchema('USD', 'en-US');
 
 test('sums the duration and price of the services', () => {
-  expect(sumServices([HAIRCUT, TRIM], 'EUR', 'en-US')).toMatchObject({ duration: '45', price: '35.50', currency: 'USD' });
+  expect(sumServices([HAIRCUT, TRIM], 'EUR', 'en-US')).toMatchObject({
+    duration: '45',
+    price: '35.50',
+    currency: 'USD',
+  });
 });
 
 test('an edited duration and price replace the sums', () => {

@@ -1,5 +1,11 @@
 import slotCases from '@/cases/slots.json';
-import { buildInterval, enablePersonalEvents, insertAppointment, openCalendarWorkspace, SCHEDULE_ID } from '@/dev/testing/calendar-workspace';
+import {
+  buildInterval,
+  enablePersonalEvents,
+  insertAppointment,
+  openCalendarWorkspace,
+  SCHEDULE_ID,
+} from '@/dev/testing/calendar-workspace';
 import { insertRow, updateRow } from '@/dev/testing/factories';
 import type { TestWorkspace } from '@/dev/testing/test-workspace';
 import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
@@ -8,7 +14,12 @@ import { toInstant } from '@/lib/time/zoned-time';
 
 import { findFreeTimes, type FreeTimeSearch, listFreeStarts } from './free-times';
 
-const SEARCH = { scheduleId: SCHEDULE_ID, date: '2027-02-01', durationMin: 60, now: '2027-01-13T00:00:00.000Z' };
+const SEARCH = {
+  scheduleId: SCHEDULE_ID,
+  date: '2027-02-01',
+  durationMin: 60,
+  now: '2027-01-13T00:00:00.000Z',
+};
 
 // Padding is a setting of online booking only.
 const unpaddedCases = slotCases.cases.filter((slotCase) => slotCase.slot_padding_min === 0);
@@ -46,7 +57,10 @@ describe('findFreeTimes', () => {
   });
 
   test('omits a time that is booked in another schedule', async () => {
-    await insertAppointment(workspace.store, { ...buildInterval('2027-02-01T10:00'), schedule_id: 'home' });
+    await insertAppointment(workspace.store, {
+      ...buildInterval('2027-02-01T10:00'),
+      schedule_id: 'home',
+    });
 
     expect(await listTimes()).toEqual(['09:00', '11:00']);
   });
@@ -73,7 +87,12 @@ describe('findFreeTimes', () => {
   });
 
   test('skips time off and the weekend after it', async () => {
-    await insertRow(workspace.store, scheduleOverrides, { schedule_id: SCHEDULE_ID, start_date: '2027-01-25', end_date: '2027-02-05', working_intervals: [] });
+    await insertRow(workspace.store, scheduleOverrides, {
+      schedule_id: SCHEDULE_ID,
+      start_date: '2027-01-25',
+      end_date: '2027-02-05',
+      working_intervals: [],
+    });
 
     expect(await findFreeTimes(workspace, SEARCH)).toMatchObject({ date: '2027-02-08' });
   });

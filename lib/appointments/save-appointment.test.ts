@@ -45,7 +45,13 @@ test('an edit that keeps an overlapping time needs no second override', async ()
 });
 
 test('a completed appointment can be corrected to an occupied time', async () => {
-  const { id } = await insertAppointment(store, { ...buildInterval('2027-02-01T08:00'), status: 'completed' });
+  const { id } = await insertAppointment(store, {
+    ...buildInterval('2027-02-01T08:00'),
+    status: 'completed',
+  });
 
-  expect(await saveValues(BOOKED_INTERVAL, { appointmentId: id })).toMatchObject({ ...BOOKED_INTERVAL, status: 'completed' });
+  expect(await saveValues(BOOKED_INTERVAL, { appointmentId: id })).toMatchObject({
+    ...BOOKED_INTERVAL,
+    status: 'completed',
+  });
 });

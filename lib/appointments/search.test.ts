@@ -17,7 +17,11 @@ beforeEach(async () => {
   store = await openTestStore();
   const client = await insertRow(store, clients, { name: 'Zoë Müller', phones: ['+12025550124'] });
   const service = await insertRow(store, services, buildService({ name: 'Blow-dry' }));
-  pastAppointment = await insertAppointment(store, { client_id: client.id, service_ids: [service.id], note: 'Use the “unscented” mask!' });
+  pastAppointment = await insertAppointment(store, {
+    client_id: client.id,
+    service_ids: [service.id],
+    note: 'Use the “unscented” mask!',
+  });
   await insertAppointment(store, { status: 'completed', note: 'Paid' });
 });
 
@@ -26,9 +30,12 @@ async function searchIds(query: string, filter: SearchFilter = 'all') {
   return results.map((result) => result.id);
 }
 
-test.each(['zoe', 'MULL', '(202) 555-0124', 'dry', 'unscent', ' mask  zoë blow '])('finds an appointment by %j', async (query) => {
-  expect(await searchIds(query)).toEqual([pastAppointment.id]);
-});
+test.each(['zoe', 'MULL', '(202) 555-0124', 'dry', 'unscent', ' mask  zoë blow '])(
+  'finds an appointment by %j',
+  async (query) => {
+    expect(await searchIds(query)).toEqual([pastAppointment.id]);
+  },
+);
 
 test.each(['zoe paid', '%', '_', "x' or 1=1"])('finds nothing for %j', async (query) => {
   expect(await searchIds(query)).toEqual([]);

@@ -1,5 +1,11 @@
 import overlapCases from '@/cases/overlap.json';
-import { buildInterval, enablePersonalEvents, insertAppointment, openCalendarWorkspace, SCHEDULE_ID } from '@/dev/testing/calendar-workspace';
+import {
+  buildInterval,
+  enablePersonalEvents,
+  insertAppointment,
+  openCalendarWorkspace,
+  SCHEDULE_ID,
+} from '@/dev/testing/calendar-workspace';
 import { insertRow, updateRow } from '@/dev/testing/factories';
 import { clients } from '@/lib/db/schema/clients';
 import { workSchedules } from '@/lib/db/schema/schedules';
@@ -21,13 +27,19 @@ test.each(overlapCases.cases)('$name: $expected', async (overlapCase) => {
     status: overlapCase.status,
     schedule_id: overlapCase.is_same_schedule ? SCHEDULE_ID : 'home',
   });
-  const slot = { schedule_id: SCHEDULE_ID, start_at: overlapCase.new[0], end_at: overlapCase.new[1] };
+  const slot = {
+    schedule_id: SCHEDULE_ID,
+    start_at: overlapCase.new[0],
+    end_at: overlapCase.new[1],
+  };
 
   const conflict = await findConflict(workspace.store.db, slot);
   const warnings = await listSlotWarnings(workspace, slot);
 
   expect(conflict !== undefined).toBe(overlapCase.expected === 'conflict');
-  expect(warnings.includes('Overlaps Ana in another schedule')).toBe(overlapCase.expected === 'warning');
+  expect(warnings.includes('Overlaps Ana in another schedule')).toBe(
+    overlapCase.expected === 'warning',
+  );
 });
 
 test.each([
@@ -44,7 +56,10 @@ test.each([
 
 test('working hours continue across midnight into the next day', async () => {
   const workspace = await openCalendarWorkspace();
-  const weekly_hours = [{ weekday: 1, start: '20:00', end: '24:00' }, { weekday: 2, start: '00:00', end: '02:00' }];
+  const weekly_hours = [
+    { weekday: 1, start: '20:00', end: '24:00' },
+    { weekday: 2, start: '00:00', end: '02:00' },
+  ];
   await updateRow(workspace.store, workSchedules, SCHEDULE_ID, { weekly_hours });
 
   expect(await listSlotWarnings(workspace, buildSlot('2027-02-01T23:30'))).toEqual([]);
@@ -52,7 +67,11 @@ test('working hours continue across midnight into the next day', async () => {
 
 test('names an overlapping personal event', async () => {
   const workspace = await openCalendarWorkspace();
-  await enablePersonalEvents(workspace, [{ title: 'Gym', isBusy: true, isAllDay: false, ...buildInterval('2027-02-01T09:30') }]);
+  await enablePersonalEvents(workspace, [
+    { title: 'Gym', isBusy: true, isAllDay: false, ...buildInterval('2027-02-01T09:30') },
+  ]);
 
-  expect(await listSlotWarnings(workspace, buildSlot('2027-02-01T10:00'))).toEqual(['Overlaps your event “Gym”']);
+  expect(await listSlotWarnings(workspace, buildSlot('2027-02-01T10:00'))).toEqual([
+    'Overlaps your event “Gym”',
+  ]);
 });

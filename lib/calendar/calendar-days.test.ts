@@ -1,4 +1,9 @@
-import { buildInterval, insertAppointment, openCalendarWorkspace, SCHEDULE_ID } from '@/dev/testing/calendar-workspace';
+import {
+  buildInterval,
+  insertAppointment,
+  openCalendarWorkspace,
+  SCHEDULE_ID,
+} from '@/dev/testing/calendar-workspace';
 
 import { countAppointmentsByDate, listCalendarDays } from './calendar-days';
 import { calculateDayTotals } from './day-totals';
@@ -17,14 +22,17 @@ test.each([
   expect(await countAppointmentsByDate(store.db, RANGE)).toEqual(expected);
 });
 
-test.each([{ status: 'cancelled' }, { schedule_id: 'home' }])("a schedule's counts omit an appointment with %j", async (overrides) => {
-  const { store } = await openCalendarWorkspace();
-  await insertAppointment(store, overrides);
+test.each([{ status: 'cancelled' }, { schedule_id: 'home' }])(
+  "a schedule's counts omit an appointment with %j",
+  async (overrides) => {
+    const { store } = await openCalendarWorkspace();
+    await insertAppointment(store, overrides);
 
-  const counts = await countAppointmentsByDate(store.db, { ...RANGE, scheduleId: SCHEDULE_ID });
+    const counts = await countAppointmentsByDate(store.db, { ...RANGE, scheduleId: SCHEDULE_ID });
 
-  expect(counts['2027-02-01']).toBe(0);
-});
+    expect(counts['2027-02-01']).toBe(0);
+  },
+);
 
 test("a schedule's days omit the appointments of other schedules", async () => {
   const { store } = await openCalendarWorkspace();
@@ -38,11 +46,19 @@ test("a schedule's days omit the appointments of other schedules", async () => {
 
 test("a day's totals are per currency, without no-shows and cancellations", async () => {
   const { store } = await openCalendarWorkspace();
-  for (const overrides of [{}, { currency: 'EUR' }, { status: 'no_show' }, { status: 'cancelled' }]) {
+  for (const overrides of [
+    {},
+    { currency: 'EUR' },
+    { status: 'no_show' },
+    { status: 'cancelled' },
+  ]) {
     await insertAppointment(store, { price_minor: 2500, ...overrides });
   }
 
   const [day] = await listCalendarDays(store.db, RANGE);
 
-  expect(calculateDayTotals(day).amounts).toEqual([{ currency: 'USD', amountMinor: 2500 }, { currency: 'EUR', amountMinor: 2500 }]);
+  expect(calculateDayTotals(day).amounts).toEqual([
+    { currency: 'USD', amountMinor: 2500 },
+    { currency: 'EUR', amountMinor: 2500 },
+  ]);
 });

@@ -9,7 +9,13 @@ test.each([
   ['en-US', '2027-02-06', 'Jan 10 – Feb 6'],
   ['en-US', '2027-01-10', 'Jan 10'],
 ])('in %s, January 10 to %s is %s', (locale, endDate, expected) => {
-  const formatter = createFormatter({ locale, uses24HourClock: false, firstWeekday: 0, timeZone: 'UTC', region: 'US' });
+  const formatter = createFormatter({
+    locale,
+    uses24HourClock: false,
+    firstWeekday: 0,
+    timeZone: 'UTC',
+    region: 'US',
+  });
 
   expect(formatDateRange('2027-01-10', endDate, formatter)).toBe(expected);
 });

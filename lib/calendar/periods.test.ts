@@ -12,9 +12,12 @@ test.each([
 test.each([
   { firstWeekday: 0, weekCount: 6, firstIndex: 5 },
   { firstWeekday: 1, weekCount: 5, firstIndex: 4 },
-])('January 2027 has $weekCount weeks that start on weekday $firstWeekday', ({ firstWeekday, weekCount, firstIndex }) => {
-  const grid = buildMonthGrid('2027-01-13', firstWeekday);
+])(
+  'January 2027 has $weekCount weeks that start on weekday $firstWeekday',
+  ({ firstWeekday, weekCount, firstIndex }) => {
+    const grid = buildMonthGrid('2027-01-13', firstWeekday);
 
-  expect(grid).toHaveLength(weekCount);
-  expect(grid[0].indexOf('2027-01-01')).toBe(firstIndex);
-});
+    expect(grid).toHaveLength(weekCount);
+    expect(grid[0].indexOf('2027-01-01')).toBe(firstIndex);
+  },
+);

@@ -10,7 +10,9 @@ test('steps restart at each working interval', () => {
 
 test('snaps any offset to the nearest offset of the grid', () => {
   const grids = fc.record({
-    intervalStarts: fc.uniqueArray(fc.nat(1439), { maxLength: 4 }).map((starts) => starts.sort((first, second) => first - second)),
+    intervalStarts: fc
+      .uniqueArray(fc.nat(1439), { maxLength: 4 })
+      .map((starts) => starts.sort((first, second) => first - second)),
     stepMin: fc.integer({ min: 5, max: 720 }),
     lengthMin: fc.constant(1440),
   });

@@ -1,12 +1,31 @@
-import { buildInterval, insertAppointment, openCalendarWorkspace } from '@/dev/testing/calendar-workspace';
+import {
+  buildInterval,
+  insertAppointment,
+  openCalendarWorkspace,
+} from '@/dev/testing/calendar-workspace';
 
 import { listCalendarDays } from './calendar-days';
-import { buildTimelineColumns, getInitialOffset, listHourOffsets, proposeBooking } from './timeline-layout';
+import {
+  buildTimelineColumns,
+  getInitialOffset,
+  listHourOffsets,
+  proposeBooking,
+} from './timeline-layout';
 
-async function loadColumns({ timeZone = 'UTC', startDate = '2027-02-01', dayCount = 1, appointments = [], events = [] }) {
+async function loadColumns({
+  timeZone = 'UTC',
+  startDate = '2027-02-01',
+  dayCount = 1,
+  appointments = [],
+  events = [],
+}) {
   const { store } = await openCalendarWorkspace({ profile: { time_zone: timeZone } });
   for (const appointment of appointments) await insertAppointment(store, appointment);
-  return buildTimelineColumns(await listCalendarDays(store.db, { startDate, dayCount }), events, timeZone);
+  return buildTimelineColumns(
+    await listCalendarDays(store.db, { startDate, dayCount }),
+    events,
+    timeZone,
+  );
 }
 
 test('overlapping blocks share the width, and a later block has all of it', async () => {
@@ -14,7 +33,12 @@ test('overlapping blocks share the width, and a later block has all of it', asyn
 
   const [column] = await loadColumns({ appointments: starts.map((start) => buildInterval(start)) });
 
-  expect(column.blocks.map(({ laneIndex, laneCount }) => `${laneIndex}/${laneCount}`)).toEqual(['0/2', '1/2', '0/2', '0/1']);
+  expect(column.blocks.map(({ laneIndex, laneCount }) => `${laneIndex}/${laneCount}`)).toEqual([
+    '0/2',
+    '1/2',
+    '0/2',
+    '0/1',
+  ]);
 });
 
 test('a block that is enlarged to fit its text does not cover the next one', async () => {
@@ -30,7 +54,10 @@ test('an appointment past midnight has a block on both days', async () => {
 
   const columns = await loadColumns({ timeZone: 'Asia/Kolkata', dayCount: 2, appointments });
 
-  expect(columns.map((column) => column.blocks)).toMatchObject([[{ startMin: 1410, endMin: 1440 }], [{ startMin: 0, endMin: 60 }]]);
+  expect(columns.map((column) => column.blocks)).toMatchObject([
+    [{ startMin: 1410, endMin: 1440 }],
+    [{ startMin: 0, endMin: 60 }],
+  ]);
 });
 
 test('a cancelled appointment has no block', async () => {
@@ -63,15 +90,25 @@ test.each([
 test('in a week, 10:00 on a DST day is level with 10:00 on other days', async () => {
   const appointments = [buildInterval('2027-03-14T14:00'), buildInterval('2027-03-15T14:00')];
 
-  const columns = await loadColumns({ timeZone: 'America/New_York', startDate: '2027-03-14', dayCount: 7, appointments });
+  const columns = await loadColumns({
+    timeZone: 'America/New_York',
+    startDate: '2027-03-14',
+    dayCount: 7,
+    appointments,
+  });
 
-  expect(columns.flatMap((column) => column.blocks)).toMatchObject([{ startMin: 600 }, { startMin: 600 }]);
+  expect(columns.flatMap((column) => column.blocks)).toMatchObject([
+    { startMin: 600 },
+    { startMin: 600 },
+  ]);
 });
 
 test('a tap below a short appointment proposes its end', async () => {
   const [column] = await loadColumns({ appointments: [buildInterval('2027-02-01T09:00', 15)] });
 
-  expect(proposeBooking(column, { startMin: 540, endMin: 570 }).startAt).toBe('2027-02-01T09:15:00.000Z');
+  expect(proposeBooking(column, { startMin: 540, endMin: 570 }).startAt).toBe(
+    '2027-02-01T09:15:00.000Z',
+  );
 });
 
 test.each([

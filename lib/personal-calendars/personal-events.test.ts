@@ -16,9 +16,13 @@ test('lists the events of chosen calendars that intersect the interval', async (
 
 test("an all-day event spans its dates in the business's zone", async () => {
   const workspace = await openTestWorkspace({ profile: { time_zone: 'Asia/Kolkata' } });
-  await enablePersonalEvents(workspace, [{ title: 'Trip', isBusy: true, isAllDay: true, startDate: '2027-02-01', endDate: '2027-02-02' }]);
+  await enablePersonalEvents(workspace, [
+    { title: 'Trip', isBusy: true, isAllDay: true, startDate: '2027-02-01', endDate: '2027-02-02' },
+  ]);
 
-  expect(await listPersonalEvents(workspace, DAY)).toMatchObject([{ start_at: '2027-01-31T18:30:00.000Z', end_at: '2027-02-02T18:30:00.000Z' }]);
+  expect(await listPersonalEvents(workspace, DAY)).toMatchObject([
+    { start_at: '2027-01-31T18:30:00.000Z', end_at: '2027-02-02T18:30:00.000Z' },
+  ]);
 });
 
 test('lists nothing after the permission is revoked', async () => {
@@ -32,7 +36,10 @@ test('lists nothing after the permission is revoked', async () => {
 test('lists nothing while the setting is off', async () => {
   const workspace = await openTestWorkspace();
   await enablePersonalEvents(workspace, [GYM]);
-  await workspace.deviceSettings.setValue(PERSONAL_CALENDARS_SETTING, { isEnabled: false, calendarIds: ['personal'] });
+  await workspace.deviceSettings.setValue(PERSONAL_CALENDARS_SETTING, {
+    isEnabled: false,
+    calendarIds: ['personal'],
+  });
 
   expect(await listPersonalEvents(workspace, DAY)).toEqual([]);
 });

@@ -1,9 +1,16 @@
 import { dayHoursField, proposeNextInterval } from './day-hours';
 
 test('sorts intervals and joins those that touch', () => {
-  const hours = [{ start: '14:00', end: '24:00' }, { start: '10:00', end: '12:00' }, { start: '09:00', end: '10:00' }];
+  const hours = [
+    { start: '14:00', end: '24:00' },
+    { start: '10:00', end: '12:00' },
+    { start: '09:00', end: '10:00' },
+  ];
 
-  expect(dayHoursField.parse(hours)).toEqual([{ start: '09:00', end: '12:00' }, { start: '14:00', end: '24:00' }]);
+  expect(dayHoursField.parse(hours)).toEqual([
+    { start: '09:00', end: '12:00' },
+    { start: '14:00', end: '24:00' },
+  ]);
 });
 
 test.each(['09:00', '08:00'])('rejects an interval from 09:00 to %s', (end) => {

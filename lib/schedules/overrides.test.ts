@@ -1,4 +1,10 @@
-import { buildInterval, buildSchedule, insertAppointment, openCalendarWorkspace, SCHEDULE_ID } from '@/dev/testing/calendar-workspace';
+import {
+  buildInterval,
+  buildSchedule,
+  insertAppointment,
+  openCalendarWorkspace,
+  SCHEDULE_ID,
+} from '@/dev/testing/calendar-workspace';
 import { insertRow } from '@/dev/testing/factories';
 import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 
@@ -6,7 +12,12 @@ import { countOpenAppointments, overrideSchema, saveOverride } from './overrides
 import { listOverrides } from './queries';
 import { findOverride } from './working-hours';
 
-const TIME_OFF = { schedule_id: SCHEDULE_ID, start_date: '2027-02-01', end_date: '2027-02-05', working_intervals: [] };
+const TIME_OFF = {
+  schedule_id: SCHEDULE_ID,
+  start_date: '2027-02-01',
+  end_date: '2027-02-05',
+  working_intervals: [],
+};
 
 test('rejects an end date before the start date', () => {
   const { error } = overrideSchema.safeParse({ ...TIME_OFF, end_date: '2027-01-31' });
@@ -32,7 +43,9 @@ test('an edited override takes precedence over one created after it', async () =
   await insertRow(store, scheduleOverrides, TIME_OFF);
   const working_intervals = [{ start: '10:00', end: '11:00' }];
 
-  await store.write((writer) => saveOverride(writer, { ...TIME_OFF, working_intervals }, edited.id));
+  await store.write((writer) =>
+    saveOverride(writer, { ...TIME_OFF, working_intervals }, edited.id),
+  );
 
   const rows = await listOverrides(store.db, '2027-02-01');
   expect(findOverride(SCHEDULE_ID, rows, '2027-02-01')).toMatchObject({ working_intervals });
@@ -44,5 +57,7 @@ test('counts only the open appointments inside time off', async () => {
   await insertAppointment(store, { ...buildInterval('2027-02-01T11:00'), status: 'cancelled' });
   await insertAppointment(store, buildInterval('2027-02-02T10:00'));
 
-  expect(await countOpenAppointments(store.db, buildInterval('2027-02-01T00:00', 1440), null)).toBe(1);
+  expect(await countOpenAppointments(store.db, buildInterval('2027-02-01T00:00', 1440), null)).toBe(
+    1,
+  );
 });
