@@ -1,3 +1,6 @@
+import { FileImportScreen } from './file-import-screen';
+import { ContactSyncScreen } from './contact-sync-screen';
+import { ContactImportScreen } from './contact-import-screen';
 import { EDITOR_OPTIONS } from '@/app/navigation/route-options';
 
 import { ClientCardScreen } from './client-card-screen';
@@ -6,4 +9,7 @@ import { ClientEditorScreen } from './client-editor-screen';
 export const clientRoutes = {
   ClientCard: { screen: ClientCardScreen, linking: 'clients/:clientId' },
   ClientEditor: { screen: ClientEditorScreen, options: EDITOR_OPTIONS },
+  ContactImport: ContactImportScreen,
+  ContactSync: ContactSyncScreen,
+  FileImport: FileImportScreen,
 };

@@ -1,0 +1,100 @@
+"""Turns an uploaded CSV or XLSX file into rows of text."""
+
+import csv
+import io
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from itertools import islice
+from typing import cast, get_args
+from zipfile import ZipFile
+
+import charset_normalizer
+from openpyxl import load_workbook
+
+from tallyday.errors import ApiError
+from tallyday.imports.schemas import Encoding
+
+DELIMITERS = ",;\t|:~^"
+ZIP_SIGNATURE = b"PK\x03\x04"
+MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
+MAX_WORKSHEET_ROW_COUNT = 1_048_576
+MAX_COLUMN_COUNT = 256
+# Control characters, zero-width spaces and direction marks.
+INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+
+
+@dataclass(frozen=True)
+class SheetRow:
+    number: int
+    # The non-empty cells, by column index.
+    cells: dict[int, str]
+
+
+Sheet = Iterator[SheetRow]
+
+
+def open_sheets(content: bytes, encoding: Encoding | None) -> tuple[list[Sheet], Encoding | None]:
+    """Return each worksheet of an XLSX file, or one reading of a CSV file per delimiter."""
+    if content.startswith(ZIP_SIGNATURE):
+        return open_worksheets(content), None
+    text, encoding = decode_text(content, encoding)
+    delimiters = [delimiter for delimiter in DELIMITERS if delimiter in text] or [","]
+    return [read_rows(read_csv(text, delimiter)) for delimiter in delimiters], encoding
+
+
+def decode_text(content: bytes, encoding: Encoding | None) -> tuple[str, Encoding]:
+    if encoding:
+        return content.decode(encoding, errors="replace"), encoding
+    match = charset_normalizer.from_bytes(content, cp_isolation=list(get_args(Encoding))).best()
+    if match is None:
+        raise ApiError(422, "unreadable_file", "file is neither XLSX nor text in a supported encoding")
+    return str(match), cast(Encoding, match.encoding)
+
+
+def read_csv(text: str, delimiter: str) -> Iterator[list[str]]:
+    yield from csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+
+
+@contextmanager
+def refuse_damaged_file() -> Iterator[None]:
+    try:
+        yield
+    # openpyxl has no base class for its errors, and passes on those of zipfile, zlib and XML.
+    except Exception as error:
+        raise ApiError(422, "unreadable_file", f"file is not valid CSV or XLSX: {error}") from error
+
+
+def open_worksheets(content: bytes) -> list[Sheet]:
+    with refuse_damaged_file():
+        members = ZipFile(io.BytesIO(content)).infolist()
+        if sum(member.file_size for member in members) > MAX_UNCOMPRESSED_BYTES:
+            raise ValueError(f"uncompressed size exceeds {MAX_UNCOMPRESSED_BYTES} bytes")
+        worksheets = load_workbook(io.BytesIO(content), read_only=True, data_only=True).worksheets
+    for worksheet in worksheets:
+        # Some programs record wrong dimensions, which would truncate the rows.
+        worksheet.reset_dimensions()
+    return [read_rows(islice(worksheet.values, MAX_WORKSHEET_ROW_COUNT)) for worksheet in worksheets]
+
+
+def read_rows(records: Iterable[Sequence[object]]) -> Sheet:
+    with refuse_damaged_file():
+        for number, values in enumerate(records, start=1):
+            cells = {
+                index: text
+                for index, value in enumerate(values[:MAX_COLUMN_COUNT])
+                if value and (text := format_cell(value))
+            }
+            if cells:
+                yield SheetRow(number, cells)
+
+
+def format_cell(value: object) -> str:
+    if isinstance(value, datetime):
+        return value.date().isoformat()
+    if isinstance(value, float) and value.is_integer():
+        return str(int(value))
+    return unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", str(value))).strip()
