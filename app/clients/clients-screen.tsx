@@ -1,3 +1,4 @@
+import { ImportSourceSheet } from '@/components/imports/import-source-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ export function ClientsScreen(): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ACTIVE_CLIENTS_FILTER);
+  const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
   const [sortOrder, setSortOrder] = useDeviceSetting(SORT_ORDER);
   const { result, loadMore } = useClientSearch(query, { filter, sortOrder });
   const hasClients = useClientCounts()?.some((count) => count > 0) ?? true;
@@ -36,13 +38,17 @@ export function ClientsScreen(): ReactElement {
     setFilter(ACTIVE_CLIENTS_FILTER);
   }
 
+  const openImportSheet = (): void => setIsImportSheetOpen(true);
   const actions = (
+<>
+<IconButton icon="account-arrow-down-outline" accessibilityLabel={t('imports.action')} onPress={openImportSheet} />
     <IconButton
       icon="plus"
       variant="primary"
       accessibilityLabel={t('clients.newTitle')}
       onPress={() => navigation.navigate('ClientEditor')}
     />
+</>
   );
   const searchControls = (hasClients || isFiltered) && (
     <>
@@ -63,10 +69,11 @@ export function ClientsScreen(): ReactElement {
           clients.length > 0 ? (
             <ClientList clients={clients} sortOrder={sortOrder} onEndReached={loadMore} />
           ) : (
-            <EmptyClientList query={query} isFiltered={isFiltered} onClear={clearFilters} />
+            <EmptyClientList query={query} isFiltered={isFiltered} onClear={clearFilters} onImport={openImportSheet} />
           )
         }
       </QueryView>
+{isImportSheetOpen && <ImportSourceSheet onDismiss={() => setIsImportSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { FormDuplicateNotice } from './duplicate-notice';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -84,6 +85,7 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             autoCapitalize="none"
             autoCorrect={false}
           />
+<FormDuplicateNotice control={control} clientId={client.id} />
         </Card>
       </Section>
       <Section title={t('clients.birthday.title')}>

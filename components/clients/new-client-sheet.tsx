@@ -1,3 +1,4 @@
+import { FormDuplicateNotice } from './duplicate-notice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,7 @@ export function NewClientSheet({
         label={t('clients.phone', { count: 1 })}
         inputMode="tel"
       />
+<FormDuplicateNotice control={form.control} />
       <Button label={t('clients.add')} disabled={isSaving} onPress={save} />
     </Sheet>
   );

@@ -34,6 +34,7 @@ export const clients = sqliteTable(
       table.id,
     ),
     index('clients_last_visit_id').on(table.last_visit_id),
+    index('clients_updated').on(table.updated_at),
   ],
 );
 
