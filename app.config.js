@@ -63,6 +63,13 @@ module.exports = function createAppConfig({ projectRoot }) {
         'expo-local-authentication',
         { faceIDPermission: 'Tallyday uses Face ID to unlock your records.' },
       ],
+      [
+        'expo-contacts',
+        {
+          contactsPermission:
+            'Tallyday imports the contacts you choose as clients and keeps them up to date.',
+        },
+      ],
       'expo-localization',
       'expo-sqlite',
       ['expo-secure-store', { configureAndroidBackup: false }],

@@ -22,8 +22,10 @@ import { network } from './network';
 import { pdfPrinter } from './pdf-printer';
 import { personalCalendars } from './personal-calendars';
 import { phoneCalls } from './phone-calls';
+import { phoneContacts } from './phone-contacts';
 import { secureStorage } from './secure-storage';
 import { smsComposer } from './sms-composer';
+import { spreadsheetPicker } from './spreadsheet-picker';
 import { databaseFiles } from './sqlite';
 import { systemActions } from './system-actions';
 
@@ -44,6 +46,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     generateId: randomUUID,
     getDeviceLocale,
     googleDriveUrl: 'https://www.googleapis.com',
+    googlePeopleUrl: 'https://people.googleapis.com',
     homeWidget: createHomeWidget(),
     imageFiles,
     imagePicker,
@@ -52,10 +55,12 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     pdfPrinter,
     personalCalendars,
     phoneCalls,
+    phoneContacts,
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,
     settingsStorage: AsyncStorage,
     smsComposer,
+    spreadsheetPicker,
     systemActions,
   };
 }

@@ -1,4 +1,10 @@
-import { Contact as NativeContact, ContactField, ContactsSortOrder, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
+import {
+  Contact as NativeContact,
+  ContactField,
+  ContactsSortOrder,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-contacts';
 
 import { joinName, splitName } from '@/lib/contacts/contact-name';
 import { planListEdits } from '@/lib/contacts/contact-patch';

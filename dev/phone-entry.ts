@@ -17,5 +17,6 @@ registerApp({
   authBrowser: new FakeAuthBrowser(),
   billing: new FakeBilling(Platform.OS === 'ios' ? 'app_store' : 'play_store'),
   googleDriveUrl: `${apiUrl}/dev/google`,
+  googlePeopleUrl: `${apiUrl}/dev/google/people`,
   legalUrls: EXAMPLE_LEGAL_URLS,
 });

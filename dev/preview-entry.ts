@@ -29,6 +29,7 @@ registerApp({
   deepLinkPrefixes: [],
   getDeviceLocale: getBrowserLocale,
   googleDriveUrl: `${apiUrl}/dev/google`,
+  googlePeopleUrl: `${apiUrl}/dev/google/people`,
   network: browserNetwork,
   secureStorage: AsyncStorage,
   settingsStorage: AsyncStorage,

@@ -144,6 +144,18 @@ CREATE TABLE `clients` (
 CREATE INDEX `clients_name` ON `clients` (`archived`,`normalized_name`,`id`);--> statement-breakpoint
 CREATE INDEX `clients_last_visit` ON `clients` (`archived`,"last_visit_at" desc,`normalized_name`,`id`);--> statement-breakpoint
 CREATE INDEX `clients_last_visit_id` ON `clients` (`last_visit_id`);--> statement-breakpoint
+CREATE INDEX `clients_updated` ON `clients` (`updated_at`);--> statement-breakpoint
+CREATE TABLE `contact_links` (
+	`source` text NOT NULL,
+	`contact_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`contact_snapshot` text,
+	`client_snapshot` text NOT NULL,
+	`client_updated_at` text NOT NULL,
+	PRIMARY KEY(`source`, `contact_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `contact_links_client` ON `contact_links` (`client_id`,`source`);--> statement-breakpoint
 CREATE TABLE `account_movements` (
 	`transaction_id` text NOT NULL,
 	`account_id` text NOT NULL,

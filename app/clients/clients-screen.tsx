@@ -1,4 +1,3 @@
-import { ImportSourceSheet } from '@/components/imports/import-source-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ClientFilterBar } from '@/components/clients/client-filter-bar';
 import { ClientList } from '@/components/clients/client-list';
 import { EmptyClientList } from '@/components/clients/empty-client-list';
+import { ImportSourceSheet } from '@/components/imports/import-source-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -40,15 +40,19 @@ export function ClientsScreen(): ReactElement {
 
   const openImportSheet = (): void => setIsImportSheetOpen(true);
   const actions = (
-<>
-<IconButton icon="account-arrow-down-outline" accessibilityLabel={t('imports.action')} onPress={openImportSheet} />
-    <IconButton
-      icon="plus"
-      variant="primary"
-      accessibilityLabel={t('clients.newTitle')}
-      onPress={() => navigation.navigate('ClientEditor')}
-    />
-</>
+    <>
+      <IconButton
+        icon="account-arrow-down-outline"
+        accessibilityLabel={t('imports.action')}
+        onPress={openImportSheet}
+      />
+      <IconButton
+        icon="plus"
+        variant="primary"
+        accessibilityLabel={t('clients.newTitle')}
+        onPress={() => navigation.navigate('ClientEditor')}
+      />
+    </>
   );
   const searchControls = (hasClients || isFiltered) && (
     <>
@@ -69,11 +73,16 @@ export function ClientsScreen(): ReactElement {
           clients.length > 0 ? (
             <ClientList clients={clients} sortOrder={sortOrder} onEndReached={loadMore} />
           ) : (
-            <EmptyClientList query={query} isFiltered={isFiltered} onClear={clearFilters} onImport={openImportSheet} />
+            <EmptyClientList
+              query={query}
+              isFiltered={isFiltered}
+              onClear={clearFilters}
+              onImport={openImportSheet}
+            />
           )
         }
       </QueryView>
-{isImportSheetOpen && <ImportSourceSheet onDismiss={() => setIsImportSheetOpen(false)} />}
+      {isImportSheetOpen && <ImportSourceSheet onDismiss={() => setIsImportSheetOpen(false)} />}
     </Screen>
   );
 }

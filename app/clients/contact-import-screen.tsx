@@ -25,7 +25,11 @@ export function ContactImportScreen({ route }: Props): ReactElement {
   const workspace = useWorkspace();
   const access = useSourceAccess(source);
   const [progress, setProgress] = useState<Progress>();
-  const { data: candidates, error, refetch } = useQuery({
+  const {
+    data: candidates,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['imports', 'contacts', source, access.isGranted],
     enabled: access.isGranted,
     async queryFn() {
@@ -37,16 +41,27 @@ export function ContactImportScreen({ route }: Props): ReactElement {
 
   if (candidates && !error) {
     return (
-      <ImportReview title={title} source={source} candidates={candidates} reloadCandidates={refetch}>
+      <ImportReview
+        title={title}
+        source={source}
+        candidates={candidates}
+        reloadCandidates={refetch}
+      >
         {source === 'phone' && <LimitedAccessNotice onAccessChange={refetch} />}
         <LinkMatchesNotice source={source} candidates={candidates} onLinked={refetch} />
       </ImportReview>
     );
   }
-  const loadingState = error ? <ErrorState error={error} onRetry={refetch} /> : <ImportProgress title={t('contacts.reading')} progress={progress} />;
+  const loadingState = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <ImportProgress title={t('contacts.reading')} progress={progress} />
+  );
   return (
     <Screen title={title}>
-      <ScreenContent>{access.isDenied ? <SourceAccessBanner source={source} /> : loadingState}</ScreenContent>
+      <ScreenContent>
+        {access.isDenied ? <SourceAccessBanner source={source} /> : loadingState}
+      </ScreenContent>
     </Screen>
   );
 }

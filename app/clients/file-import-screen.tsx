@@ -17,8 +17,17 @@ export function FileImportScreen(): ReactElement {
 
   if (file && preview.isSuccess) {
     return (
-      <ImportReview title={title} candidates={preview.data.candidates} reloadCandidates={preview.refetch}>
-        <FileSummary fileName={file.name} preview={preview.data} onEncodingChange={setEncoding} onChooseFile={chooseFile} />
+      <ImportReview
+        title={title}
+        candidates={preview.data.candidates}
+        reloadCandidates={preview.refetch}
+      >
+        <FileSummary
+          fileName={file.name}
+          preview={preview.data}
+          onEncodingChange={setEncoding}
+          onChooseFile={chooseFile}
+        />
       </ImportReview>
     );
   }
@@ -30,10 +39,16 @@ export function FileImportScreen(): ReactElement {
             icon="file-table-outline"
             title={t('imports.file.intro.title')}
             message={t('imports.file.intro.message')}
-            action={{ label: t('imports.file.choose'), icon: 'folder-open-outline', onPress: chooseFile }}
+            action={{
+              label: t('imports.file.choose'),
+              icon: 'folder-open-outline',
+              onPress: chooseFile,
+            }}
           />
         )}
-        {file && preview.isPending && <ImportProgress title={t('imports.file.reading', { name: file.name })} />}
+        {file && preview.isPending && (
+          <ImportProgress title={t('imports.file.reading', { name: file.name })} />
+        )}
         {preview.isError && <FileFailure fileImport={fileImport} />}
       </ScreenContent>
     </Screen>

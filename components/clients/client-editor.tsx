@@ -1,4 +1,3 @@
-import { FormDuplicateNotice } from './duplicate-notice';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import {
 import { type Client, clients } from '@/lib/db/schema/clients';
 
 import { BirthdayFields } from './birthday-fields';
+import { FormDuplicateNotice } from './duplicate-notice';
 
 interface ClientEditorProps {
   title: string;
@@ -85,7 +85,7 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             autoCapitalize="none"
             autoCorrect={false}
           />
-<FormDuplicateNotice control={control} clientId={client.id} />
+          <FormDuplicateNotice control={control} clientId={client.id} />
         </Card>
       </Section>
       <Section title={t('clients.birthday.title')}>

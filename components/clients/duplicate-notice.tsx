@@ -33,7 +33,10 @@ interface FormDuplicateNoticeProps {
   clientId?: string;
 }
 
-export function FormDuplicateNotice({ control, clientId }: FormDuplicateNoticeProps): ReactElement | null {
+export function FormDuplicateNotice({
+  control,
+  clientId,
+}: FormDuplicateNoticeProps): ReactElement | null {
   const { region } = useFormatter();
   const [name, phoneFields, email] = useWatch({ control, name: ['name', 'phones', 'email'] });
   const { isSubmitting, isSubmitSuccessful } = useFormState({ control });

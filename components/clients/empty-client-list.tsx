@@ -1,8 +1,8 @@
-import { SourceAccessBanner } from '@/components/contacts/source-access-banner';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SourceAccessBanner } from '@/components/contacts/source-access-banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { NoResults } from '@/components/ui/no-results';
@@ -45,7 +45,9 @@ export function EmptyClientList({
           title={t('clients.empty.title')}
           message={t('clients.empty.message')}
           action={addAction}
-        ><Button compact variant="text" label={t('clients.empty.import')} onPress={onImport} /></EmptyState>
+        >
+          <Button compact variant="text" label={t('clients.empty.import')} onPress={onImport} />
+        </EmptyState>
       )}
     </ScreenContent>
   );

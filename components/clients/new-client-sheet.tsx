@@ -1,4 +1,3 @@
-import { FormDuplicateNotice } from './duplicate-notice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,8 @@ import {
   parseNameOrPhone,
 } from '@/lib/clients/client-form';
 import { type Client, clients } from '@/lib/db/schema/clients';
+
+import { FormDuplicateNotice } from './duplicate-notice';
 
 interface NewClientSheetProps {
   nameOrPhone: string;
@@ -52,7 +53,7 @@ export function NewClientSheet({
         label={t('clients.phone', { count: 1 })}
         inputMode="tel"
       />
-<FormDuplicateNotice control={form.control} />
+      <FormDuplicateNotice control={form.control} />
       <Button label={t('clients.add')} disabled={isSaving} onPress={save} />
     </Sheet>
   );

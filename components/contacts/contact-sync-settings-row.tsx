@@ -7,5 +7,11 @@ import { SettingsRow } from '@/components/ui/settings-row';
 export function ContactSyncSettingsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <SettingsRow icon="account-sync-outline" title={t('contacts.sync.title')} onPress={() => navigation.navigate('ContactSync')} />;
+  return (
+    <SettingsRow
+      icon="account-sync-outline"
+      title={t('contacts.sync.title')}
+      onPress={() => navigation.navigate('ContactSync')}
+    />
+  );
 }

@@ -6,7 +6,11 @@ import { InlineNotice } from '@/components/ui/banner';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useRunAction } from '@/hooks/use-run-action';
 
-export function LimitedAccessNotice({ onAccessChange }: { onAccessChange: () => void }): ReactElement | null {
+export function LimitedAccessNotice({
+  onAccessChange,
+}: {
+  onAccessChange: () => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { phoneContacts } = useDependencies();
   const runAction = useRunAction();

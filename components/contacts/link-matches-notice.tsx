@@ -15,7 +15,11 @@ interface LinkMatchesNoticeProps {
 }
 
 /** Offers to link contacts to the clients that they duplicate, as on a new phone. */
-export function LinkMatchesNotice({ source, candidates, onLinked }: LinkMatchesNoticeProps): ReactElement | null {
+export function LinkMatchesNotice({
+  source,
+  candidates,
+  onLinked,
+}: LinkMatchesNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const runAction = useRunAction();

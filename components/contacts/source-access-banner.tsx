@@ -11,7 +11,13 @@ export function SourceAccessBanner({ source }: { source: ContactSource }): React
   const access = useSourceAccess(source);
   if (!access.isDenied) return null;
   if (source === 'phone') {
-    return <PermissionBanner icon="account-lock-outline" title={t('contacts.permission.title')} message={t('contacts.permission.message')} />;
+    return (
+      <PermissionBanner
+        icon="account-lock-outline"
+        title={t('contacts.permission.title')}
+        message={t('contacts.permission.message')}
+      />
+    );
   }
   return (
     <Banner

@@ -35,11 +35,25 @@ export function SourceSyncActions({ source }: { source: ContactSource }): ReactE
   return (
     <>
       <Row gap="sm">
-        <Button fill variant="tonal" icon="sync" label={t('contacts.sync.now')} loading={manualSync.isPending} onPress={manualSync.mutate} />
-        <Button fill variant="outlined" label={t('contacts.sync.stop.action')} onPress={confirmStop} />
+        <Button
+          fill
+          variant="tonal"
+          icon="sync"
+          label={t('contacts.sync.now')}
+          loading={manualSync.isPending}
+          onPress={manualSync.mutate}
+        />
+        <Button
+          fill
+          variant="outlined"
+          label={t('contacts.sync.stop.action')}
+          onPress={confirmStop}
+        />
       </Row>
       {failure ? <InlineNotice title={failure} /> : null}
-      {!failure && manualSync.isSuccess && <InlineNotice color="primary" icon="check" title={t('contacts.sync.upToDate')} />}
+      {!failure && manualSync.isSuccess && (
+        <InlineNotice color="primary" icon="check" title={t('contacts.sync.upToDate')} />
+      )}
     </>
   );
 }

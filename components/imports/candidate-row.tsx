@@ -2,11 +2,11 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/list-row';
-import { useFormatter } from '@/hooks/use-formatter';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { ImportCandidate } from '@/lib/imports/candidates';
 
 interface CandidateRowProps {
@@ -21,7 +21,9 @@ export function CandidateRow({ candidate, isSelected, onChange }: CandidateRowPr
   const { values, status } = candidate;
   const isLinked = status === 'linked';
   const statusText = status === 'new' ? undefined : t(`imports.statuses.${status}`);
-  const details = compact([...values.phones.map(formatPhone), values.email, values.note]).join(' · ');
+  const details = compact([...values.phones.map(formatPhone), values.email, values.note]).join(
+    ' · ',
+  );
   const checkboxIcon = isSelected ? 'check-circle' : 'checkbox-blank-circle-outline';
   return (
     <Touchable
@@ -35,8 +37,16 @@ export function CandidateRow({ candidate, isSelected, onChange }: CandidateRowPr
       <ListRow
         title={values.name}
         subtitle={details}
-        leading={<Icon name={isLinked ? 'link-variant' : checkboxIcon} size={24} color={isSelected ? 'primary' : 'secondaryText'} />}
-        trailing={statusText && <Badge label={statusText} color={isLinked ? 'primary' : 'warning'} />}
+        leading={
+          <Icon
+            name={isLinked ? 'link-variant' : checkboxIcon}
+            size={24}
+            color={isSelected ? 'primary' : 'secondaryText'}
+          />
+        }
+        trailing={
+          statusText && <Badge label={statusText} color={isLinked ? 'primary' : 'warning'} />
+        }
       />
     </Touchable>
   );

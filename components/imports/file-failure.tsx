@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-import { UserFacingError } from '@/lib/errors/user-facing-error';
 import type { FileImport } from '@/hooks/imports/use-file-import';
+import { UserFacingError } from '@/lib/errors/user-facing-error';
 
 import { EncodingField } from './encoding-field';
 
@@ -19,7 +19,11 @@ export function FileFailure({ fileImport }: { fileImport: FileImport }): ReactEl
         icon="file-alert-outline"
         title={t('imports.file.failed')}
         message={error.message}
-        action={{ label: t('imports.file.chooseAnother'), icon: 'folder-open-outline', onPress: fileImport.chooseFile }}
+        action={{
+          label: t('imports.file.chooseAnother'),
+          icon: 'folder-open-outline',
+          onPress: fileImport.chooseFile,
+        }}
       />
       {/* A wrong encoding can make the headers unrecognizable. */}
       <Card>

@@ -28,7 +28,10 @@ function SkippedRowsNotice({ rows }: { rows: FilePreview['skipped_rows'] }): Rea
   const title = t('imports.file.skipped.title', { count: rows.length });
   return (
     <>
-      <InlineNotice title={title} action={{ label: t('imports.file.skipped.action'), onPress: () => setIsOpen(true) }} />
+      <InlineNotice
+        title={title}
+        action={{ label: t('imports.file.skipped.action'), onPress: () => setIsOpen(true) }}
+      />
       {isOpen && (
         <Sheet fullHeight title={title} onDismiss={() => setIsOpen(false)}>
           <SheetList
@@ -67,7 +70,11 @@ export function FileSummary({ fileName, preview, ...props }: FileSummaryProps): 
             </Text>
           )}
         </Column>
-        <IconButton icon="folder-open-outline" accessibilityLabel={t('imports.file.chooseAnother')} onPress={props.onChooseFile} />
+        <IconButton
+          icon="folder-open-outline"
+          accessibilityLabel={t('imports.file.chooseAnother')}
+          onPress={props.onChooseFile}
+        />
       </Row>
       {encoding && <EncodingField value={encoding} onChange={props.onEncodingChange} />}
       {skipped_rows.length > 0 && <SkippedRowsNotice rows={skipped_rows} />}

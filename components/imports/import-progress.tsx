@@ -17,10 +17,17 @@ interface ImportProgressProps {
 export function ImportProgress({ title, progress }: ImportProgressProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="account-arrow-down-outline" title={title} message={progress && t('imports.progress', { ...progress })}>
+    <EmptyState
+      icon="account-arrow-down-outline"
+      title={title}
+      message={progress && t('imports.progress', { ...progress })}
+    >
       {progress?.totalCount ? (
         <Column style={styles.bar}>
-          <ProgressBar accessibilityLabel={title} progress={progress.doneCount / progress.totalCount} />
+          <ProgressBar
+            accessibilityLabel={title}
+            progress={progress.doneCount / progress.totalCount}
+          />
         </Column>
       ) : (
         <ActivityIndicator aria-label={title} />

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'r
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { NoResults } from '@/components/ui/no-results';
 import { Screen } from '@/components/ui/screen';
@@ -13,7 +14,6 @@ import { useImportSelection } from '@/hooks/imports/use-import-selection';
 import { useProfile } from '@/hooks/use-profile';
 import type { ContactSource } from '@/lib/db/schema/contacts';
 import { filterCandidates, type ImportCandidate } from '@/lib/imports/candidates';
-import { EmptyState } from '@/components/ui/empty-state';
 
 import { CandidateRow } from './candidate-row';
 import { ImportProgress } from './import-progress';
@@ -28,7 +28,13 @@ interface ImportReviewProps {
 }
 
 /** The screen on which the owner chooses the candidates to save. */
-export function ImportReview({ title, source, candidates, reloadCandidates, children }: ImportReviewProps): ReactElement {
+export function ImportReview({
+  title,
+  source,
+  candidates,
+  reloadCandidates,
+  children,
+}: ImportReviewProps): ReactElement {
   const { t } = useTranslation();
   const { region } = useProfile();
   const [query, setQuery] = useState('');
@@ -58,7 +64,9 @@ export function ImportReview({ title, source, candidates, reloadCandidates, chil
             variant="text"
             label={t(isAllSelected ? 'imports.selectNone' : 'imports.selectAll')}
             disabled={!isAllSelected && newCandidates.length === 0}
-            onPress={() => setSelected(isAllSelected ? visibleCandidates : newCandidates, !isAllSelected)}
+            onPress={() =>
+              setSelected(isAllSelected ? visibleCandidates : newCandidates, !isAllSelected)
+            }
           />
         </Row>
       )}
@@ -67,13 +75,21 @@ export function ImportReview({ title, source, candidates, reloadCandidates, chil
   const emptyState = query ? (
     <NoResults query={query} onClear={() => setQuery('')} />
   ) : (
-    <EmptyState icon="account-search-outline" title={t('contacts.empty.title')} message={t('contacts.empty.message')} />
+    <EmptyState
+      icon="account-search-outline"
+      title={t('contacts.empty.title')}
+      message={t('contacts.empty.message')}
+    />
   );
 
   return (
     <Screen
       title={title}
-      toolbar={candidates.length > 0 && <SearchField placeholder={t('clients.search')} value={query} onChangeText={setQuery} />}
+      toolbar={
+        candidates.length > 0 && (
+          <SearchField placeholder={t('clients.search')} value={query} onChangeText={setQuery} />
+        )
+      }
       footer={
         <Button
           label={t('imports.import', { count: selectedCandidates.length })}
@@ -88,7 +104,11 @@ export function ImportReview({ title, source, candidates, reloadCandidates, chil
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         renderItem={({ item: candidate }) => (
-          <CandidateRow candidate={candidate} isSelected={isSelected(candidate)} onChange={(value) => setSelected([candidate], value)} />
+          <CandidateRow
+            candidate={candidate}
+            isSelected={isSelected(candidate)}
+            onChange={(value) => setSelected([candidate], value)}
+          />
         )}
       />
     </Screen>

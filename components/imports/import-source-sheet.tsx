@@ -44,8 +44,18 @@ export function ImportSourceSheet({ onDismiss }: { onDismiss: () => void }): Rea
       <Column>
         {!access.phone.isDenied && renderSource('phone')}
         {access.google.isOffered && renderSource('google')}
-        <SettingsRow icon="file-table-outline" title={t('imports.file.source')} description={t('imports.file.description')} onPress={() => openScreen('FileImport')} />
-        <SettingsRow icon="account-sync-outline" title={t('contacts.sync.title')} description={t('contacts.sync.description')} onPress={() => openScreen('ContactSync')} />
+        <SettingsRow
+          icon="file-table-outline"
+          title={t('imports.file.source')}
+          description={t('imports.file.description')}
+          onPress={() => openScreen('FileImport')}
+        />
+        <SettingsRow
+          icon="account-sync-outline"
+          title={t('contacts.sync.title')}
+          description={t('contacts.sync.description')}
+          onPress={() => openScreen('ContactSync')}
+        />
       </Column>
     </Sheet>
   );

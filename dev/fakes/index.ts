@@ -13,7 +13,9 @@ import { FakeImagePicker } from './fake-image-picker';
 import { FakePdfPrinter } from './fake-pdf-printer';
 import { FakePersonalCalendars } from './fake-personal-calendars';
 import { FakePhoneCalls } from './fake-phone-calls';
+import { FakePhoneContacts } from './fake-phone-contacts';
 import { FakeSmsComposer } from './fake-sms-composer';
+import { FakeSpreadsheetPicker } from './fake-spreadsheet-picker';
 import { FakeSystemActions } from './fake-system-actions';
 import { MemoryStorage } from './memory-storage';
 
@@ -38,6 +40,7 @@ export function createFakePorts() {
       uses24HourClock: false,
       firstWeekday: 0,
     }),
+    googlePeopleUrl: 'https://people.google.example',
     homeWidget: new FakeHomeWidget(),
     imageFiles: new FakeImageFiles(),
     imagePicker: new FakeImagePicker(),
@@ -46,10 +49,12 @@ export function createFakePorts() {
     pdfPrinter: new FakePdfPrinter(),
     personalCalendars: new FakePersonalCalendars(),
     phoneCalls: new FakePhoneCalls(),
+    phoneContacts: new FakePhoneContacts(),
     reportError: console.error,
     secureStorage: new MemoryStorage(),
     settingsStorage: new MemoryStorage(),
     smsComposer: new FakeSmsComposer(),
+    spreadsheetPicker: new FakeSpreadsheetPicker(),
     systemActions: new FakeSystemActions(),
   } satisfies Omit<Ports, 'apiUrl' | 'databaseFiles' | 'googleDriveUrl'>;
 }

@@ -17,7 +17,10 @@ interface ClientImport {
   startImport: (candidates: ImportCandidate[]) => Promise<void>;
 }
 
-export function useImportClients(source: ContactSource | undefined, reloadCandidates: () => Promise<unknown>): ClientImport {
+export function useImportClients(
+  source: ContactSource | undefined,
+  reloadCandidates: () => Promise<unknown>,
+): ClientImport {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useWorkspace();

@@ -11,7 +11,8 @@ interface ImportSelection {
 export function useImportSelection(): ImportSelection {
   const [choicesByKey, setChoicesByKey] = useState(new Map<string, boolean>());
   return {
-    isSelected: ({ key, status }) => status !== 'linked' && (choicesByKey.get(key) ?? status === 'new'),
+    isSelected: ({ key, status }) =>
+      status !== 'linked' && (choicesByKey.get(key) ?? status === 'new'),
     setSelected(candidates, isSelected) {
       const newChoices = new Map(choicesByKey);
       for (const { key, status } of candidates) {

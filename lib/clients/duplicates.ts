@@ -26,7 +26,10 @@ export class DuplicateIndex<Value extends object> {
 
   add(identity: Identity, value: Value): void {
     const name = normalizeText(identity.name);
-    const group: NameGroup<Value> = this.groupsByName.get(name) ?? { first: value, byAddress: new Map() };
+    const group: NameGroup<Value> = this.groupsByName.get(name) ?? {
+      first: value,
+      byAddress: new Map(),
+    };
     const addresses = listAddresses(identity);
     if (addresses.length === 0) group.withoutAddress = value;
     addresses.forEach((address) => group.byAddress.set(address, value));
@@ -40,7 +43,9 @@ export class DuplicateIndex<Value extends object> {
   /** Finds only a duplicate with a shared address, which is certain enough to link. */
   findByAddress(identity: Identity): Value | undefined {
     const group = this.groupsByName.get(normalizeText(identity.name));
-    return listAddresses(identity).map((address) => group?.byAddress.get(address)).find(Boolean);
+    return listAddresses(identity)
+      .map((address) => group?.byAddress.get(address))
+      .find(Boolean);
   }
 
   find(identity: Identity): Value | undefined {
@@ -51,7 +56,11 @@ export class DuplicateIndex<Value extends object> {
   }
 }
 
-export async function findDuplicateClient(db: Db, identity: Identity, excludedId = ''): Promise<Client | null> {
+export async function findDuplicateClient(
+  db: Db,
+  identity: Identity,
+  excludedId = '',
+): Promise<Client | null> {
   const sameNameClients = await db
     .select()
     .from(clients)

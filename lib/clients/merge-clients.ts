@@ -1,8 +1,8 @@
-import { moveLinks } from '@/lib/contacts/links';
 import { eq } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { compact, union, uniq } from 'es-toolkit';
 
+import { moveLinks } from '@/lib/contacts/links';
 import { findRow } from '@/lib/db/find-row';
 import { appointments } from '@/lib/db/schema/appointments';
 import { attachments } from '@/lib/db/schema/attachments';
@@ -74,7 +74,11 @@ export function mergeClients(store: Store, merge: ClientMerge): Promise<void> {
     if (!target || !source) throw new UserFacingError(t('errors.rowDeleted'));
     if (target.id === source.id) throw new UserFacingError(t('clients.merge.sameClient'));
 
-    const mergedClient = await writer.updateRow(clients, target.id, mergeClientFields(target, source));
+    const mergedClient = await writer.updateRow(
+      clients,
+      target.id,
+      mergeClientFields(target, source),
+    );
     await moveReferences(writer, merge);
     await moveLinks(writer, source.id, mergedClient);
     // The delete is queued last, because the server archives a client that still has history.

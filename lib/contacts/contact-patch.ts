@@ -37,7 +37,12 @@ export function buildContactPatch(
     name: before.name === after.name ? undefined : after.name,
     birthday: before.birthday === after.birthday ? undefined : after.birthday,
     phones: buildListPatch(contact.phones, before.phones, after.phones, normalizePhone),
-    emails: buildListPatch(contact.emails, compact([before.email]), compact([after.email]), normalizeEmail),
+    emails: buildListPatch(
+      contact.emails,
+      compact([before.email]),
+      compact([after.email]),
+      normalizeEmail,
+    ),
   };
 }
 

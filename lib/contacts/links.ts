@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, exists, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, notInArray, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
@@ -40,7 +40,10 @@ async function replaceLinks(db: Db, source: ContactSource, links: ContactLink[])
 
 /** Ignores the links of deleted clients, whose contacts can then be imported again. */
 function matchLiveLinks(db: Db, source: ContactSource): SQL | undefined {
-  const linkedClient = db.select({ id: clients.id }).from(clients).where(eq(clients.id, contactLinks.client_id));
+  const linkedClient = db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(eq(clients.id, contactLinks.client_id));
   return and(eq(contactLinks.source, source), exists(linkedClient));
 }
 
@@ -53,7 +56,11 @@ export function countLinks(db: Db, source: ContactSource): Promise<number> {
 }
 
 /** Links each pair as it is now, without changing the name or details on either side. */
-export async function linkContacts(writer: Writer, source: ContactSource, pairs: ContactPair[]): Promise<void> {
+export async function linkContacts(
+  writer: Writer,
+  source: ContactSource,
+  pairs: ContactPair[],
+): Promise<void> {
   const links = pairs.map(({ client, contact }) => ({
     ...buildLink(source, client, contact.id),
     contact_snapshot: contact,
@@ -67,7 +74,11 @@ export async function linkContacts(writer: Writer, source: ContactSource, pairs:
   }
 }
 
-export async function updateLink(db: Db, link: ContactLink, changes: Partial<ContactLink>): Promise<void> {
+export async function updateLink(
+  db: Db,
+  link: ContactLink,
+  changes: Partial<ContactLink>,
+): Promise<void> {
   await db
     .update(contactLinks)
     .set(changes)
@@ -75,7 +86,11 @@ export async function updateLink(db: Db, link: ContactLink, changes: Partial<Con
 }
 
 /** Takes a new snapshot, so that the merge itself is not written to the contacts. */
-export async function moveLinks(writer: Writer, previousClientId: string, client: Client): Promise<void> {
+export async function moveLinks(
+  writer: Writer,
+  previousClientId: string,
+  client: Client,
+): Promise<void> {
   await writer.db
     .update(contactLinks)
     .set({ client_id: client.id, client_snapshot: pickSharedFields(client) })
@@ -95,7 +110,10 @@ export async function deleteLinksOfDeletedClients(db: Db): Promise<void> {
 /** Adds the Google links that other devices made. Resolves to their number. */
 export async function addSyncedGoogleLinks(writer: Writer): Promise<number> {
   const { db } = writer;
-  const linkedIds = db.select({ id: contactLinks.contact_id }).from(contactLinks).where(matchLiveLinks(db, 'google'));
+  const linkedIds = db
+    .select({ id: contactLinks.contact_id })
+    .from(contactLinks)
+    .where(matchLiveLinks(db, 'google'));
   const unlinkedClients = await db
     .select()
     .from(clients)

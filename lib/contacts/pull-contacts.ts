@@ -41,7 +41,12 @@ function matchContacts(
   return contactsByLink;
 }
 
-async function applyContact(writer: Writer, link: ContactLink, contact: Contact, region: string): Promise<void> {
+async function applyContact(
+  writer: Writer,
+  link: ContactLink,
+  contact: Contact,
+  region: string,
+): Promise<void> {
   const client = await findRow(writer.db, clients, link.client_id);
   if (!client) return;
   const before = toSharedFields(link.contact_snapshot ?? contact, region);
@@ -60,7 +65,11 @@ async function applyContact(writer: Writer, link: ContactLink, contact: Contact,
 }
 
 /** Updates each linked client with what changed in its contact. */
-export async function applyContactChanges(writer: Writer, source: ContactSource, changes: ContactChanges): Promise<void> {
+export async function applyContactChanges(
+  writer: Writer,
+  source: ContactSource,
+  changes: ContactChanges,
+): Promise<void> {
   const { region } = await getProfile(writer.db);
   await deleteLinksOfDeletedClients(writer.db);
   const links = await listLinks(writer.db, source);

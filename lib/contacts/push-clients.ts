@@ -28,7 +28,10 @@ interface ChangedClient {
   link: ContactLink | null;
 }
 
-function listChangedClients({ store, source }: PushContext, since: Instant): Promise<ChangedClient[]> {
+function listChangedClients(
+  { store, source }: PushContext,
+  since: Instant,
+): Promise<ChangedClient[]> {
   const needsContact = and(
     isNull(contactLinks.client_id),
     eq(clients.archived, false),
@@ -38,7 +41,10 @@ function listChangedClients({ store, source }: PushContext, since: Instant): Pro
   return store.db
     .select({ client: clients, link: contactLinks })
     .from(clients)
-    .leftJoin(contactLinks, and(eq(contactLinks.client_id, clients.id), eq(contactLinks.source, source)))
+    .leftJoin(
+      contactLinks,
+      and(eq(contactLinks.client_id, clients.id), eq(contactLinks.source, source)),
+    )
     .where(and(gte(clients.updated_at, since), or(needsContact, hasUnwrittenEdit)));
 }
 
@@ -50,7 +56,8 @@ async function updateContact(
   if (!link.contact_snapshot) return;
   const fields = pickSharedFields(client);
   const patch = buildContactPatch(link.contact_snapshot, link.client_snapshot, fields, region);
-  if (!isEqual(fields, link.client_snapshot)) await addressBook.updateContact(link.contact_id, patch);
+  if (!isEqual(fields, link.client_snapshot))
+    await addressBook.updateContact(link.contact_id, patch);
   await updateLink(store.db, link, {
     contact_snapshot: applyContactPatch(link.contact_snapshot, patch),
     client_snapshot: fields,
@@ -74,12 +81,19 @@ async function linkOrCreateContact(
   unlinkedContacts: DuplicateIndex<Contact>,
 ): Promise<void> {
   const values = toContactValues(client);
-  const contact = unlinkedContacts.findByAddress(client) ?? { ...values, id: await addressBook.createContact(values) };
+  const contact = unlinkedContacts.findByAddress(client) ?? {
+    ...values,
+    id: await addressBook.createContact(values),
+  };
   await store.write((writer) => linkContacts(writer, source, [{ client, contact }]));
 }
 
 /** Writes the clients added or edited from `since` to the address book, one at a time. */
-export async function pushClients(workspace: Workspace, source: ContactSource, since: Instant): Promise<void> {
+export async function pushClients(
+  workspace: Workspace,
+  source: ContactSource,
+  since: Instant,
+): Promise<void> {
   const { store, closeSignal } = workspace;
   const { region } = await getProfile(store.db);
   const context = { store, source, region, addressBook: getAddressBook(workspace, source) };
@@ -98,5 +112,8 @@ export async function pushClients(workspace: Workspace, source: ContactSource, s
     }
   }
   const [name] = failedNames;
-  if (name) throw new UserFacingError(t('contacts.sync.writeFailed', { name, count: failedNames.length - 1 }));
+  if (name)
+    throw new UserFacingError(
+      t('contacts.sync.writeFailed', { name, count: failedNames.length - 1 }),
+    );
 }

@@ -35,7 +35,11 @@ function mergePhones(target: string[], before: string[], after: string[]): strin
 }
 
 /** Applies to `target` what changed from `before` to `after`, and keeps its other values. */
-export function mergeChanges(target: SharedFields, before: SharedFields, after: SharedFields): SharedFields {
+export function mergeChanges(
+  target: SharedFields,
+  before: SharedFields,
+  after: SharedFields,
+): SharedFields {
   const mergeValue = <Key extends keyof SharedFields>(key: Key): SharedFields[Key] =>
     before[key] === after[key] ? target[key] : after[key];
   return {

@@ -13,7 +13,10 @@ export function getAddressBook(workspace: Workspace, source: ContactSource): Add
   return createGoogleAddressBook(createGoogleClient(workspace, googlePeopleUrl));
 }
 
-export async function hasSourceAccess(workspace: Workspace, source: ContactSource): Promise<boolean> {
+export async function hasSourceAccess(
+  workspace: Workspace,
+  source: ContactSource,
+): Promise<boolean> {
   if (source === 'google') return getGoogleStatus(workspace, 'contacts') === 'connected';
   return (await workspace.ports.phoneContacts.permission.getStatus()) === 'granted';
 }

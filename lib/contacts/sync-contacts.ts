@@ -40,7 +40,11 @@ const DIRECTIONS = {
 };
 
 /** Records a failure for the sync screen instead of rejecting. */
-function runDirection(workspace: Workspace, source: ContactSource, direction: keyof typeof DIRECTIONS): Promise<void> {
+function runDirection(
+  workspace: Workspace,
+  source: ContactSource,
+  direction: keyof typeof DIRECTIONS,
+): Promise<void> {
   const { run, failureSettings } = DIRECTIONS[direction];
   return mutexes[source].runExclusive(async () => {
     if (!(await hasSourceAccess(workspace, source))) return;

@@ -25,7 +25,12 @@ async function listConnections(
   const contacts: Contact[] = [];
   let page: ConnectionsPage = {};
   do {
-    const params = { ...READ_PARAMETERS, ...syncParameters, pageSize: PAGE_SIZE, pageToken: page.nextPageToken };
+    const params = {
+      ...READ_PARAMETERS,
+      ...syncParameters,
+      pageSize: PAGE_SIZE,
+      pageToken: page.nextPageToken,
+    };
     page = (await client.get<ConnectionsPage>('/v1/people/me/connections', { params })).data;
     const { connections = [], totalItems = 0 } = page;
     contacts.push(...connections.filter((person) => !person.metadata?.deleted).map(toContact));
@@ -66,9 +71,16 @@ export function createGoogleAddressBook(client: AxiosInstance): AddressBook {
     async createContact({ name, phones, emails, birthday }) {
       const fields = buildChangedFields(
         {},
-        { name, birthday, phones: { added: phones, removed: [] }, emails: { added: emails, removed: [] } },
+        {
+          name,
+          birthday,
+          phones: { added: phones, removed: [] },
+          emails: { added: emails, removed: [] },
+        },
       );
-      const { data } = await client.post<Person>('/v1/people:createContact', fields, { params: READ_PARAMETERS });
+      const { data } = await client.post<Person>('/v1/people:createContact', fields, {
+        params: READ_PARAMETERS,
+      });
       return data.resourceName;
     },
 
@@ -80,7 +92,9 @@ export function createGoogleAddressBook(client: AxiosInstance): AddressBook {
       if (!updatePersonFields) return;
       // With the etags, Google refuses the update when the contact has changed since the read.
       const body = { ...fields, etag: person.etag, metadata: person.metadata };
-      await client.patch(`/v1/${resourceName}:updateContact`, body, { params: { updatePersonFields } });
+      await client.patch(`/v1/${resourceName}:updateContact`, body, {
+        params: { updatePersonFields },
+      });
     },
   };
 }

@@ -36,7 +36,8 @@ export interface Person extends WritableFields {
 
 export const PERSON_FIELDS = 'names,phoneNumbers,emailAddresses,birthdays,organizations,metadata';
 
-const getAddressValue = (address: Address): string | undefined => address.canonicalForm ?? address.value;
+const getAddressValue = (address: Address): string | undefined =>
+  address.canonicalForm ?? address.value;
 
 function listAddressValues(addresses: Address[] = []): string[] {
   return addresses.flatMap((address) => getAddressValue(address) ?? []);

@@ -18,7 +18,11 @@ interface ImportOptions {
   onProgress?: (progress: Progress) => void;
 }
 
-async function insertBatch(writer: Writer, batch: ImportCandidate[], source?: ContactSource): Promise<void> {
+async function insertBatch(
+  writer: Writer,
+  batch: ImportCandidate[],
+  source?: ContactSource,
+): Promise<void> {
   const candidatesByClientId = keyBy(batch, () => writer.generateId());
   const rows = Object.entries(candidatesByClientId).map(([id, { values, contact }]) => ({
     ...values,
@@ -46,7 +50,11 @@ export async function importClients(
 }
 
 /** Links each candidate's contact to its matching client, without adding a client. */
-export function linkMatchingClients(store: Store, source: ContactSource, candidates: ImportCandidate[]): Promise<void> {
+export function linkMatchingClients(
+  store: Store,
+  source: ContactSource,
+  candidates: ImportCandidate[],
+): Promise<void> {
   const pairs = candidates.flatMap(({ matchingClient: client, contact }) =>
     client && contact ? { client, contact } : [],
   );

@@ -10,7 +10,12 @@ import { buildCandidates, type ImportCandidate } from './candidates';
 /** The server's limit. */
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 const UPLOAD_TIMEOUT_MS = 120_000;
-const REFUSAL_CODES = ['missing_name_column', 'request_too_large', 'too_many_rows', 'unreadable_file'] as const;
+const REFUSAL_CODES = [
+  'missing_name_column',
+  'request_too_large',
+  'too_many_rows',
+  'unreadable_file',
+] as const;
 
 type ImportResponse = ApiSchemas['ClientImportResponse'];
 
@@ -36,7 +41,9 @@ export async function previewFile(
   if (encoding) form.append('encoding', encoding);
 
   try {
-    const response = await api.postForm<ImportResponse>('/imports/clients', form, { timeout: UPLOAD_TIMEOUT_MS });
+    const response = await api.postForm<ImportResponse>('/imports/clients', form, {
+      timeout: UPLOAD_TIMEOUT_MS,
+    });
     const { clients, ...details } = response.data;
     const entries = clients.map((values) => ({ values }));
     return { ...details, candidates: await buildCandidates(store.db, entries) };

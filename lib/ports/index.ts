@@ -1,3 +1,4 @@
+import type { PhoneContacts } from './address-book';
 import type { Appearance } from './appearance';
 import type { AuthBrowser } from './auth-browser';
 import type { AppLifecycle, BackgroundTask, Network } from './background';
@@ -13,6 +14,7 @@ import type { PdfPrinter } from './pdf-printer';
 import type { PersonalCalendars } from './personal-calendars';
 import type { PhoneCalls } from './phone-calls';
 import type { SmsComposer } from './sms-composer';
+import type { SpreadsheetPicker } from './spreadsheet-picker';
 import type { DatabaseFiles } from './sqlite';
 import type { SystemActions } from './system-actions';
 
@@ -32,6 +34,7 @@ export interface Ports {
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;
   googleDriveUrl: string;
+  googlePeopleUrl: string;
   homeWidget: HomeWidget;
   imageFiles: ImageFiles;
   imagePicker: ImagePicker;
@@ -41,9 +44,11 @@ export interface Ports {
   personalCalendars: PersonalCalendars;
   /** Null on iOS, and in a build without the call features. */
   phoneCalls: PhoneCalls | null;
+  phoneContacts: PhoneContacts;
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
   smsComposer: SmsComposer;
+  spreadsheetPicker: SpreadsheetPicker;
   systemActions: SystemActions;
 }

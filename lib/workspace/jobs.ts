@@ -1,6 +1,7 @@
 import { attachmentCleanupJob } from '@/lib/attachments/local-files';
 import { purchaseDiscoveryJob, purchaseVerificationJob } from '@/lib/billing/jobs';
 import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
+import { contactPushJob, contactSyncJob } from '@/lib/contacts/sync-contacts';
 import { driveSyncJob } from '@/lib/drive/drive-sync-job';
 import { sharedFilesJob } from '@/lib/export/shared-files-job';
 import { googleTokensJob } from '@/lib/google/token-storage';
@@ -14,6 +15,8 @@ import type { WorkspaceJob } from './types';
 export const WORKSPACE_JOBS: WorkspaceJob[] = [
   attachmentCleanupJob,
   callerSnapshotJob,
+  contactPushJob,
+  contactSyncJob,
   driveSyncJob,
   googleTokensJob,
   integrationsJob,

@@ -7,10 +7,12 @@ import calendar from './calendar.json';
 import calls from './calls.json';
 import clients from './clients.json';
 import common from './common.json';
+import contacts from './contacts.json';
 import drive from './drive.json';
 import errors from './errors.json';
 import finance from './finance.json';
 import google from './google.json';
+import imports from './imports.json';
 import messaging from './messaging.json';
 import personalCalendars from './personal-calendars.json';
 import rates from './rates.json';
@@ -35,10 +37,12 @@ export const en = {
   calls,
   clients,
   common,
+  contacts,
   drive,
   errors,
   finance,
   google,
+  imports,
   messaging,
   rates,
   reports,

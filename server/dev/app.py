@@ -8,7 +8,7 @@ from flask_cors import CORS
 
 from dev import account_routes, inbox_routes, rate_routes, telegram_routes
 from dev.fake_store import FakeStoreGateway
-from dev.google import drive
+from dev.google import drive, people_routes
 from dev.google.oauth import FakeGoogleOAuthGateway
 from dev.inbox import InboxMailGateway
 from dev.logins import LoginCodeGenerator
@@ -36,6 +36,7 @@ def create_dev_app(settings: DevSettings) -> APIFlask:
     app.register_blueprint(account_routes.blueprint)
     app.register_blueprint(drive.blueprint)
     app.register_blueprint(inbox_routes.blueprint)
+    app.register_blueprint(people_routes.blueprint)
     app.register_blueprint(rate_routes.blueprint)
     app.register_blueprint(telegram_routes.blueprint)
     app.after_request(allow_inline_content)

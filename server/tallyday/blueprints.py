@@ -9,6 +9,7 @@ from tallyday.booking import page_routes as booking_page_routes
 from tallyday.booking import public_routes as booking_public_routes
 from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
+from tallyday.imports import routes as import_routes
 from tallyday.notifications import routes as notification_routes
 from tallyday.rates import routes as rate_routes
 from tallyday.sync import routes as sync_routes
@@ -25,6 +26,7 @@ BLUEPRINTS = [
     booking_public_routes.blueprint,
     google_routes.blueprint,
     health_routes.blueprint,
+    import_routes.blueprint,
     notification_routes.blueprint,
     rate_routes.blueprint,
     sync_routes.blueprint,

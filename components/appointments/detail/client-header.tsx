@@ -37,7 +37,7 @@ export function ClientHeader({ name, client }: ClientHeaderProps): ReactElement 
   return (
     <Touchable
       accessibilityLabel={t('appointments.openClient', { name })}
-      onPress={() => navigation.navigate('ClientEditor', { clientId: client.id })}
+      onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
     >
       {content}
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessageButton } from '@/components/messaging/message-button';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
@@ -13,7 +14,7 @@ interface ContactButtonsProps {
   appointment: AppointmentSummary;
 }
 
-export function ContactButtons({ client }: ContactButtonsProps): ReactElement {
+export function ContactButtons({ client, appointment }: ContactButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { systemActions } = useDependencies();
   const [phone] = client.phones;
@@ -35,6 +36,7 @@ export function ContactButtons({ client }: ContactButtonsProps): ReactElement {
           onPress={callClient}
         />
       ) : null}
+      <MessageButton fill clientId={client.id} appointment={appointment} />
     </Row>
   );
 }

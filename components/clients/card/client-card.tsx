@@ -9,11 +9,13 @@ import type { Client } from '@/lib/db/schema/clients';
 import { ClientHistory } from './client-history';
 import { ClientProfile } from './client-profile';
 import { ClientStats } from './client-stats';
+import { MergeSuggestion } from './merge-suggestion';
 
 export function ClientCard({ client }: { client: Client }): ReactElement {
   return (
     <ScreenContent>
       <Column gap="sm">
+        <MergeSuggestion client={client} />
         <ClientProfile client={client} />
         <Card>
           <ClientBalance clientId={client.id} showsStatementButton />

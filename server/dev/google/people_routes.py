@@ -10,7 +10,9 @@ from dev.google.address_book import AddressBook, Person
 
 MAX_PAGE_SIZE = 1000
 
-blueprint = APIBlueprint("dev_people", __name__, url_prefix="/dev/google/people", enable_openapi=False)
+blueprint = APIBlueprint(
+    "dev_people", __name__, url_prefix="/dev/google/people", enable_openapi=False
+)
 address_books: defaultdict[str, AddressBook] = defaultdict(AddressBook.create_sample)
 
 
@@ -48,7 +50,9 @@ def list_connections() -> dict[str, Any]:
     book = get_address_book()
     since_revision = request.args.get("syncToken", type=int)
     if since_revision is not None and since_revision < book.min_sync_revision:
-        details = [{"@type": "type.googleapis.com/google.rpc.ErrorInfo", "reason": "EXPIRED_SYNC_TOKEN"}]
+        details = [
+            {"@type": "type.googleapis.com/google.rpc.ErrorInfo", "reason": "EXPIRED_SYNC_TOKEN"}
+        ]
         refuse_request(400, "FAILED_PRECONDITION", "Sync token is expired.", details=details)
     page_size = request.args.get("pageSize", 100, type=int)
     if page_size > MAX_PAGE_SIZE:
@@ -59,7 +63,10 @@ def list_connections() -> dict[str, Any]:
     end = start + page_size
     page: dict[str, Any] = {}
     if people:
-        page = {"connections": list(map(apply_field_mask, people[start:end])), "totalItems": len(people)}
+        page = {
+            "connections": list(map(apply_field_mask, people[start:end])),
+            "totalItems": len(people),
+        }
     if end < len(people):
         page["nextPageToken"] = str(end)
     elif request.args.get("requestSyncToken") == "true":

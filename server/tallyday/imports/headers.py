@@ -26,13 +26,24 @@ PERSON = "(client|customer|contact|patient|student|pupil|person|guest|member)s?"
 HEADER_PATTERNS = {
     ClientField.FIRST_NAME: f"({PERSON})?(first(name)?|givenname|forename)|vorname|prenom",
     ClientField.MIDDLE_NAME: "middle(name)?|additionalname|отчество",
-    ClientField.LAST_NAME: f"({PERSON})?(last(name)?|familyname|surname)|nachname|apellidos?|фамилия|прізвище",
-    ClientField.NAME: f"({PERSON})?(full|display)?names?|{PERSON}|nom|nome|nombre|cliente|kunde|имя|імя|фио|піб|клиент|клієнт",
+    ClientField.LAST_NAME: (
+        f"({PERSON})?(last(name)?|familyname|surname)|nachname|apellidos?|фамилия|прізвище"
+    ),
+    ClientField.NAME: (
+        f"({PERSON})?(full|display)?names?|{PERSON}"
+        "|nom|nome|nombre|cliente|kunde|имя|імя|фио|піб|клиент|клієнт"
+    ),
     ClientField.COMPANY: "(company|organi[sz]ation)(name)?",
     ClientField.EMAIL: ".*email.*|mail|correo.*|courriel|.*почта|.*пошта",
     ClientField.TELEGRAM: "telegram(username)?",
-    ClientField.PHONE: ".*(phone|mobile|telefon|телефон).*|(tel|cell|mob|contact|whatsapp)(no|number)?|handy|mobil|movil|portable|тел",
-    ClientField.BIRTHDAY: "birthday|birthdate|dateofbirth|dob|born|geburts(tag|datum)|.*naissance|.*nacimiento|.*рождения|.*народження",
+    ClientField.PHONE: (
+        ".*(phone|mobile|telefon|телефон).*|(tel|cell|mob|contact|whatsapp)(no|number)?"
+        "|handy|mobil|movil|portable|тел"
+    ),
+    ClientField.BIRTHDAY: (
+        "birthday|birthdate|dateofbirth|dob|born"
+        "|geburts(tag|datum)|.*naissance|.*nacimiento|.*рождения|.*народження"
+    ),
     ClientField.NOTE: "notes?|comments?|remarks?|notas?|notiz(en)?|заметк.|примечани.|комментари.",
 }
 

@@ -34,12 +34,20 @@ class Layout:
 def find_layout(sheets: list[Sheet], region: str) -> Layout:
     """Return the layout that yields the most client fields."""
     layouts = []
+    refusal = ApiError(422, "missing_name_column", "no column has a header such as Name")
     for sheet in sheets:
-        sample = list(islice(sheet, SAMPLE_ROW_COUNT))
-        if layout := read_header_layout(sample, sheet, region) or infer_layout(sample, sheet, region):
+        try:
+            sample = list(islice(sheet, SAMPLE_ROW_COUNT))
+        except ApiError as error:
+            # A valid file can be malformed when it is read with the wrong delimiter.
+            refusal = error
+            continue
+        if layout := read_header_layout(sample, sheet, region) or infer_layout(
+            sample, sheet, region
+        ):
             layouts.append(layout)
     if not layouts:
-        raise ApiError(422, "missing_name_column", "no column has a header such as Name")
+        raise refusal
     return max(layouts, key=lambda layout: (count_fields(layout), layout.has_header))
 
 
@@ -85,7 +93,9 @@ def infer_layout(sample: list[SheetRow], remaining_rows: Sheet, region: str) -> 
     indexes = sorted({index for row in sample for index in row.cells})
     fields = {index: infer_address_field(sample, index, region) for index in indexes}
     address_indexes = {index for index in indexes if fields[index]}
-    text_indexes = [index for index in indexes if not fields[index] and is_text_column(sample, index)]
+    text_indexes = [
+        index for index in indexes if not fields[index] and is_text_column(sample, index)
+    ]
     if not (address_indexes and text_indexes):
         return None
     fields[text_indexes[0]] = ClientField.NAME

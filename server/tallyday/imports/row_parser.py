@@ -26,7 +26,9 @@ class RowParser:
     def __init__(self, columns: list[Column], rows: list[SheetRow], region: str) -> None:
         self.columns_by_index = {column.index: column for column in columns}
         self.region = region
-        birthday_indexes = {column.index for column in columns if column.field is ClientField.BIRTHDAY}
+        birthday_indexes = {
+            column.index for column in columns if column.field is ClientField.BIRTHDAY
+        }
         self.date_order = detect_date_order(
             row.cells[index] for row in rows for index in birthday_indexes.intersection(row.cells)
         )
@@ -38,7 +40,9 @@ class RowParser:
         if len(name) > MAX_NAME_LENGTH:
             return skip_row(row, "name_too_long")
 
-        client = ImportedClient(name=name, phones=[], email=None, telegram_username=None, birthday=None, note="")
+        client = ImportedClient(
+            name=name, phones=[], email=None, telegram_username=None, birthday=None, note=""
+        )
         note_lines = []
         for index, cell in row.cells.items():
             column = self.columns_by_index.get(index)
@@ -66,7 +70,9 @@ class RowParser:
             name = [*given_names, *name, *list_missing_words(ClientField.LAST_NAME)]
         return " ".join(name or words[ClientField.COMPANY])
 
-    def assign_cell(self, client: ImportedClient, field: ClientField | None, cell: str) -> list[str]:
+    def assign_cell(
+        self, client: ImportedClient, field: ClientField | None, cell: str
+    ) -> list[str]:
         """Store `cell` in `client`, and return the texts that did not fit `field`."""
         match field:
             case ClientField.PHONE:

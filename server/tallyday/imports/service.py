@@ -17,7 +17,9 @@ MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 
 
-def preview_client_import(user_id: UUID, content: bytes, encoding: Encoding | None) -> ClientImportResponse:
+def preview_client_import(
+    user_id: UUID, content: bytes, encoding: Encoding | None
+) -> ClientImportResponse:
     if len(content) > MAX_FILE_BYTES:
         raise ApiError(413, "request_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
     region = db.session.scalars(select(Profile.region).where(Profile.user_id == user_id)).one()
@@ -28,8 +30,10 @@ def preview_client_import(user_id: UUID, content: bytes, encoding: Encoding | No
         raise ApiError(422, "too_many_rows", f"file has more than {MAX_ROW_COUNT} rows")
 
     parser = RowParser(layout.columns, rows, region)
-    results = [skip_row(row, "heading") for row in layout.presumed_heading_rows]
-    results += [parser.parse_row(row) for row in rows]
+    results = [
+        *(skip_row(row, "heading") for row in layout.presumed_heading_rows),
+        *(parser.parse_row(row) for row in rows),
+    ]
     return ClientImportResponse(
         clients=[result for result in results if isinstance(result, ImportedClient)],
         skipped_rows=[result for result in results if isinstance(result, SkippedRow)],

@@ -51,12 +51,20 @@ def decode_text(content: bytes, encoding: Encoding | None) -> tuple[str, Encodin
         return content.decode(encoding, errors="replace"), encoding
     match = charset_normalizer.from_bytes(content, cp_isolation=list(get_args(Encoding))).best()
     if match is None:
-        raise ApiError(422, "unreadable_file", "file is neither XLSX nor text in a supported encoding")
+        raise ApiError(
+            422, "unreadable_file", "file is neither XLSX nor text in a supported encoding"
+        )
     return str(match), cast(Encoding, match.encoding)
 
 
 def read_csv(text: str, delimiter: str) -> Iterator[list[str]]:
-    yield from csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    # The added blank line is an empty record, unless an unclosed quote has consumed it.
+    lines = io.StringIO(f"{text}\n\n", newline=None)
+    record: list[str] = []
+    for record in csv.reader(lines, delimiter=delimiter, skipinitialspace=True):
+        yield record
+    if record:
+        raise csv.Error("a quoted field has no closing quote")
 
 
 @contextmanager
@@ -77,7 +85,9 @@ def open_worksheets(content: bytes) -> list[Sheet]:
     for worksheet in worksheets:
         # Some programs record wrong dimensions, which would truncate the rows.
         worksheet.reset_dimensions()
-    return [read_rows(islice(worksheet.values, MAX_WORKSHEET_ROW_COUNT)) for worksheet in worksheets]
+    return [
+        read_rows(islice(worksheet.values, MAX_WORKSHEET_ROW_COUNT)) for worksheet in worksheets
+    ]
 
 
 def read_rows(records: Iterable[Sequence[object]]) -> Sheet:

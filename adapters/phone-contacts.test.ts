@@ -1,0 +1,70 @@
+import { Contact } from 'expo-contacts';
+import { Platform } from 'react-native';
+
+import { phoneContacts } from './phone-contacts';
+
+const mockContact = { getDetails: jest.fn(), updatePhone: jest.fn(), patch: jest.fn() };
+
+jest.mock('expo-contacts', () => ({
+  ...jest.requireActual('expo-contacts'),
+  Contact: Object.assign(
+    jest.fn(() => mockContact),
+    { getCount: jest.fn(), getAllDetails: jest.fn() },
+  ),
+}));
+
+const DETAILS = { id: '1', givenName: 'Ana', familyName: 'Torres', phones: [], emails: [] };
+const EMPTY_PATCH = { phones: { added: [], removed: [] }, emails: { added: [], removed: [] } };
+const getAllDetails = Contact.getAllDetails as jest.Mock;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(Contact.getCount).mockResolvedValue(1);
+});
+
+test('contacts are read in pages', async () => {
+  jest.mocked(Contact.getCount).mockResolvedValue(1001);
+  getAllDetails.mockResolvedValue([]);
+
+  await phoneContacts.listContacts();
+
+  expect(getAllDetails.mock.calls.map(([, options]) => options.offset)).toEqual([0, 500, 1000]);
+});
+
+test.each([
+  ['ios', { birthday: { year: 1604, month: 2, day: 1 } }],
+  ['android', { dates: [{ label: 'birthday', date: { year: null, month: 2, day: 1 } }] }],
+] as const)('a birthday without a year is read on %s', async (platform, fields) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  getAllDetails.mockResolvedValue([{ ...DETAILS, ...fields }]);
+
+  expect(await phoneContacts.listContacts()).toMatchObject([{ birthday: '--02-01' }]);
+});
+
+test('a corrected number keeps its entry and label', async () => {
+  mockContact.getDetails.mockResolvedValue({
+    ...DETAILS,
+    phones: [{ id: '7', label: 'work', number: '202 555 0101' }],
+  });
+
+  await phoneContacts.updateContact('1', {
+    ...EMPTY_PATCH,
+    phones: { added: ['+12025550102'], removed: ['202 555 0101'] },
+  });
+
+  expect(mockContact.updatePhone).toHaveBeenCalledWith({
+    id: '7',
+    label: 'work',
+    number: '+12025550102',
+  });
+});
+
+test('updating a deleted contact does nothing', async () => {
+  mockContact.getDetails.mockRejectedValue(
+    Object.assign(new Error(), { code: 'ERR_CONTACT_NOT_FOUND' }),
+  );
+
+  await phoneContacts.updateContact('1', { ...EMPTY_PATCH, name: 'Ana Diaz' });
+
+  expect(mockContact.patch).not.toHaveBeenCalled();
+});
