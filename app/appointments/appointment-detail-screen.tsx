@@ -11,6 +11,7 @@ import { SummaryCard } from '@/components/appointments/detail/summary-card';
 import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { AppointmentCharges } from '@/components/balances/appointment-charges';
 import { AppointmentReceiptButton } from '@/components/reports/share-buttons';
+import { OverLimitNotice } from '@/components/subscription/over-limit-notice';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenContent } from '@/components/ui/screen';
@@ -50,6 +51,7 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
       footer={<StatusActions appointment={appointment} />}
     >
       <ScreenContent>
+        <OverLimitNotice rowId={appointment.id} />
         <SummaryCard appointment={appointment} />
         <ServicesSection appointment={appointment} />
         <AppointmentCharges appointment={appointment} />

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OverLimitBadge } from '@/components/subscription/over-limit-notice';
 import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -69,6 +70,7 @@ export function AppointmentRow({
               {statusText}
             </Text>
           )}
+          <OverLimitBadge rowId={id} />
         </Column>
       }
       accessibilityLabel={compact(labelParts).join(', ')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountLine } from '@/components/balances/amount-line';
 import { PaymentLines } from '@/components/balances/payment-lines';
+import { OverLimitNotice } from '@/components/subscription/over-limit-notice';
 import { Card, Divider, RowGroup } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -63,6 +64,7 @@ export function DocumentDetails({ document }: { document: DocumentSummary }): Re
   const { totalMinor, currency } = document;
   return (
     <ScreenContent>
+      <OverLimitNotice rowId={document.id} />
       <DocumentHeaderCard document={document} />
       <Section title={t('stock.documents.linesSection')}>
         <RowGroup>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OverLimitBadge } from '@/components/subscription/over-limit-notice';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SIZES } from '@/constants/theme';
@@ -54,6 +55,7 @@ export function DocumentRow({
       }
       title={hidesCounterparty ? productNames : document.title}
       subtitle={hidesCounterparty ? dateText : `${dateText} · ${productNames}`}
+      trailing={<OverLimitBadge rowId={document.id} />}
       amount={formatMoney(kind === 'sale' ? document.totalMinor : -document.totalMinor, currency)}
       amountCaption={profitText}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}

@@ -8,7 +8,7 @@ import { useIsOverLimit } from '@/hooks/subscription/use-is-over-limit';
 
 interface OverLimitProps {
   /** The id of an appointment, a sale or a purchase. */
-  rowId: string | undefined;
+  rowId: string;
 }
 
 /** For a list row. Renders nothing unless the server refused the document. */

@@ -3,11 +3,11 @@ import { syncOps } from '@/lib/db/schema/sync';
 import { listOverLimitRows } from '@/lib/subscription/over-limit';
 
 /** Whether the server refused the document `rowId`. All callers share one query. */
-export function useIsOverLimit(rowId: string | undefined): boolean {
+export function useIsOverLimit(rowId: string): boolean {
   const { data: rowIds = [] } = useLocalQuery({
     key: ['overLimitRowIds'],
     tables: [syncOps],
     read: async (db) => (await listOverLimitRows(db)).map((row) => row.id),
   });
-  return rowId !== undefined && rowIds.includes(rowId);
+  return rowIds.includes(rowId);
 }

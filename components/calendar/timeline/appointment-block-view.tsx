@@ -10,6 +10,7 @@ import { STATUS_APPEARANCE } from '@/components/appointments/appointment-status-
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { DRAG_ACTIVATION_DELAY_MS } from '@/hooks/calendar/use-block-drag';
+import { useIsOverLimit } from '@/hooks/subscription/use-is-over-limit';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
@@ -56,6 +57,7 @@ export function AppointmentBlockView({
   const { colors, getTint, isDark } = useTheme();
   const { formatDate, formatTimeRange } = useFormatter();
   const { id, status, clientName } = appointment;
+  const overLimitLabel = useIsOverLimit(id) ? t('sync.rejections.over_limit.label') : null;
   const color = getAppointmentColor(appointment);
   const serviceNames = formatServiceNames(appointment);
   const isDraggable = isOpenStatus(status) && appointment.start_at >= day.start_at;
@@ -75,6 +77,7 @@ export function AppointmentBlockView({
     serviceNames,
     formatDate(day.date, 'weekdayMonthDay'),
     t(`appointments.statuses.${status}`),
+    overLimitLabel,
   ];
 
   return (
@@ -92,7 +95,15 @@ export function AppointmentBlockView({
           interval={appointment}
           description={serviceNames}
           note={appointment.note}
-          trailing={<PriceOrStatus appointment={appointment} />}
+          trailing={
+            overLimitLabel ? (
+              <BlockText variant="badge" color="warning">
+                {overLimitLabel}
+              </BlockText>
+            ) : (
+              <PriceOrStatus appointment={appointment} />
+            )
+          }
         />
       </Touchable>
     </GestureDetector>

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import type { User } from '@/lib/api/types';
+
+import { getButton, getText, pressButton, triggerSync } from '../support/app';
+import { bookAppointment, fillAppointment } from '../support/appointments';
+import { captureScreen } from '../support/capture-screen';
+import { createClient } from '../support/clients';
+import { expect, test } from '../support/fixtures';
+import {
+  configureBilling,
+  failPurchaseVerification,
+  fillDocumentLimit,
+  openSubscription,
+} from '../support/subscription';
+
+async function overridePulledUser(page: Page, fields: Partial<User>) {
+  await page.route('**/sync/pull*', async (route) => {
+    const body = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...body, user: { ...body.user, ...fields } } });
+  });
+  await triggerSync(page);
+}
+
+async function captureState(page: Page, text: string, name: string) {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, `subscription-${name}`);
+}
+
+test('subscription states', async ({ page, openApp }) => {
+  await openApp();
+  await configureBilling(page, { isReachable: false });
+  await openSubscription(page);
+  await captureState(page, 'Can’t reach the store', 'store-unreachable');
+  await configureBilling(page, { isReachable: true, nextOutcome: 'cancelled' });
+  await pressButton(page, 'Retry');
+  await captureState(page, 'Save 37%', 'plans');
+  await pressButton(page, 'Subscribe');
+  await captureState(page, 'Purchase cancelled', 'cancelled');
+  await pressButton(page, 'Back');
+  await openSubscription(page);
+  await overridePulledUser(page, { plan_expires_at: '2026-12-20T12:00:00.000Z' });
+  await captureState(page, 'Your plan ended', 'expired');
+  await page.unrouteAll({ behavior: 'wait' });
+  await triggerSync(page);
+  await failPurchaseVerification(page);
+  await configureBilling(page, { nextOutcome: 'pending' });
+  await pressButton(page, 'Subscribe');
+  await captureState(page, 'Payment pending', 'pending');
+  await page.evaluate(() => window.fakePorts.billing.completePendingPayments());
+  await captureState(page, 'Payment received', 'unverified');
+});
+
+test('document limit', async ({ page, context, request, openApp }) => {
+  const account = await openApp();
+  await context.setOffline(true);
+  await createClient(page, 'Ana Torres');
+  await bookAppointment(page, 'Ana Torres', '10:00');
+  await fillDocumentLimit(request, account);
+  await context.setOffline(false);
+  await getButton(page, /^Ana.*Over limit/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'over-limit-calendar');
+  await pressButton(page, /^Ana.*Over limit/);
+  await captureScreen(page, 'over-limit-appointment');
+  await pressButton(page, 'Back');
+  await fillAppointment(page, 'Ana Torres', '14:00');
+  await pressButton(page, 'Save');
+  await captureState(page, 'All 20 free documents are used', 'limit');
+  await pressButton(page, 'Subscribe');
+  await captureState(page, 'Back to your draft', 'active');
+});
