@@ -1,0 +1,89 @@
+import { confirmDialog, fillField, openTab, pressButton, selectOption } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { pickClient } from '../support/clients';
+import { test } from '../support/fixtures';
+import { addLine, createProduct, openCatalog } from '../support/stock';
+
+test('goods of a new account', async ({ page, openApp }) => {
+  await openApp();
+  await openCatalog(page, 'Sales & purchases');
+  await captureScreen(page, 'stock-documents-empty');
+  await pressButton(page, 'New purchase');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'stock-purchase-invalid');
+  await pressButton(page, 'Close');
+  await openCatalog(page, 'Goods');
+  await captureScreen(page, 'stock-goods-empty');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await createProduct(page, {
+    Name: 'Intensive overnight repair mask for color-treated hair, 250 ml',
+    'Sale price': '9999999999.99',
+  });
+  await captureScreen(page, 'stock-goods-long-content');
+  await pressButton(page, /^Intensive/);
+  await captureScreen(page, 'stock-product-long-content');
+  await pressButton(page, 'Sell');
+  await captureScreen(page, 'stock-sale-long-content');
+});
+
+test('goods and sales of the demo business', async ({ page, openDemoApp }) => {
+  await openDemoApp();
+  await openCatalog(page, 'Goods');
+  await captureScreen(page, 'stock-goods');
+  await pressButton(page, 'New product');
+  await captureScreen(page, 'stock-product-editor');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Beard balm/);
+  await captureScreen(page, 'stock-product');
+  await pressButton(page, 'Adjust');
+  await captureScreen(page, 'stock-adjustment');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await openCatalog(page, 'Sales & purchases');
+  await captureScreen(page, 'stock-documents');
+  await pressButton(page, /^Mia Rossi.*Daily shampoo, Silk/);
+  await captureScreen(page, 'stock-sale');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'stock-sale-delete');
+  await confirmDialog(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New sale');
+  await pickClient(page, 'Dana Ruiz');
+  await addLine(page, 'Beard balm', { Quantity: '3' });
+  await captureScreen(page, 'stock-sale-editor');
+  await pressButton(page, 'Add product');
+  await captureScreen(page, 'stock-product-picker');
+});
+
+test('checkout and balances of the demo business', async ({ page, openDemoApp }) => {
+  await openDemoApp();
+  await pressButton(page, /Nora Whitfield/);
+  await pressButton(page, 'Complete');
+  await captureScreen(page, 'balances-checkout');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'No-show');
+  await pressButton(page, 'Charge a fee');
+  await captureScreen(page, 'balances-fee');
+  await pressButton(page, /^Charge \$/);
+  await captureScreen(page, 'balances-fee-charged');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Farah Nasser/);
+  await pressButton(page, 'Complete');
+  await fillField(page, 'Amount', '130');
+  await page.getByRole('checkbox', { name: 'Tip' }).click();
+  await captureScreen(page, 'balances-checkout-tip');
+  await pressButton(page, /^Complete and record/);
+  await captureScreen(page, 'balances-completed');
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Clients');
+  await captureScreen(page, 'balances-client-list');
+  await pressButton(page, /^Farah Nasser/);
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await captureScreen(page, 'balances-client-sales');
+  await pressButton(page, 'Statement');
+  await captureScreen(page, 'balances-statement');
+  await pressButton(page, 'Settle');
+  await selectOption(page, 'Account', 'Travel card');
+  await captureScreen(page, 'balances-settle');
+});

@@ -1,0 +1,125 @@
+import { buildAppointment, insertRow, updateRow } from '@/dev/testing/factories';
+import { openStockFixture, type StockFixture } from '@/dev/testing/stock-fixture';
+import { saveAppointment } from '@/lib/appointments/save-appointment';
+import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import { clients } from '@/lib/db/schema/clients';
+import { transactions } from '@/lib/db/schema/finance';
+import { getProduct } from '@/lib/stock/products';
+import { getMaterialUsage } from '@/lib/stock/source-movements';
+
+import { listOpenBalances } from './balances';
+import {
+  chargeAppointmentFee,
+  checkOutAppointment,
+  undoCheckout,
+  waiveAppointmentFee,
+} from './checkout';
+import type { Payment } from './payments';
+
+let fixture: StockFixture;
+let appointment: Appointment;
+
+beforeEach(async () => {
+  fixture = await openStockFixture();
+  await fixture.savePurchase('1000', 4500, { payment: null });
+  const values = buildAppointment({ client_id: fixture.client.id, price_minor: 9000 });
+  appointment = await insertRow(fixture.store, appointments, values);
+});
+
+function runCheckout(payment: Payment | null) {
+  const materials = [{ product_id: fixture.product.id, service_id: null, qty: '60' }];
+  return fixture.store.write((writer) =>
+    checkOutAppointment(writer, appointment.id, { materials, payment }),
+  );
+}
+
+function readTransactions() {
+  return fixture.store.db.select().from(transactions);
+}
+
+async function readStock() {
+  return (await getProduct(fixture.store.db, fixture.product.id)).stock_qty_milli;
+}
+
+test('materials leave stock at the average cost', async () => {
+  await runCheckout(null);
+
+  expect(await getMaterialUsage(fixture.store.db, appointment.id)).toMatchObject({
+    costMinor: 270,
+    movements: [{ stock_qty_milli: 940_000 }],
+  });
+});
+
+test('paying later posts no transaction', async () => {
+  await runCheckout(null);
+
+  expect(await readTransactions()).toEqual([]);
+});
+
+test('a tip is income that shares the account’s amount with the settlement', async () => {
+  await runCheckout(fixture.buildPayment(10_000, { tip_minor: 1000, account_amount_minor: 9001 }));
+
+  expect(await readTransactions()).toMatchObject([
+    { type: 'settlement', account_amount_minor: 8101, splits: [{ category_id: 'services' }] },
+    { type: 'income', account_amount_minor: 900, splits: [{ category_id: 'tips' }] },
+  ]);
+});
+
+test('a tip is outside the balance', async () => {
+  await runCheckout(fixture.buildPayment(10_000, { tip_minor: 1000 }));
+
+  expect(await listOpenBalances(fixture.store.db)).toEqual([]);
+});
+
+test('a second checkout replaces the payment of the first', async () => {
+  await runCheckout(fixture.buildPayment(10_000, { tip_minor: 1000 }));
+
+  await runCheckout(fixture.buildPayment(5000));
+
+  expect(await readTransactions()).toMatchObject([{ type: 'settlement', amount_minor: 5000 }]);
+});
+
+test('the payment follows the appointment to another client', async () => {
+  await runCheckout(fixture.buildPayment(9000));
+  const otherClient = await insertRow(fixture.store, clients, { name: 'Ben' });
+  const input = { ...buildAppointment({ client_id: otherClient.id, price_minor: 9000 }), note: '' };
+
+  await fixture.store.write((writer) =>
+    saveAppointment(writer, input, { appointmentId: appointment.id }),
+  );
+
+  expect(await listOpenBalances(fixture.store.db)).toEqual([]);
+});
+
+describe('undoing a checkout', () => {
+  beforeEach(async () => {
+    await runCheckout(fixture.buildPayment(10_000, { tip_minor: 1000 }));
+    await fixture.store.write((writer) => undoCheckout(writer, appointment));
+  });
+
+  test('returns the materials', async () => {
+    expect(await readStock()).toBe(1_000_000);
+  });
+
+  test('deletes the payment and the tip', async () => {
+    expect(await readTransactions()).toEqual([]);
+  });
+});
+
+describe('a no-show fee of 45.00 with 20.00 paid', () => {
+  beforeEach(async () => {
+    await updateRow(fixture.store, appointments, appointment.id, { status: 'no_show' });
+    const fee = { fee_minor: 4500, payment: fixture.buildPayment(2000) };
+    await fixture.store.write((writer) => chargeAppointmentFee(writer, appointment.id, fee));
+  });
+
+  test('leaves 25.00 owed', async () => {
+    expect(await listOpenBalances(fixture.store.db)).toMatchObject([{ balance_minor: 2500 }]);
+  });
+
+  test('leaves 20.00 of credit when it is waived and the payment is kept', async () => {
+    await fixture.store.write((writer) => waiveAppointmentFee(writer, appointment.id, true));
+
+    expect(await listOpenBalances(fixture.store.db)).toMatchObject([{ balance_minor: -2000 }]);
+  });
+});
