@@ -6,15 +6,14 @@ import { AccountField } from '@/components/finance/account-field';
 import { Row } from '@/components/ui/stack';
 import { FormAmountField } from '@/components/ui/text-field';
 import { useSuggestedAmount } from '@/hooks/balances/use-suggested-amount';
+import { useRates } from '@/hooks/rates/use-rates';
 import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useLocalQuery } from '@/hooks/use-local-query';
 import type { PaymentForm } from '@/lib/balances/payment-form';
 import type { Account } from '@/lib/db/schema/finance';
-import { exchangeRates } from '@/lib/db/schema/rates';
 import { LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
 import { formatAmountInput } from '@/lib/money/amount-text';
-import { loadConverter } from '@/lib/rates/converter';
+import { createConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
 
 interface ConversionProps {
@@ -29,12 +28,8 @@ function AccountAmountField(props: ConversionProps & { accountCurrency: string }
   const { t } = useTranslation();
   const { locale } = useFormatter();
   const { control } = useFormContext<PaymentForm>();
-  const { data: convert } = useLocalQuery({
-    key: ['paymentConverter', accountCurrency, date],
-    tables: [exchangeRates],
-    read: (db) => loadConverter(db, accountCurrency, { startDate: date, endDate: date }),
-  });
-  const convertedMinor = paidMinor && convert?.(paidMinor, currency, date);
+  const convert = createConverter(useRates([currency, accountCurrency], date), accountCurrency);
+  const convertedMinor = paidMinor && convert(paidMinor, currency, date);
   useSuggestedAmount(
     'payment.account_amount',
     convertedMinor ? formatAmountInput(convertedMinor, accountCurrency, locale) : '',

@@ -15,6 +15,7 @@ import {
 import { transactions } from '@/lib/db/schema/finance';
 
 import { AmountLine } from './amount-line';
+import { PaymentLabelsButton } from './payment-labels-button';
 
 interface PaymentLinesProps {
   link: PaymentLink;
@@ -37,6 +38,7 @@ export function PaymentLines(props: PaymentLinesProps): ReactElement | null {
   if (!linkedRows || !accounts) return null;
 
   const unpaidMinor = getUnpaidAmount(chargeMinor, summarizePayment(linkedRows));
+  const mainTransaction = linkedRows.find((row) => !isTip(row));
   return (
     <>
       {linkedRows.map((row) => (
@@ -61,6 +63,7 @@ export function PaymentLines(props: PaymentLinesProps): ReactElement | null {
         />
       )}
       <TransactionLabels transaction={linkedRows.find((row) => !isTip(row))} />
+      {mainTransaction && <PaymentLabelsButton transaction={mainTransaction} />}
     </>
   );
 }

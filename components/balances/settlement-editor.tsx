@@ -24,6 +24,7 @@ import { AmountAndAccountFields } from './amount-and-account-fields';
 import { BalanceAmount } from './balance-amount';
 import { BalanceOutcome } from './balance-outcome';
 import { DeleteSettlementButton } from './delete-settlement-button';
+import { PaymentLabelsButton } from './payment-labels-button';
 
 const DIRECTIONS = ['payment', 'refund'] as const;
 
@@ -91,6 +92,7 @@ export function SettlementEditor({
             />
           </Row>
           <FormTextField control={control} name="note" label={t('common.note')} />
+          {options.savedSettlement && <PaymentLabelsButton transaction={options.savedSettlement} />}
         </Card>
       </Section>
       {options.savedSettlement && (

@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
 import { Row } from '@/components/ui/stack';
 import { FormTextField } from '@/components/ui/text-field';
+import { useRateDownload } from '@/hooks/rates/use-rates';
 import { type DocumentEditorOptions, useDocumentEditor } from '@/hooks/stock/use-document-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { buildDocumentTerms } from '@/lib/stock/document-form';
@@ -32,6 +33,7 @@ export function DocumentEditor({
   });
   const terms = buildDocumentTerms({ client_id, currency, lines }, options.context, locale);
   const isSale = options.kind === 'sale';
+  useRateDownload([currency], date);
 
   return (
     <EditorScreen title={title} editor={editor}>
