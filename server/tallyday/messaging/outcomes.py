@@ -4,13 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.messaging.outbox import enqueue_messages
 from tallyday.messaging.reminder_status import refresh_reminder_statuses
 from tallyday.messaging.reminder_text import build_reminder
 from tallyday.messaging.targets import find_current_target
 from tallyday.models.clients import Client
-from tallyday.models.messaging import Delivery, Message
+from tallyday.models.messaging import Delivery, Message, ReminderSettings
 from tallyday.notifications.service import create_notifications
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
@@ -81,6 +82,9 @@ def is_worth_reporting(message: Row) -> bool:
 
 def report_messages(writer: UserWriter, messages: list[Row]) -> None:
     clients = writer.load_rows(Client, {message["client_id"] for message in messages})
+    settings = db.session.get_one(ReminderSettings, (writer.user.id, writer.user.id))
+    # A notification that is already read raises no alert on any channel.
+    sent_read_at = None if settings.sent_alerts_enabled else get_current_time()
     notifications = [
         {
             "kind": f"message_{message['status']}",
@@ -89,6 +93,7 @@ def report_messages(writer: UserWriter, messages: list[Row]) -> None:
             "start_at": message["appointment_start_at"],
             "channel": message["channel"],
             "error": message["error"],
+            "read_at": sent_read_at if message["status"] == "sent" else None,
         }
         for message in messages
     ]

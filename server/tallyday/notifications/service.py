@@ -41,15 +41,12 @@ def notify_owner(
 def create_notifications(writer: UserWriter, values_list: list[Row]) -> None:
     """Store the notifications, and queue at most one alert per channel for all of them."""
     user = writer.user
-    notifications = writer.insert_rows(Notification, values_list)
-    important = [row for row in notifications if row["kind"] not in ROUTINE_KINDS]
-    enqueue_alert(user, Route("email", user.email), important)
-
+    rows = writer.insert_rows(Notification, values_list)
+    unread_rows = [row for row in rows if row["read_at"] is None]
+    important_rows = [row for row in unread_rows if row["kind"] not in ROUTINE_KINDS]
+    enqueue_alert(user, Route("email", user.email), important_rows)
     if user.telegram_chat_id and get_settings().has_telegram:
-        settings = db.session.get_one(ReminderSettings, (user.id, user.id))
-        if not settings.sent_alerts_enabled:
-            notifications = [row for row in notifications if row["kind"] != "message_sent"]
-        enqueue_alert(user, Route("telegram", user.telegram_chat_id), notifications)
+        enqueue_alert(user, Route("telegram", user.telegram_chat_id), unread_rows)
 
 
 def enqueue_alert(user: User, route: Route, notifications: list[Row]) -> None:

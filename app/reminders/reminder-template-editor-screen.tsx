@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TemplateFields } from '@/components/reminders/templates/template-fields';
+import { EditorLoader, EditorScreen } from '@/components/ui/editor-screen';
+import { useEditorForm } from '@/hooks/forms/use-editor-form';
+import { useReminderSettings } from '@/hooks/reminders/use-reminder-settings';
+import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder-settings';
+import { reminderTemplateSchema } from '@/lib/reminders/template-form';
+
+function ReminderTemplateEditor({ title, text }: { title: string; text: string }): ReactElement {
+  const updateSettings = useUpdateReminderSettings();
+  const editor = useEditorForm({
+    schema: reminderTemplateSchema,
+    defaultValues: { text },
+    onSave: (input) => updateSettings({ reminder_template: input.text }),
+  });
+  return (
+    <EditorScreen title={title} editor={editor}>
+      <TemplateFields />
+    </EditorScreen>
+  );
+}
+
+export function ReminderTemplateEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const title = t('reminders.template.reminderTitle');
+  return (
+    <EditorLoader title={title} query={useReminderSettings()}>
+      {(settings) => <ReminderTemplateEditor title={title} text={settings.reminder_template} />}
+    </EditorLoader>
+  );
+}

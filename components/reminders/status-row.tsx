@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { type ColorName, SPACING } from '@/constants/theme';
+
+interface StatusRowProps {
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  description: string;
+  /** A badge or a button at the right. */
+  children?: ReactNode;
+}
+
+/** A row of a RowGroup whose description wraps in full. */
+export function StatusRow({ icon, color, title, description, children }: StatusRowProps): ReactElement {
+  return (
+    <Row gap="md" style={{ paddingVertical: SPACING.md }}>
+      <IconTile icon={icon} color={color} />
+      <Column fill>
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="caption" color="secondaryText">
+          {description}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
