@@ -46,7 +46,7 @@ def test_worker_killed_after_its_claim_loses_nothing(business, linked_client, ad
     business.book_appointment(linked_client)
     plan_reminders()
     claim_delivery("telegram")
-    db.session.invalidate()
+    db.session.remove()
 
     advance_time(minutes=3)
     run_periodic_tasks()

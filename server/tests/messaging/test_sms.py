@@ -17,7 +17,9 @@ def sms_client(business):
 
 
 @pytest.fixture
-def set_smtp_port(settings, replace_gateways):
+def set_smtp_port(business, settings, replace_gateways):
+    """Depends on `business`, whose owner must first get a sign-in code through the dev inbox."""
+
     def set_port(port):
         changes = {"mail_server": HOST, "mail_port": port, "mail_use_tls": False}
         replace_gateways(mail=SmtpMailGateway(settings.model_copy(update=changes)))
