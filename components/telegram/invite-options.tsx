@@ -21,7 +21,7 @@ export function InviteOptions({ url, onCompose }: InviteOptionsProps): ReactElem
   return (
     <>
       <Column align="center" gap="sm">
-        <QrCode value={url} accessibilityLabel={t('telegram.invite.qrCode')} />
+        <QrCode value={url} size={176} />
         <Text variant="caption" color="secondaryText" align="center">
           {t('telegram.invite.validity')}
         </Text>

@@ -51,6 +51,11 @@ class BotApiGateway:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
         self.session = requests.Session()
+        # Proxy and CA variables are read once: reading them per request doubles its CPU time.
+        self.environment_options = self.session.merge_environment_settings(
+            str(settings.telegram_api_url), proxies={}, stream=None, verify=None, cert=None
+        )
+        self.session.trust_env = False
         for logger_name in URL_LOGGER_NAMES:
             logging.getLogger(logger_name).addFilter(redact_bot_token)
 
@@ -82,7 +87,7 @@ class BotApiGateway:
         url = f"{base_url}/bot{settings.telegram_bot_token.get_secret_value()}/{method}"
         try:
             response = self.session.post(
-                url, json=parameters, timeout=settings.telegram_timeout_seconds
+                url, json=parameters, timeout=settings.telegram_timeout_seconds, **self.environment_options
             )
             body = response.json()
         except requests.RequestException as error:

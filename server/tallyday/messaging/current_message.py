@@ -1,6 +1,6 @@
 """The check, just before sending, that a queued message is still true."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import aliased
 
 from tallyday.extensions import db
@@ -15,13 +15,13 @@ IS_SUPERSEDED = exists().where(
     NewerMessage.kind == Message.kind,
     NewerMessage.created_at > Message.created_at,
 )
-SELECT_QUEUED_MESSAGES = select(Message).where(Message.status == "queued", ~IS_SUPERSEDED)
+SELECT_QUEUED_MESSAGE = select(Message).where(Message.user_id == bindparam("user_id"), Message.id == bindparam("message_id"), Message.status == "queued", ~IS_SUPERSEDED)
 
 
 def find_current_message(delivery: Delivery) -> Message | None:
     """Return None when the message is deleted, answered, superseded or an outdated reminder."""
-    statement = SELECT_QUEUED_MESSAGES.filter_by(user_id=delivery.user_id, id=delivery.message_id)
-    message = db.session.scalar(statement)
+    parameters = {"user_id": delivery.user_id, "message_id": delivery.message_id}
+    message = db.session.scalar(SELECT_QUEUED_MESSAGE, parameters)
     if message is None or message.kind != "reminder":
         return message
     target = find_current_target(message)

@@ -45,9 +45,7 @@ def claim_delivery(channel: str) -> Delivery | None:
     """Lease the oldest due delivery. If its worker dies, it is due again when the lease ends."""
     now = get_current_time()
     parameters = {"pending_channel": channel, "due_by": now, "lease_end": now + LEASE_DURATION}
-    delivery = db.session.scalar(CLAIM_DELIVERY, parameters)
-    db.session.commit()
-    return delivery
+    return db.session.scalar(CLAIM_DELIVERY, parameters)
 
 
 def pause_channel(channel: str, resume_at: datetime) -> None:

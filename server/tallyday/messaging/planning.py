@@ -53,11 +53,7 @@ def is_reminder_due(
 def list_due_targets(
     user_id: UUID, lead_times: list[timedelta], now: datetime
 ) -> list[ReminderTarget]:
-    targets = list_targets(
-        user_id,
-        Appointment.start_at > now + MIN_NOTICE,
-        Appointment.start_at <= now + max(lead_times),
-    )
+    targets = list_targets(user_id, after=now + MIN_NOTICE, until=now + max(lead_times))
     reminders = load_current_reminders(user_id, [target.appointment.id for target in targets])
     return [
         target

@@ -1,6 +1,8 @@
 """Sends due deliveries, and stores each outcome on the delivery as soon as it is known."""
 
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 
 from tallyday.clock import get_current_time
@@ -18,13 +20,25 @@ RETRY_DELAYS_SECONDS = [15, 30, 60, 120, 300, 600]
 logger = logging.getLogger(__name__)
 
 
+@contextmanager
+def use_autocommit() -> Iterator[None]:
+    """Commit each statement as it runs, so no transaction is open during a provider call."""
+    db.session.close()
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    try:
+        yield
+    finally:
+        db.session.close()
+
+
 def send_due_deliveries(channel: str) -> None:
-    for _ in range(MAX_DELIVERIES_PER_RUN):
-        delivery = claim_delivery(channel)
-        if delivery is None:
-            return
-        attempt_delivery(delivery)
-        db.session.commit()
+    with use_autocommit():
+        for _ in range(MAX_DELIVERIES_PER_RUN):
+            delivery = claim_delivery(channel)
+            if delivery is None:
+                return
+            attempt_delivery(delivery)
+            db.session.flush()
 
 
 def attempt_delivery(delivery: Delivery) -> None:
@@ -34,8 +48,6 @@ def attempt_delivery(delivery: Delivery) -> None:
         return
     try:
         check_delivery_limits(delivery)
-        # No transaction stays open while the provider is called.
-        db.session.commit()
         call_provider(delivery, message)
     except DeliveryError as error:
         logger.warning("Delivery %s failed: %s", delivery.id, error.__cause__ or error)

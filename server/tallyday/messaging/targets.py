@@ -1,9 +1,10 @@
 """Decides whether an appointment can be reminded, and on which channels."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 
 from tallyday.context import get_settings
 from tallyday.extensions import db
@@ -17,7 +18,16 @@ SELECT_TARGETS = (
     .join(Client, (Client.user_id == Appointment.user_id) & (Client.id == Appointment.client_id))
     .join(ReminderSettings, ReminderSettings.user_id == Appointment.user_id)
     .where(Appointment.status == "booked", Client.reminders_enabled)
+    .where(Appointment.user_id == bindparam("user_id"))
     .execution_options(populate_existing=True)
+)
+SELECT_TARGETS_IN_RANGE = SELECT_TARGETS.where(
+    Appointment.start_at > bindparam("after"), Appointment.start_at <= bindparam("until")
+)
+SELECT_CURRENT_TARGET = SELECT_TARGETS.where(
+    Appointment.id == bindparam("appointment_id"),
+    Appointment.client_id == bindparam("client_id"),
+    Appointment.start_at == bindparam("start_at"),
 )
 
 
@@ -39,17 +49,19 @@ class ReminderTarget:
         return Route("sms", self.client.phones[0]) if self.client.phones and is_enabled else None
 
 
-def list_targets(user_id: UUID, *conditions: ColumnElement[bool]) -> list[ReminderTarget]:
-    statement = SELECT_TARGETS.where(Appointment.user_id == user_id, *conditions)
-    return [ReminderTarget(*row) for row in db.session.execute(statement)]
+def list_targets(user_id: UUID, after: datetime, until: datetime) -> list[ReminderTarget]:
+    """Return the targets whose start is in (`after`, `until`]."""
+    parameters = {"user_id": user_id, "after": after, "until": until}
+    return [ReminderTarget(*row) for row in db.session.execute(SELECT_TARGETS_IN_RANGE, parameters)]
 
 
 def find_current_target(reminder: Message) -> ReminderTarget | None:
     """Return None when `reminder` no longer describes an appointment that can be reminded."""
-    targets = list_targets(
-        reminder.user_id,
-        Appointment.id == reminder.appointment_id,
-        Appointment.client_id == reminder.client_id,
-        Appointment.start_at == reminder.appointment_start_at,
-    )
-    return next(iter(targets), None)
+    parameters = {
+        "user_id": reminder.user_id,
+        "appointment_id": reminder.appointment_id,
+        "client_id": reminder.client_id,
+        "start_at": reminder.appointment_start_at,
+    }
+    row = db.session.execute(SELECT_CURRENT_TARGET, parameters).one_or_none()
+    return ReminderTarget(*row) if row else None

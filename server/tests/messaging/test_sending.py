@@ -1,9 +1,13 @@
 import logging
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from threading import Barrier
+from unittest.mock import patch
 
+import pytest
 from sqlalchemy import select
 
+from tallyday.context import get_gateways
 from tallyday.extensions import db
 from tallyday.messaging.delivery_queue import claim_delivery
 from tallyday.models.users import User
@@ -31,27 +35,26 @@ def test_two_workers_send_each_reminder_once(app, business, linked_client, bot_a
     assert business.list_message_states() == [SENT] * 15
 
 
-def test_claimed_delivery_is_left_to_its_worker(business, linked_client, bot_api, advance_time):
-    business.book_appointment(linked_client)
-    plan_reminders()
-    claim_delivery("telegram")
+class TestWorkerKilledAfterItsClaim:
+    @pytest.fixture(autouse=True)
+    def kill_worker(self, business, linked_client):
+        business.book_appointment(linked_client)
+        gateway = get_gateways().telegram
+        with patch.object(gateway, "send_message", side_effect=SystemExit), suppress(SystemExit):
+            run_periodic_tasks()
 
-    advance_time(minutes=2)
-    run_periodic_tasks()
+    def test_delivery_waits_for_the_lease(self, business, advance_time):
+        advance_time(minutes=2)
+        run_periodic_tasks()
 
-    assert bot_api.list_calls() == []
+        assert business.list_message_states() == [QUEUED]
 
+    def test_delivery_is_sent_once_after_the_lease(self, business, bot_api, advance_time):
+        advance_time(minutes=3)
+        run_periodic_tasks()
 
-def test_worker_killed_after_its_claim_loses_nothing(business, linked_client, advance_time):
-    business.book_appointment(linked_client)
-    plan_reminders()
-    claim_delivery("telegram")
-    db.session.remove()
-
-    advance_time(minutes=3)
-    run_periodic_tasks()
-
-    assert business.list_message_states() == [SENT]
+        assert len(bot_api.list_calls()) == 1
+        assert business.list_message_states() == [SENT]
 
 
 def test_provider_is_called_without_the_user_lock(business, linked_client, replace_gateways):
@@ -116,8 +119,8 @@ def test_400_is_not_retried(business, linked_client, bot_api, advance_time):
 def test_timeout_is_retried(business, linked_client, bot_api, settings, monkeypatch, advance_time):
     business.book_appointment(linked_client)
     bot_api.responding.clear()
-    with monkeypatch.context() as patch:
-        patch.setattr(settings, "telegram_timeout_seconds", 0.05)
+    with monkeypatch.context() as scoped_patch:
+        scoped_patch.setattr(settings, "telegram_timeout_seconds", 0.05)
         run_periodic_tasks()
     assert business.list_message_states() == [QUEUED]
 
