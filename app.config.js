@@ -4,6 +4,7 @@ const { version } = require('./package.json');
 
 const BRAND_COLOR = '#2B5138';
 const APPLICATION_ID = 'app.tallyday';
+const NOTIFEE_REPOSITORY = 'node_modules/@notifee/react-native/android/libs';
 
 /**
  * @param {import('expo/config').ConfigContext} context
@@ -44,6 +45,11 @@ module.exports = function createAppConfig({ projectRoot }) {
     plugins: [
       'expo-background-task',
       [
+        'expo-build-properties',
+        // Gradle resolves the repository's path from android/app.
+        { android: { extraMavenRepos: [path.join('../..', resolvePath(NOTIFEE_REPOSITORY))] } },
+      ],
+      [
         'expo-calendar',
         {
           calendarPermission: 'Tallyday shows your personal events beside your appointments.',
@@ -78,6 +84,7 @@ module.exports = function createAppConfig({ projectRoot }) {
         { image: resolvePath('assets/splash.png'), imageWidth: 200, backgroundColor: BRAND_COLOR },
       ],
       '@react-native-community/datetimepicker',
+      resolvePath('plugins/with-notification-icon.js'),
       [
         resolvePath('plugins/with-agenda-widget.js'),
         { previewImage: resolvePath('assets/widget-preview.png') },

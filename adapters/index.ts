@@ -23,6 +23,7 @@ import { pdfPrinter } from './pdf-printer';
 import { personalCalendars } from './personal-calendars';
 import { phoneCalls } from './phone-calls';
 import { phoneContacts } from './phone-contacts';
+import { createPushGateway } from './push-gateway';
 import { secureStorage } from './secure-storage';
 import { smsComposer } from './sms-composer';
 import { spreadsheetPicker } from './spreadsheet-picker';
@@ -56,6 +57,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     personalCalendars,
     phoneCalls,
     phoneContacts,
+    pushGateway: createPushGateway(),
     reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
     secureStorage,
     settingsStorage: AsyncStorage,

@@ -12,7 +12,12 @@ import { getButton, getText, openTab, pressButton, triggerSync } from './support
 import { bookAppointment } from './support/appointments';
 import { expect, test as appTest } from './support/fixtures';
 import { pushRows } from './support/push-rows';
-import { buildBookingRows, chooseLeadTime, openClientMessages, openReminderSettings } from './support/reminders';
+import {
+  buildBookingRows,
+  chooseLeadTime,
+  openClientMessages,
+  openReminderSettings,
+} from './support/reminders';
 
 /** One minute until the lead time, plus the two that a reminder may take. */
 const DELIVERY_TIMEOUT_MS = 180_000;
@@ -22,7 +27,11 @@ const test = appTest.extend<object, { workerServerUrl: string }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring
     async ({}, provide) => {
       const previewDirectory = path.join(PROJECT_DIRECTORY, 'dev', 'dist');
-      const server = await startTestServer(['--with-worker', '--preview-directory', previewDirectory]);
+      const server = await startTestServer([
+        '--with-worker',
+        '--preview-directory',
+        previewDirectory,
+      ]);
       await provide(server.url);
       await server.stop();
     },
@@ -75,7 +84,11 @@ test('acceptance 9: a Telegram reminder is logged as sent and the owner is notif
   await pressButton(page, 'Allow notifications');
   await pressButton(page, 'Back');
 
-  await bookAppointment(page, 'Ana', toWallClock(addMinutes(getCurrentInstant(), 61), timeZone).time);
+  await bookAppointment(
+    page,
+    'Ana',
+    toWallClock(addMinutes(getCurrentInstant(), 61), timeZone).time,
+  );
 
   await openReminderSettings(page);
   await pressButton(page, 'Message log');
@@ -87,7 +100,11 @@ test('acceptance 9: a Telegram reminder is logged as sent and the owner is notif
     .toMatchObject([{ userId: account.id, title: 'Reminder sent' }]);
 });
 
-test('the calendar marks a confirmation until the appointment moves', async ({ page, request, openApp }) => {
+test('the calendar marks a confirmation until the appointment moves', async ({
+  page,
+  request,
+  openApp,
+}) => {
   const account = await openApp({ time_zone: chooseTimeZone() });
   const { client, appointment } = buildBookingRows(addMinutes(getCurrentInstant(), 60));
   await pushRows(request, account, { clients: [client], appointments: [appointment] });
@@ -96,14 +113,20 @@ test('the calendar marks a confirmation until the appointment moves', async ({ p
   // The newest article is the reply to Start until the reminder arrives.
   const newestMessage = inbox.getByRole('article').first();
 
-  await newestMessage.getByRole('button', { name: 'Confirm' }).click({ timeout: DELIVERY_TIMEOUT_MS });
+  await newestMessage
+    .getByRole('button', { name: 'Confirm' })
+    .click({ timeout: DELIVERY_TIMEOUT_MS });
   await openTab(page, 'Calendar');
   await syncUntilVisible(page, getButton(page, /^Ana, .*Confirmed$/));
 
   const movedAppointment = { ...appointment, start_at: addMinutes(appointment.start_at, -15) };
   await pushRows(request, account, { appointments: [movedAppointment] });
-  await inbox.getByRole('article').filter({ hasText: 'you’re confirmed' })
-    .locator('+ article').getByRole('button', { name: 'Confirm' }).click();
+  await inbox
+    .getByRole('article')
+    .filter({ hasText: 'you’re confirmed' })
+    .locator('+ article')
+    .getByRole('button', { name: 'Confirm' })
+    .click();
   await expect(inbox.getByText(/out of date: the appointment has moved/)).toBeVisible();
   await syncUntilVisible(page, getButton(page, /^Ana, .*Booked$/));
 });

@@ -1,12 +1,29 @@
-import { confirmDialog, fillField, getButton, getField, getText, pressButton, saveEditor, triggerSync } from './support/app';
+import {
+  confirmDialog,
+  fillField,
+  getButton,
+  getField,
+  getText,
+  pressButton,
+  saveEditor,
+  triggerSync,
+} from './support/app';
 import { expect, FIXED_NOW, test } from './support/fixtures';
 import { pushRows } from './support/push-rows';
-import { buildBookingRows, chooseLeadTime, openClientMessages, openReminderSettings } from './support/reminders';
+import {
+  buildBookingRows,
+  chooseLeadTime,
+  openClientMessages,
+  openReminderSettings,
+} from './support/reminders';
 
 /** Thursday, 15:00 in New York. */
 const TOMORROW_AFTERNOON = '2027-01-14T20:00:00.000Z';
 
-test('the reminder text is previewed, and an unknown placeholder is refused', async ({ page, openApp }) => {
+test('the reminder text is previewed, and an unknown placeholder is refused', async ({
+  page,
+  openApp,
+}) => {
   await openApp();
   await openReminderSettings(page);
   await pressButton(page, /^Reminder text/);
@@ -56,7 +73,10 @@ test('one tap opens a hand reminder with the client’s link', async ({ page, re
   await expect
     .poll(() => page.evaluate(() => window.fakePorts.smsComposer.drafts))
     .toEqual([
-      { phone: '+12025550101', text: expect.stringMatching(/^Ana, Thu, Jan 14: http.+\/manage\/.+/) },
+      {
+        phone: '+12025550101',
+        text: expect.stringMatching(/^Ana, Thu, Jan 14: http.+\/manage\/.+/),
+      },
     ]);
 });
 
@@ -88,7 +108,10 @@ test('an alert that launches the app opens its appointment, which says when remi
   await expect(getText(page, /Tomorrow at 1:00\sPM/)).toBeVisible();
 });
 
-test('a notification opens its appointment and leaves the unread badge', async ({ page, openDemoApp }) => {
+test('a notification opens its appointment and leaves the unread badge', async ({
+  page,
+  openDemoApp,
+}) => {
   await openDemoApp();
   await pressButton(page, /^Notifications, \d+ unread$/);
 
@@ -102,7 +125,10 @@ test('a notification opens its appointment and leaves the unread badge', async (
   await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
-test('a failed reminder shows its reason and can be sent by hand', async ({ page, openDemoApp }) => {
+test('a failed reminder shows its reason and can be sent by hand', async ({
+  page,
+  openDemoApp,
+}) => {
   // Before the 9:45 appointment of the demo client who blocked the bot.
   await openDemoApp({ now: '2027-01-13T13:00:00.000Z' });
   await openReminderSettings(page);

@@ -34,8 +34,17 @@ export function MessageLogScreen(): ReactElement {
   return (
     <Screen
       title={t('reminders.log.title')}
-      actions={<ChannelFilter value={filter.channel} onChange={(channel) => setFilter({ ...filter, channel })} />}
-      toolbar={<Row wrap gap="sm">{statusChips}</Row>}
+      actions={
+        <ChannelFilter
+          value={filter.channel}
+          onChange={(channel) => setFilter({ ...filter, channel })}
+        />
+      }
+      toolbar={
+        <Row wrap gap="sm">
+          {statusChips}
+        </Row>
+      }
     >
       <QueryView query={query}>
         {(rows) =>
@@ -47,7 +56,10 @@ export function MessageLogScreen(): ReactElement {
               keyExtractor={(row) => row.id}
               onEndReached={loadMore}
               renderItem={({ item }) => (
-                <LoggedMessageRow message={item} clientName={item.clientName ?? t('clients.deletedClient')} />
+                <LoggedMessageRow
+                  message={item}
+                  clientName={item.clientName ?? t('clients.deletedClient')}
+                />
               )}
             />
           )

@@ -22,7 +22,14 @@ export function MessageTemplatesScreen(): ReactElement {
   return (
     <Screen
       title={t('reminders.templates.title')}
-      actions={<IconButton variant="primary" icon="plus" accessibilityLabel={addLabel} onPress={openEditor} />}
+      actions={
+        <IconButton
+          variant="primary"
+          icon="plus"
+          accessibilityLabel={addLabel}
+          onPress={openEditor}
+        />
+      }
       toolbar={<Text color="secondaryText">{t('reminders.templates.description')}</Text>}
     >
       <QueryView query={useReminderSettings()}>

@@ -72,6 +72,7 @@ export function HandMessageSheet({
         maxLength={MAX_NOTE_LENGTH}
         value={draft.text}
         onChangeText={(typedText) => setDraft({ text: typedText, isEdited: true })}
+        hint={text.includes('{link}') ? t('reminders.template.linkPending') : undefined}
         error={isSubmitted && !text ? t('messaging.textRequired') : undefined}
       />
       {sending.error && <InlineNotice title={describeError(sending.error)} />}

@@ -1,8 +1,7 @@
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
@@ -15,14 +14,7 @@ import type { Message } from '@/lib/db/schema/messaging';
 import { toWallClock } from '@/lib/time/zoned-time';
 
 import { CHANNEL_ICONS } from './channel-icons';
-
-const STATUS_BADGES: Record<Message['status'], Omit<BadgeProps, 'label'>> = {
-  queued: { color: 'warning', icon: 'clock-outline' },
-  sent: { color: 'success', icon: 'check' },
-  delivered: { color: 'success', icon: 'check-all' },
-  failed: { color: 'error', icon: 'alert-circle-outline' },
-  opened_external: { color: 'secondaryText', icon: 'open-in-new' },
-};
+import { MessageStatusBadge } from './message-status-badge';
 
 interface MessageRowProps {
   message: Message;
@@ -30,6 +22,8 @@ interface MessageRowProps {
   clientName?: string;
   /** The cause of a failure, in the owner's words. */
   failureText?: string;
+  /** A control below the text, for a row without `onPress`. */
+  action?: ReactNode;
   onPress?: () => void;
 }
 
@@ -59,7 +53,7 @@ export function MessageRow(props: MessageRowProps): ReactElement {
             {details.join(' · ')}
           </Text>
         </Column>
-        <Badge label={status} {...STATUS_BADGES[message.status]} />
+        <MessageStatusBadge status={message.status} />
       </Row>
       <Text numberOfLines={onPress ? 3 : undefined}>{message.body}</Text>
       {failureText ? (
@@ -67,6 +61,7 @@ export function MessageRow(props: MessageRowProps): ReactElement {
           {failureText}
         </Text>
       ) : null}
+      {props.action}
     </Card>
   );
   if (!onPress) return card;

@@ -28,7 +28,11 @@ const KIND_APPEARANCE: Record<OwnerNotification['kind'], { icon: IconName; color
   client_confirmed: { icon: 'account-check-outline', color: 'success' },
 };
 
-export function NotificationRow({ notification }: { notification: OwnerNotification }): ReactElement {
+export function NotificationRow({
+  notification,
+}: {
+  notification: OwnerNotification;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();

@@ -5,7 +5,10 @@ import { HandMessageSheet } from '@/components/messaging/hand-message-sheet';
 import { Button } from '@/components/ui/button';
 import type { MessageContext } from '@/lib/messaging/queries';
 
-export function SendByHandButton({ text, ...context }: MessageContext & { text: string }): ReactElement {
+export function SendByHandButton({
+  text,
+  ...context
+}: MessageContext & { text: string }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -17,7 +20,9 @@ export function SendByHandButton({ text, ...context }: MessageContext & { text: 
         label={t('reminders.sendByHand')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <HandMessageSheet {...context} initialText={text} onDismiss={() => setIsOpen(false)} />}
+      {isOpen && (
+        <HandMessageSheet {...context} initialText={text} onDismiss={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -16,7 +16,13 @@ interface StatusRowProps {
 }
 
 /** A row of a RowGroup whose description wraps in full. */
-export function StatusRow({ icon, color, title, description, children }: StatusRowProps): ReactElement {
+export function StatusRow({
+  icon,
+  color,
+  title,
+  description,
+  children,
+}: StatusRowProps): ReactElement {
   return (
     <Row gap="md" style={{ paddingVertical: SPACING.md }}>
       <IconTile icon={icon} color={color} />

@@ -20,7 +20,11 @@ export function ClientLinkRow({ client }: { client: Client }): ReactElement {
       description={t(isLinked ? 'telegram.client.linked' : 'telegram.client.notLinked')}
     >
       {isLinked ? (
-        <ActionButton variant="outlined" label={t('telegram.unlink')} action={() => unlinkChat(client)} />
+        <ActionButton
+          variant="outlined"
+          label={t('telegram.unlink')}
+          action={() => unlinkChat(client)}
+        />
       ) : (
         <InviteButton client={client} label={t('telegram.invite.label')} />
       )}

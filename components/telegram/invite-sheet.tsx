@@ -40,7 +40,10 @@ export function InviteSheet({ client, onDismiss }: InviteSheetProps): ReactEleme
       subtitle={t('telegram.invite.subtitle')}
       onDismiss={onDismiss}
     >
-      <QueryView query={query} skeleton={<Skeleton width="100%" height={360} radius={RADIUS.card} />}>
+      <QueryView
+        query={query}
+        skeleton={<Skeleton width="100%" height={360} radius={RADIUS.card} />}
+      >
         {(url) => <InviteOptions url={url} onCompose={() => setIsComposing(true)} />}
       </QueryView>
     </Sheet>

@@ -14,6 +14,7 @@ import { FakePdfPrinter } from './fake-pdf-printer';
 import { FakePersonalCalendars } from './fake-personal-calendars';
 import { FakePhoneCalls } from './fake-phone-calls';
 import { FakePhoneContacts } from './fake-phone-contacts';
+import { FakePushGateway } from './fake-push-gateway';
 import { FakeSmsComposer } from './fake-sms-composer';
 import { FakeSpreadsheetPicker } from './fake-spreadsheet-picker';
 import { FakeSystemActions } from './fake-system-actions';
@@ -50,6 +51,7 @@ export function createFakePorts() {
     personalCalendars: new FakePersonalCalendars(),
     phoneCalls: new FakePhoneCalls(),
     phoneContacts: new FakePhoneContacts(),
+    pushGateway: new FakePushGateway(),
     reportError: console.error,
     secureStorage: new MemoryStorage(),
     settingsStorage: new MemoryStorage(),

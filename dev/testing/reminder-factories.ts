@@ -23,7 +23,10 @@ export function insertReminderSettings(
   });
 }
 
-export function buildReminder(appointment: Appointment, overrides: Partial<NewMessage> = {}): NewMessage {
+export function buildReminder(
+  appointment: Appointment,
+  overrides: Partial<NewMessage> = {},
+): NewMessage {
   return {
     kind: 'reminder',
     auto: true,

@@ -18,16 +18,23 @@ export interface MessageContext {
   appointment?: Appointment;
 }
 
-/** Without `context.appointment`, the values describe the client's next appointment, if any. */
+/** Without `appointment`, a message is about the client's next one, if any. */
+export async function findMessageAppointment(
+  db: Db,
+  { client, appointment }: MessageContext,
+): Promise<Appointment | undefined> {
+  return (
+    appointment ?? (await findNextAppointments(db, [client.id], getCurrentInstant()))[client.id]
+  );
+}
+
 export async function getTemplateValues(
   db: Db,
   context: MessageContext,
   formatter: Formatter,
 ): Promise<TemplateValues> {
   const { client } = context;
-  const appointment =
-    context.appointment ??
-    (await findNextAppointments(db, [client.id], getCurrentInstant()))[client.id];
+  const appointment = await findMessageAppointment(db, context);
   if (!appointment) return { client: client.name };
 
   const { service_ids, start_at } = appointment;
@@ -40,6 +47,8 @@ export async function getTemplateValues(
     service: service_ids
       .flatMap((id) => serviceRows.find((service) => service.id === id)?.name ?? [])
       .join(', '),
+    // It needs the server, so it is filled in on sending.
+    link: '{link}',
   };
 }
 

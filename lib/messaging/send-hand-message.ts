@@ -3,6 +3,7 @@ import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { t } from '@/lib/i18n';
 import type { Ports } from '@/lib/ports';
 import type { ComposerResult } from '@/lib/ports/sms-composer';
+import { insertSelfServiceLink } from '@/lib/reminders/insert-link';
 import type { Workspace } from '@/lib/workspace/types';
 
 import { buildMessageUrl, type Channel, findChannelAddress } from './channels';
@@ -29,16 +30,18 @@ async function openComposer(
 
 /** Opens the channel's app and logs the message. Resolves to false when the owner cancels. */
 export async function sendHandMessage(
-  { ports, store }: Workspace,
+  workspace: Workspace,
   message: HandMessage,
 ): Promise<boolean> {
-  const { client, appointment, channel, text } = message;
+  const { ports, store } = workspace;
+  const { client, appointment, channel } = message;
   const address = findChannelAddress(client, channel);
   if (!address) {
     throw new UserFacingError(t(`messaging.missingAddress.${channel}`, { name: client.name }));
   }
 
-  const result = await openComposer(ports, message, address);
+  const text = await insertSelfServiceLink(workspace, message, message.text);
+  const result = await openComposer(ports, { ...message, text }, address);
   if (result === 'unavailable') throw new UserFacingError(t(`messaging.missingApp.${channel}`));
   if (result === 'cancelled') return false;
 

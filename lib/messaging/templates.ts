@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-export const PLACEHOLDERS = ['client', 'date', 'time', 'service'] as const;
+export const PLACEHOLDERS = ['client', 'date', 'time', 'service', 'link'] as const;
 
 export type Placeholder = (typeof PLACEHOLDERS)[number];
 export type TemplateValues = Partial<Record<Placeholder, string>>;

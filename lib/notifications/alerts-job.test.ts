@@ -50,7 +50,8 @@ test('a new notification raises one alert that names its appointment', async () 
 });
 
 test('notifications that arrive together are grouped by kind', async () => {
-  for (const client_name of ['Ana', 'Ben', 'Cy', 'Di', 'Ed']) await addNotification({ client_name });
+  for (const client_name of ['Ana', 'Ben', 'Cy', 'Di', 'Ed'])
+    await addNotification({ client_name });
   await addNotification({ kind: 'booking_requested' });
 
   expect(await collectAlerts()).toMatchObject([

@@ -56,7 +56,10 @@ export const alertsJob: WorkspaceJob = {
       }
     }
     const ids = unhandledRows.map((row) => row.id);
-    await db.update(notifications).set({ alert_handled: true }).where(isAnyOf(notifications.id, ids));
+    await db
+      .update(notifications)
+      .set({ alert_handled: true })
+      .where(isAnyOf(notifications.id, ids));
   },
   clear: ({ ports }) => ports.pushGateway.dismissAlerts(),
 };

@@ -13,6 +13,7 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { PdfPrinter } from './pdf-printer';
 import type { PersonalCalendars } from './personal-calendars';
 import type { PhoneCalls } from './phone-calls';
+import type { PushGateway } from './push-gateway';
 import type { SmsComposer } from './sms-composer';
 import type { SpreadsheetPicker } from './spreadsheet-picker';
 import type { DatabaseFiles } from './sqlite';
@@ -45,6 +46,7 @@ export interface Ports {
   /** Null on iOS, and in a build without the call features. */
   phoneCalls: PhoneCalls | null;
   phoneContacts: PhoneContacts;
+  pushGateway: PushGateway;
   reportError: (error: unknown) => void;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;

@@ -65,7 +65,9 @@ test('moving the appointment asks for a new hand-sent message', async () => {
   const appointment = await bookClient();
   await logHandMessage(appointment);
 
-  await updateRow(store, appointments, appointment.id, { start_at: addMinutes(TOMORROW_NOON, -60) });
+  await updateRow(store, appointments, appointment.id, {
+    start_at: addMinutes(TOMORROW_NOON, -60),
+  });
 
   expect(await listHandReminders(store.db, QUERY)).toMatchObject([{ isDone: false }]);
 });

@@ -23,7 +23,11 @@ test.each<[MessageLogFilter, string[]]>([
 ])('the filter %j lists %j', async (filter, expected) => {
   await insertRow(store, messages, buildReminder(appointment, { status: 'sent' }));
   await insertRow(store, messages, buildReminder(appointment, { status: 'delivered' }));
-  await insertRow(store, messages, buildReminder(appointment, { status: 'failed', channel: 'sms' }));
+  await insertRow(
+    store,
+    messages,
+    buildReminder(appointment, { status: 'failed', channel: 'sms' }),
+  );
 
   const rows = await listLoggedMessages(store.db, filter, 10);
 
@@ -36,7 +40,11 @@ test.each<[string, Partial<Appointment>, boolean]>([
   ['cancelled', { status: 'cancelled' }, false],
   ['reassigned', { client_id: 'client-2' }, false],
 ])('resending a failed reminder of a %s appointment', async (_name, changes, expected) => {
-  const message = await insertRow(store, messages, buildReminder(appointment, { status: 'failed' }));
+  const message = await insertRow(
+    store,
+    messages,
+    buildReminder(appointment, { status: 'failed' }),
+  );
   const now = '2027-01-31T12:00:00.000Z';
 
   expect(canResendMessage(message, { ...appointment, ...changes }, now)).toBe(expected);

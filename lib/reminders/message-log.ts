@@ -44,7 +44,11 @@ export function listLoggedMessages(
 }
 
 /** Whether the text of a failed `message` is still true, and so can be sent by hand. */
-export function canResendMessage(message: Message, appointment: Appointment, now: Instant): boolean {
+export function canResendMessage(
+  message: Message,
+  appointment: Appointment,
+  now: Instant,
+): boolean {
   if (!isCurrentMessage(message, appointment) || appointment.start_at <= now) return false;
   return message.kind !== 'reminder' || appointment.status === 'booked';
 }

@@ -14,7 +14,9 @@ function updateTemplates(
 ): Promise<void> {
   return store.write(async (writer) => {
     const { id, message_templates } = await getReminderSettings(writer.db);
-    await writer.updateRow(reminderSettings, id, { message_templates: transform(message_templates) });
+    await writer.updateRow(reminderSettings, id, {
+      message_templates: transform(message_templates),
+    });
   });
 }
 

@@ -79,7 +79,10 @@ test.each<[string, Scenario]>([
   ['channelsOff', { settings: { telegram_enabled: false } }],
   ['noTelegram', { client: { telegram_chat_id: null } }],
   ['noPhone', { client: { phones: [] }, settings: { telegram_enabled: false, sms_enabled: true } }],
-  ['noAddress', { client: { phones: [], telegram_chat_id: null }, settings: { sms_enabled: true } }],
+  [
+    'noAddress',
+    { client: { phones: [], telegram_chat_id: null }, settings: { sms_enabled: true } },
+  ],
 ])('no reminder goes for the reason %s', async (reason, scenario) => {
   expect(await planScenario(scenario)).toMatchObject({ reason });
 });

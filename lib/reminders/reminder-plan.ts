@@ -38,7 +38,11 @@ export function isChannelEnabled(
   return settings[`${channel}_enabled`] && integrations[channel] !== false;
 }
 
-function findNextDueTime({ appointment, reminders, settings }: ReminderContext): Instant | undefined {
+function findNextDueTime({
+  appointment,
+  reminders,
+  settings,
+}: ReminderContext): Instant | undefined {
   const latestQueuedAt = reminders.at(-1)?.created_at;
   return settings.lead_times_min
     .map((leadTimeMin) => addMinutes(appointment.start_at, -leadTimeMin))

@@ -7,7 +7,9 @@ export function formatStartValues(
   { locale, time_zone }: Pick<Profile, 'locale' | 'time_zone'>,
 ): { date: string; time: string } {
   const formatStart = (options: Intl.DateTimeFormatOptions): string =>
-    new Intl.DateTimeFormat(locale, { ...options, timeZone: time_zone }).format(Date.parse(startAt));
+    new Intl.DateTimeFormat(locale, { ...options, timeZone: time_zone }).format(
+      Date.parse(startAt),
+    );
   return {
     date: formatStart({ weekday: 'short', month: 'short', day: 'numeric' }),
     time: formatStart({ timeStyle: 'short' }).replace('\u202f', ' '),

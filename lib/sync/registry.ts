@@ -39,6 +39,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
   {
     table: clients,
     serverOwnedColumns: ['telegram_chat_id'],
+    explicitColumns: ['reminders_enabled'],
     localOnlyColumns: ['normalized_name', 'last_visit_id', 'last_visit_at'],
     refreshDerivedRows: chainRefreshes(refreshClientSearchIndex, refreshLastVisitsOfClients),
   },

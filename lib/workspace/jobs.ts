@@ -5,6 +5,7 @@ import { contactPushJob, contactSyncJob } from '@/lib/contacts/sync-contacts';
 import { driveSyncJob } from '@/lib/drive/drive-sync-job';
 import { sharedFilesJob } from '@/lib/export/shared-files-job';
 import { googleTokensJob } from '@/lib/google/token-storage';
+import { alertsJob } from '@/lib/notifications/alerts-job';
 import { rateDownloadJob } from '@/lib/rates/download-rates';
 import { integrationsJob } from '@/lib/settings/integrations';
 import { overLimitRetryJob } from '@/lib/subscription/over-limit';
@@ -13,6 +14,7 @@ import { widgetJob } from '@/lib/widget/widget-job';
 import type { WorkspaceJob } from './types';
 
 export const WORKSPACE_JOBS: WorkspaceJob[] = [
+  alertsJob,
   attachmentCleanupJob,
   callerSnapshotJob,
   contactPushJob,

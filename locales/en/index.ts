@@ -14,8 +14,10 @@ import finance from './finance.json';
 import google from './google.json';
 import imports from './imports.json';
 import messaging from './messaging.json';
+import notifications from './notifications.json';
 import personalCalendars from './personal-calendars.json';
 import rates from './rates.json';
+import reminders from './reminders.json';
 import reports from './reports.json';
 import schedules from './schedules.json';
 import services from './services.json';
@@ -23,6 +25,7 @@ import settings from './settings.json';
 import stock from './stock.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
+import telegram from './telegram.json';
 import trees from './trees.json';
 import validation from './validation.json';
 import widget from './widget.json';
@@ -44,7 +47,9 @@ export const en = {
   google,
   imports,
   messaging,
+  notifications,
   rates,
+  reminders,
   reports,
   personalCalendars,
   schedules,
@@ -53,6 +58,7 @@ export const en = {
   stock,
   subscription,
   sync,
+  telegram,
   trees,
   validation,
   widget,

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageButton } from '@/components/messaging/message-button';
-import { MessageRow } from '@/components/messaging/message-row';
+import { ClientReminderCard } from '@/components/reminders/client-reminder-card';
+import { LoggedMessageRow } from '@/components/reminders/log/logged-message-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Client } from '@/lib/db/schema/clients';
 import { messages } from '@/lib/db/schema/messaging';
@@ -14,17 +15,20 @@ import { HistoryList } from './history-list';
 function ClientMessages({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   return (
-    <HistoryList
-      queryKey={['clients', 'messages', client.id]}
-      tables={[messages]}
-      readItems={(db, limit) => listClientMessages(db, client.id, limit)}
-      renderItem={(message) => <MessageRow message={message} />}
-      emptyState={
-        <EmptyState icon="message-text-outline" title={t('clients.card.noMessages')}>
-          <MessageButton clientId={client.id} label={t('clients.card.writeMessage')} />
-        </EmptyState>
-      }
-    />
+    <>
+      <ClientReminderCard client={client} />
+      <HistoryList
+        queryKey={['clients', 'messages', client.id]}
+        tables={[messages]}
+        readItems={(db, limit) => listClientMessages(db, client.id, limit)}
+        renderItem={(message) => <LoggedMessageRow message={message} />}
+        emptyState={
+          <EmptyState icon="message-text-outline" title={t('clients.card.noMessages')}>
+            <MessageButton clientId={client.id} label={t('clients.card.writeMessage')} />
+          </EmptyState>
+        }
+      />
+    </>
   );
 }
 

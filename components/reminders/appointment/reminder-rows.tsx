@@ -57,7 +57,11 @@ export function ScheduledReminderRow({ channel, dueAt }: ScheduledReminderRowPro
   );
 }
 
-export function MissingReminderRow({ plan }: { plan: Extract<ReminderPlan, { reason: string }> }): ReactElement {
+export function MissingReminderRow({
+  plan,
+}: {
+  plan: Extract<ReminderPlan, { reason: string }>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <StatusRow

@@ -15,10 +15,14 @@ import { useNow } from '@/hooks/use-now';
 import type { Appointment } from '@/lib/db/schema/appointments';
 import { isConfirmed } from '@/lib/reminders/confirmation';
 import { loadReminderContexts, REMINDER_CONTEXT_TABLES } from '@/lib/reminders/reminder-contexts';
-import { needsHandReminder, planNextReminder, type ReminderContext } from '@/lib/reminders/reminder-plan';
+import {
+  needsHandReminder,
+  planNextReminder,
+  type ReminderContext,
+} from '@/lib/reminders/reminder-plan';
 
-import { LoggedReminderRow, MissingReminderRow, ScheduledReminderRow } from './reminder-rows';
 import { ReminderActions } from './reminder-actions';
+import { LoggedReminderRow, MissingReminderRow, ScheduledReminderRow } from './reminder-rows';
 
 function ReminderCard({ context }: { context: ReminderContext }): ReactElement {
   const { t } = useTranslation();
@@ -38,12 +42,16 @@ function ReminderCard({ context }: { context: ReminderContext }): ReactElement {
       {reminders.map((reminder) => (
         <LoggedReminderRow key={reminder.id} reminder={reminder} />
       ))}
-      {plan.state === 'scheduled' && <ScheduledReminderRow channel={plan.channel} dueAt={plan.dueAt} />}
+      {plan.state === 'scheduled' && (
+        <ScheduledReminderRow channel={plan.channel} dueAt={plan.dueAt} />
+      )}
       {'reason' in plan && reminders.length === 0 && <MissingReminderRow plan={plan} />}
       {client && appointment.telegram_chat_id !== null && (
         <BookingLinkRow appointmentId={appointment.id} clientName={client.name} />
       )}
-      {client && needsHandReminder(context, now) && <ReminderActions {...context} client={client} />}
+      {client && needsHandReminder(context, now) && (
+        <ReminderActions {...context} client={client} />
+      )}
     </RowGroup>
   );
 }
@@ -61,7 +69,10 @@ export function ReminderSection({ appointment }: { appointment: Appointment }): 
   });
   return (
     <Section title={t('reminders.plan.section')}>
-      <QueryView query={query} skeleton={<Skeleton width="100%" height={62} radius={RADIUS.card} />}>
+      <QueryView
+        query={query}
+        skeleton={<Skeleton width="100%" height={62} radius={RADIUS.card} />}
+      >
         {([context]) => context && <ReminderCard context={{ ...context, isOverLimit }} />}
       </QueryView>
     </Section>

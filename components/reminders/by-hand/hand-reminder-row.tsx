@@ -10,7 +10,11 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { Channel } from '@/lib/messaging/channels';
 import { sendHandMessage } from '@/lib/messaging/send-hand-message';
-import { findHandChannel, type HandReminder, renderHandReminder } from '@/lib/reminders/hand-reminders';
+import {
+  findHandChannel,
+  type HandReminder,
+  renderHandReminder,
+} from '@/lib/reminders/hand-reminders';
 
 export function HandReminderRow(props: HandReminder & { preferredChannel: Channel }): ReactElement {
   const { appointment, client, isDone } = props;

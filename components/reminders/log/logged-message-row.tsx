@@ -24,5 +24,10 @@ export function LoggedMessageRow(props: LoggedMessageRowProps): ReactElement {
     return <MessageRow {...props} failureText={failureText} action={action} />;
   }
   if (!appointmentId) return <MessageRow {...props} />;
-  return <MessageRow {...props} onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })} />;
+  return (
+    <MessageRow
+      {...props}
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })}
+    />
+  );
 }

@@ -9,7 +9,11 @@ import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder
 import { useIntegrations } from '@/hooks/settings/use-integrations';
 import { useRunAction } from '@/hooks/use-run-action';
 import type { ReminderSettings } from '@/lib/db/schema/messaging';
-import { isChannelEnabled, REMINDER_CHANNELS, type ReminderChannel } from '@/lib/reminders/reminder-plan';
+import {
+  isChannelEnabled,
+  REMINDER_CHANNELS,
+  type ReminderChannel,
+} from '@/lib/reminders/reminder-plan';
 
 export function ChannelsSection({ settings }: { settings: ReminderSettings }): ReactElement {
   const { t } = useTranslation();

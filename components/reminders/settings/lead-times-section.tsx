@@ -25,10 +25,16 @@ interface LeadTimeRowProps {
 function LeadTimeRow({ title, icon, value, choices, onChange }: LeadTimeRowProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const getLabel = (choice: LeadTime): string => (choice ? formatLeadTime(choice) : t('common.off'));
+  const getLabel = (choice: LeadTime): string =>
+    choice ? formatLeadTime(choice) : t('common.off');
   return (
     <>
-      <SettingsRow icon={icon} title={title} value={getLabel(value)} onPress={() => setIsOpen(true)} />
+      <SettingsRow
+        icon={icon}
+        title={title}
+        value={getLabel(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet
           title={title}

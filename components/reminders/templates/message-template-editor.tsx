@@ -19,7 +19,10 @@ interface MessageTemplateEditorProps {
   template: MessageTemplate | undefined;
 }
 
-export function MessageTemplateEditor({ title, template }: MessageTemplateEditorProps): ReactElement {
+export function MessageTemplateEditor({
+  title,
+  template,
+}: MessageTemplateEditorProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const runAction = useRunAction();

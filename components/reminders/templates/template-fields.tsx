@@ -17,7 +17,10 @@ export function TemplateFields({ children }: { children?: ReactNode }): ReactEle
   const { t } = useTranslation();
   const { field, fieldState } = useController<{ text: string }>({ name: 'text' });
   const { ref, value, onChange } = field;
-  const [selection, setSelection] = useState<TextSelection>({ start: value.length, end: value.length });
+  const [selection, setSelection] = useState<TextSelection>({
+    start: value.length,
+    end: value.length,
+  });
   // The caret is controlled only after an insertion: controlling it while typing makes it jump.
   const [isCaretControlled, setIsCaretControlled] = useState(false);
 

@@ -1,4 +1,4 @@
-"""Telegram links for every second client, and the past week's reminders with their notifications."""
+"""Telegram links for every second client, and the past week's reminders and notifications."""
 
 from datetime import timedelta
 

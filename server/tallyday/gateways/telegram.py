@@ -87,7 +87,10 @@ class BotApiGateway:
         url = f"{base_url}/bot{settings.telegram_bot_token.get_secret_value()}/{method}"
         try:
             response = self.session.post(
-                url, json=parameters, timeout=settings.telegram_timeout_seconds, **self.environment_options
+                url,
+                json=parameters,
+                timeout=settings.telegram_timeout_seconds,
+                **self.environment_options,
             )
             body = response.json()
         except requests.RequestException as error:

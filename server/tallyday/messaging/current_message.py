@@ -15,7 +15,12 @@ IS_SUPERSEDED = exists().where(
     NewerMessage.kind == Message.kind,
     NewerMessage.created_at > Message.created_at,
 )
-SELECT_QUEUED_MESSAGE = select(Message).where(Message.user_id == bindparam("user_id"), Message.id == bindparam("message_id"), Message.status == "queued", ~IS_SUPERSEDED)
+SELECT_QUEUED_MESSAGE = select(Message).where(
+    Message.user_id == bindparam("user_id"),
+    Message.id == bindparam("message_id"),
+    Message.status == "queued",
+    ~IS_SUPERSEDED,
+)
 
 
 def find_current_message(delivery: Delivery) -> Message | None:

@@ -7,7 +7,7 @@ from tallyday.context import get_settings
 from tallyday.extensions import db
 from tallyday.messaging.outbox import Route
 from tallyday.models.clients import Client
-from tallyday.models.messaging import Delivery, ReminderSettings
+from tallyday.models.messaging import Delivery
 from tallyday.models.notifications import Notification
 from tallyday.models.users import Profile, User
 from tallyday.notifications.alert_text import build_alert_body, build_alert_subject

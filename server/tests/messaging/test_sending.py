@@ -9,7 +9,6 @@ from sqlalchemy import select
 
 from tallyday.context import get_gateways
 from tallyday.extensions import db
-from tallyday.messaging.delivery_queue import claim_delivery
 from tallyday.models.users import User
 from tests.support.reminders import deliver_messages, plan_reminders, run_periodic_tasks
 
