@@ -10,6 +10,7 @@ import { StatusActions } from '@/components/appointments/detail/status-actions';
 import { SummaryCard } from '@/components/appointments/detail/summary-card';
 import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { AppointmentCharges } from '@/components/balances/appointment-charges';
+import { ReminderSection } from '@/components/reminders/appointment/reminder-section';
 import { AppointmentReceiptButton } from '@/components/reports/share-buttons';
 import { OverLimitNotice } from '@/components/subscription/over-limit-notice';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -55,6 +56,7 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
         <SummaryCard appointment={appointment} />
         <ServicesSection appointment={appointment} />
         <AppointmentCharges appointment={appointment} />
+        <ReminderSection appointment={appointment} />
         <NoteSection note={appointment.note} />
         <StoredPhotosSection ownerType="appointment" ownerId={appointment.id} />
         <BookAgainSection appointment={appointment} />

@@ -9,6 +9,7 @@ import {
   TreesSettingsRow,
 } from '@/components/finance/settings-rows';
 import { PersonalCalendarsSettingsRow } from '@/components/personal-calendars/personal-calendars-settings-row';
+import { ReminderSettingsRow } from '@/components/reminders/reminder-settings-row';
 import { SchedulesSettingsRow } from '@/components/schedules/schedules-settings-row';
 import { ProfileRow } from '@/components/settings/profile-row';
 import { ThemeRow } from '@/components/settings/theme-row';
@@ -32,6 +33,7 @@ export function MoreScreen(): ReactElement {
             <AccountsSettingsRow />
             <TreesSettingsRow />
             <ReportsSettingsRow />
+            <ReminderSettingsRow />
           </RowGroup>
         </Section>
         <Section title={t('settings.appSection')}>

@@ -11,6 +11,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
+import { isConfirmed } from '@/lib/reminders/confirmation';
 import { getDurationMin } from '@/lib/time/instant';
 import { toWallClock } from '@/lib/time/zoned-time';
 
@@ -41,7 +42,8 @@ export function AppointmentRow({
   const timeText = formatter.formatWallTime(time);
   const durationText = formatter.formatDuration(getDurationMin(appointment));
   const priceText = formatter.formatMoney(appointment.price_minor, appointment.currency);
-  const statusText = t(`appointments.statuses.${status}`);
+  const hasConfirmation = isConfirmed(appointment);
+  const statusText = t(hasConfirmation ? 'reminders.confirmed' : `appointments.statuses.${status}`);
   const serviceNames = formatServiceNames(appointment);
   const title = showsClient
     ? appointment.clientName
@@ -65,7 +67,7 @@ export function AppointmentRow({
           <Text variant="rowTitle" align="right" tabular>
             {priceText}
           </Text>
-          {status !== 'booked' && (
+          {(status !== 'booked' || hasConfirmation) && (
             <Text variant="badge" align="right" color={STATUS_APPEARANCE[status].color}>
               {statusText}
             </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NotificationsButton } from '@/components/notifications/notifications-button';
 import { UsageCounter } from '@/components/subscription/usage-counter';
 import { SyncButton } from '@/components/sync/sync-button';
 
@@ -9,6 +10,7 @@ export function CalendarHeaderActions(): ReactElement {
     <>
       <UsageCounter />
       <SyncButton />
+      <NotificationsButton />
     </>
   );
 }

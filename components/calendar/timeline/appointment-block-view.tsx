@@ -7,6 +7,7 @@ import type { ViewStyle } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { STATUS_APPEARANCE } from '@/components/appointments/appointment-status-badge';
+import { ConfirmedMark } from '@/components/reminders/confirmed-mark';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { DRAG_ACTIVATION_DELAY_MS } from '@/hooks/calendar/use-block-drag';
@@ -17,6 +18,7 @@ import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { isOpenStatus } from '@/lib/appointments/status';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
 import type { CalendarDay } from '@/lib/calendar/calendar-days';
+import { isConfirmed } from '@/lib/reminders/confirmation';
 
 import { BLOCK_STYLE, BlockContent, type BlockFrame, BlockText } from './block-content';
 
@@ -77,6 +79,7 @@ export function AppointmentBlockView({
     serviceNames,
     formatDate(day.date, 'weekdayMonthDay'),
     t(`appointments.statuses.${status}`),
+    isConfirmed(appointment) && t('reminders.confirmed'),
     overLimitLabel,
   ];
 
@@ -92,6 +95,7 @@ export function AppointmentBlockView({
         <BlockContent
           frame={frame}
           title={clientName}
+          leading={isConfirmed(appointment) && <ConfirmedMark />}
           interval={appointment}
           description={serviceNames}
           note={appointment.note}

@@ -43,6 +43,8 @@ interface BlockContentProps {
   interval: Interval;
   description?: string;
   note?: string;
+  /** A mark before the title, shown at every size. */
+  leading?: ReactNode;
   trailing: ReactNode;
 }
 
@@ -53,6 +55,7 @@ export function BlockContent({
   interval,
   description,
   note,
+  leading,
   trailing,
 }: BlockContentProps): ReactElement {
   const formatter = useFormatter();
@@ -66,9 +69,12 @@ export function BlockContent({
     const isTall = height >= MIN_HEIGHTS.time;
     return (
       <View style={[styles.narrow, isTall && styles.narrowTall]}>
-        <BlockText variant="tabLabel" color="text">
-          {title.split(' ')[0]}
-        </BlockText>
+        <Row>
+          {leading}
+          <BlockText variant="tabLabel" color="text">
+            {title.split(' ')[0]}
+          </BlockText>
+        </Row>
         {isTall && width >= MIN_WIDTHS.time && (
           <BlockText variant="tabLabel">{startText}</BlockText>
         )}
@@ -83,6 +89,7 @@ export function BlockContent({
   return (
     <View style={[styles.wide, isSingleLine ? styles.singleLine : styles.multiline]}>
       <Row gap="xs">
+        {leading}
         <Column fill>
           <BlockText variant={height < MIN_HEIGHTS.largeTitle ? 'badge' : 'control'} color="text">
             {title}
