@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteTransactionButton } from '@/components/finance/editor/delete-transaction-button';
 import { Card } from '@/components/ui/card';
-import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
-import { FormDateTimeField } from '@/components/ui/date-time-field';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { FormTextField } from '@/components/ui/text-field';
 import {
   type SettlementEditorOptions,
@@ -23,7 +20,7 @@ import { parseAmount } from '@/lib/money/amount-text';
 import { AmountAndAccountFields } from './amount-and-account-fields';
 import { BalanceAmount } from './balance-amount';
 import { BalanceOutcome } from './balance-outcome';
-import { DeleteSettlementButton } from './delete-settlement-button';
+import { DateAndCurrencyFields } from './date-and-currency-fields';
 import { PaymentLabelsButton } from './payment-labels-button';
 
 const DIRECTIONS = ['payment', 'refund'] as const;
@@ -75,28 +72,16 @@ export function SettlementEditor({
       <SettlementFields priorBalanceMinor={priorBalanceMinor} suggestedAmount={suggestedAmount} />
       <Section title={t('common.details')}>
         <Card>
-          <Row gap="sm" align="flex-start">
-            <FormDateTimeField
-              fill
-              control={control}
-              name="date"
-              mode="date"
-              label={t('common.date')}
-            />
-            <FormSelectField
-              fill
-              control={control}
-              name="currency"
-              label={t('balances.settle.currency')}
-              options={CURRENCY_OPTIONS}
-            />
-          </Row>
+          <DateAndCurrencyFields currencyLabel={t('balances.settle.currency')} />
           <FormTextField control={control} name="note" label={t('common.note')} />
           {options.savedSettlement && <PaymentLabelsButton transaction={options.savedSettlement} />}
         </Card>
       </Section>
       {options.savedSettlement && (
-        <DeleteSettlementButton settlement={options.savedSettlement} onDeleted={editor.close} />
+        <DeleteTransactionButton
+          transactionId={options.savedSettlement.id}
+          onDeleted={editor.close}
+        />
       )}
     </EditorScreen>
   );

@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DateAndCurrencyFields } from '@/components/balances/date-and-currency-fields';
 import { PaymentFields } from '@/components/balances/payment-fields';
 import { Card } from '@/components/ui/card';
-import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
-import { FormDateTimeField } from '@/components/ui/date-time-field';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
-import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { FormTextField } from '@/components/ui/text-field';
 import { useRateDownload } from '@/hooks/rates/use-rates';
 import { type DocumentEditorOptions, useDocumentEditor } from '@/hooks/stock/use-document-editor';
@@ -50,22 +47,7 @@ export function DocumentEditor({
               autoCapitalize="words"
             />
           )}
-          <Row gap="sm" align="flex-start">
-            <FormDateTimeField
-              fill
-              control={control}
-              name="date"
-              mode="date"
-              label={t('common.date')}
-            />
-            <FormSelectField
-              fill
-              control={control}
-              name="currency"
-              label={t('common.currency')}
-              options={CURRENCY_OPTIONS}
-            />
-          </Row>
+          <DateAndCurrencyFields currencyLabel={t('common.currency')} />
         </Card>
       </Section>
       <LinesSection
