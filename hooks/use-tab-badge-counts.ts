@@ -1,6 +1,7 @@
+import { usePendingRequestCount } from './booking/use-pending-requests';
 import { useSyncSummary } from './sync/use-sync-summary';
 
 /** Returns the count that each tab's badge shows, by route name. */
 export function useTabBadgeCounts(): Record<string, number> {
-  return { More: useSyncSummary().rejectedOpCount };
+  return { Calendar: usePendingRequestCount(), More: useSyncSummary().rejectedOpCount };
 }

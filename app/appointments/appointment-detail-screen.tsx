@@ -10,6 +10,7 @@ import { StatusActions } from '@/components/appointments/detail/status-actions';
 import { SummaryCard } from '@/components/appointments/detail/summary-card';
 import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { AppointmentCharges } from '@/components/balances/appointment-charges';
+import { RequestActions } from '@/components/booking/request-actions';
 import { ReminderSection } from '@/components/reminders/appointment/reminder-section';
 import { AppointmentReceiptButton } from '@/components/reports/share-buttons';
 import { OverLimitNotice } from '@/components/subscription/over-limit-notice';
@@ -49,7 +50,11 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
           <HeaderActions appointment={appointment} />
         </>
       }
-      footer={<StatusActions appointment={appointment} />}
+      footer={
+        <RequestActions appointment={appointment}>
+          <StatusActions appointment={appointment} />
+        </RequestActions>
+      }
     >
       <ScreenContent>
         <OverLimitNotice rowId={appointment.id} />

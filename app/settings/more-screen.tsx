@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BookingSettingsRow } from '@/components/booking/booking-settings-row';
 import { CallsSettingsRow } from '@/components/calls/calls-settings-row';
 import { DriveSettingsRow } from '@/components/drive/drive-settings-row';
 import {
@@ -30,6 +31,7 @@ export function MoreScreen(): ReactElement {
         <Section title={t('settings.businessSection')}>
           <RowGroup>
             <SchedulesSettingsRow />
+            <BookingSettingsRow />
             <AccountsSettingsRow />
             <TreesSettingsRow />
             <ReportsSettingsRow />

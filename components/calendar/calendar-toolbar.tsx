@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestsButton } from '@/components/booking/requests-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column, Row } from '@/components/ui/stack';
@@ -24,6 +25,7 @@ export function CalendarToolbar({ view, onViewChange }: CalendarToolbarProps): R
         <Column fill>
           <SegmentedControl options={options} value={view} onChange={onViewChange} />
         </Column>
+        <RequestsButton />
         <IconButton
           icon="magnify"
           accessibilityLabel={t('appointments.search.title')}

@@ -1,5 +1,6 @@
 import { attachmentCleanupJob } from '@/lib/attachments/local-files';
 import { purchaseDiscoveryJob, purchaseVerificationJob } from '@/lib/billing/jobs';
+import { busyTimesJob } from '@/lib/booking/busy-times-job';
 import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
 import { contactPushJob, contactSyncJob } from '@/lib/contacts/sync-contacts';
 import { driveSyncJob } from '@/lib/drive/drive-sync-job';
@@ -16,6 +17,7 @@ import type { WorkspaceJob } from './types';
 export const WORKSPACE_JOBS: WorkspaceJob[] = [
   alertsJob,
   attachmentCleanupJob,
+  busyTimesJob,
   callerSnapshotJob,
   contactPushJob,
   contactSyncJob,
