@@ -4,6 +4,15 @@ const { version } = require('./package.json');
 
 const BRAND_COLOR = '#2B5138';
 const APPLICATION_ID = 'app.tallyday';
+const UNUSED_LIBRARY_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SCHEDULE_EXACT_ALARM',
+];
 const NOTIFEE_REPOSITORY = 'node_modules/@notifee/react-native/android/libs';
 
 /**
@@ -37,7 +46,7 @@ module.exports = function createAppConfig({ projectRoot }) {
         backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
-        'android.permission.RECORD_AUDIO',
+        ...UNUSED_LIBRARY_PERMISSIONS,
         // Expo's template requests this permission for every app.
         ...(hasCallFeatures ? [] : ['android.permission.SYSTEM_ALERT_WINDOW']),
       ],
