@@ -22,10 +22,15 @@ function formatCell(cell: CsvCell, locale: string): string | number | null {
 }
 
 /** Where `locale` has a decimal comma, Excel expects that comma and semicolons between cells. */
-export function formatCsv(rows: CsvCell[][], locale: string): string {
+export function formatCsvRows(rows: CsvCell[][], locale: string): string {
   const text = Papa.unparse(
     rows.map((row) => row.map((cell) => formatCell(cell, locale))),
     { delimiter: getDecimalSeparator(locale) === ',' ? ';' : ',', escapeFormulae: FORMULA_PATTERN },
   );
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  return `${text}\r\n`;
+}
+
+/** Returns a whole file, or the start of one that `formatCsvRows` continues. */
+export function formatCsv(rows: CsvCell[][], locale: string): string {
+  return BYTE_ORDER_MARK + formatCsvRows(rows, locale);
 }

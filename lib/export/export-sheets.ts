@@ -8,9 +8,10 @@ import type { ExportContext } from './export-context';
 const INHERITED_COLUMNS = ['name', 'date', 'start_at', 'kind', 'type', 'currency'];
 const TECHNICAL_COLUMN_PATTERN = /^(id|.+_id|archived|created_at|updated_at)$/;
 
-interface Sheet {
+export interface Sheet {
   name: string;
-  rows: CsvCell[][];
+  columns: SheetColumn[];
+  rows: ExportRow[];
 }
 
 interface SheetColumn {
@@ -75,8 +76,6 @@ export function buildSheets(
     rows.some((row) => hasNestedRows(row[column])),
   );
   const sheetColumns = listSheetColumns(flatColumns, rows, context);
-  const header = sheetColumns.map((column) => column.header);
-  const body = rows.map((row) => sheetColumns.map((column) => column.getCell(row)));
   const nestedSheets = nestedColumns.flatMap((column) => {
     const nestedRows = listNestedRows(rows, column);
     return buildSheets(
@@ -86,5 +85,5 @@ export function buildSheets(
       context,
     );
   });
-  return [{ name, rows: [header, ...body] }, ...nestedSheets];
+  return [{ name, columns: sheetColumns, rows }, ...nestedSheets];
 }
