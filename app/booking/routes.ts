@@ -1,6 +1,5 @@
 import { EDITOR_OPTIONS } from '@/app/navigation/route-options';
 
-import { BookingDetailsEditorScreen } from './booking-details-editor-screen';
 import { BookingRequestsScreen } from './booking-requests-screen';
 import { BookingServicesScreen } from './booking-services-screen';
 import { BookingSettingsScreen } from './booking-settings-screen';
@@ -10,6 +9,5 @@ export const bookingRoutes = {
   BookingSettings: BookingSettingsScreen,
   BookingRequests: BookingRequestsScreen,
   BookingServices: BookingServicesScreen,
-  BookingDetailsEditor: { screen: BookingDetailsEditorScreen, options: EDITOR_OPTIONS },
   BookingSlugEditor: { screen: BookingSlugEditorScreen, options: EDITOR_OPTIONS },
 };

@@ -32,6 +32,10 @@ export function PageProblemBanner({
       label: t('booking.problems.noOfferedServices.action'),
       onPress: () => navigation.navigate('BookingServices'),
     },
+    documentLimit: {
+      label: t('booking.problems.documentLimit.action'),
+      onPress: () => navigation.navigate('Subscription'),
+    },
   };
   return (
     <Banner

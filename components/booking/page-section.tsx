@@ -26,7 +26,7 @@ export function PageSection({ slug, logoId }: PageSectionProps): ReactElement {
           icon="storefront-outline"
           title={t('booking.page.details')}
           description={profile.business_name || t('booking.page.notSet')}
-          onPress={() => navigation.navigate('BookingDetailsEditor')}
+          onPress={() => navigation.navigate('BusinessProfile')}
         />
         <SettingsRow
           icon="image-outline"

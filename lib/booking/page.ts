@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { hasErrorCode } from '@/lib/api/api-error';
 import type { ApiSchemas } from '@/lib/api/types';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
-import { createTextField, MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
 import type { PickedImage } from '@/lib/ports/image-picker';
 import { normalizeText } from '@/lib/text/normalize-text';
@@ -11,11 +10,6 @@ import type { Workspace } from '@/lib/workspace/types';
 
 /** The server's pattern for the same field. */
 const SLUG_PATTERN = /^[a-z0-9][a-z0-9-]{1,38}[a-z0-9]$/;
-
-export const pageDetailsSchema = z.object({
-  business_name: createTextField(MAX_NAME_LENGTH),
-  business_address: createTextField(MAX_SHORT_TEXT_LENGTH),
-});
 
 export const slugSchema = z.object({
   slug: z

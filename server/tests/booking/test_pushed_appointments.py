@@ -1,0 +1,56 @@
+import pytest
+
+from tallyday.models.appointments import Appointment
+from tests.support.factories import build_client, build_delete, build_edit
+
+
+def set_status(page, status):
+    page.owner.push_ops(build_edit("appointments", page.get_appointment(), status=status))
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_text"), [("booked", "is confirmed"), ("cancelled", "not be confirmed")]
+)
+def test_answer_is_sent_to_typed_email(page, status, expected_text):
+    page.add_row("clients", build_client(email=None))
+    page.book_slot(email="ana@example.com")
+
+    set_status(page, status)
+
+    [message] = page.owner.pull_rows("messages")
+    assert message["channel"] == "email"
+    assert expected_text in message["body"]
+
+
+def test_answer_prefers_telegram(page):
+    page.book_slot(email="ana@example.com")
+    page.update_row(Appointment, page.get_appointment()["id"], telegram_chat_id="42")
+
+    set_status(page, "booked")
+
+    assert [row["channel"] for row in page.owner.pull_rows("messages")] == ["telegram"]
+
+
+def test_deleted_request_sends_no_message(page):
+    page.book_slot(email="ana@example.com")
+
+    page.owner.push_ops(build_delete("appointments", page.get_appointment()))
+
+    assert page.owner.pull_rows("messages") == []
+
+
+def test_offline_booking_over_online_one_notifies_owner_once(page):
+    page.book_slot("10:15")
+
+    appointment = page.add_appointment()
+    page.owner.push_ops(build_edit("appointments", appointment, note="Call first"))
+
+    assert page.list_notification_kinds() == ["booking_requested", "booking_overlap"]
+
+
+def test_adjacent_booking_is_no_collision(page):
+    page.book_slot("10:30")
+
+    page.add_appointment()
+
+    assert page.list_notification_kinds() == ["booking_requested"]
