@@ -2,7 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { getField, pressButton } from './support/app';
-import { chooseServices, chooseTime, enableBooking, getTimes, sendRequest, takeSlotBeforeNextRequest } from './support/booking';
+import {
+  chooseServices,
+  chooseTime,
+  enableBooking,
+  getTimes,
+  sendRequest,
+  takeSlotBeforeNextRequest,
+} from './support/booking';
 import { expect, test } from './support/fixtures';
 
 // The business is in New York, so these tests also show that the visitor's zone has no effect.
@@ -49,7 +56,18 @@ test('a visitor books with the keyboard alone', async ({ page }) => {
   };
   await pressKeys('Tab', 'Space', 'Enter');
   await expectHeading(page, 'free time');
-  await pressKeys('Tab', 'Tab', 'Tab', 'Enter', 'Tab', 'ArrowRight', 'Tab', 'Space', 'Enter', 'Tab');
+  await pressKeys(
+    'Tab',
+    'Tab',
+    'Tab',
+    'Enter',
+    'Tab',
+    'ArrowRight',
+    'Tab',
+    'Space',
+    'Enter',
+    'Tab',
+  );
   await page.keyboard.type('Mia Wong');
   await pressKeys('Tab');
   await page.keyboard.type('202 555 0199');
@@ -105,7 +123,9 @@ test('a client moves a booking of two services', async ({ page }) => {
 test('the first load transfers under 60 KB', async ({ page }) => {
   const transferredBytes = await page.evaluate(async () => {
     await document.fonts.ready;
-    const entries = performance.getEntries().filter((entry) => entry instanceof PerformanceResourceTiming);
+    const entries = performance
+      .getEntries()
+      .filter((entry) => entry instanceof PerformanceResourceTiming);
     return entries.reduce((sum, entry) => sum + entry.transferSize, 0);
   });
   console.log(transferredBytes);

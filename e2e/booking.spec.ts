@@ -1,8 +1,28 @@
-import { confirmDialog, fillField, getField, getText, openTab, pressButton, saveEditor, triggerSync } from './support/app';
-import { chooseServices, chooseTime, enableBooking, getBookingPath, sendRequest } from './support/booking';
+import {
+  confirmDialog,
+  fillField,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  saveEditor,
+  triggerSync,
+} from './support/app';
+import {
+  chooseServices,
+  chooseTime,
+  enableBooking,
+  getBookingPath,
+  sendRequest,
+} from './support/booking';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 10: an online request appears as pending, with a push to the owner', async ({ page, context, request, openApp }) => {
+test('acceptance 10: an online request appears as pending, with a push to the owner', async ({
+  page,
+  context,
+  request,
+  openApp,
+}) => {
   await page.addInitScript(() => {
     window.configureFakePorts = (ports) => {
       ports.pushGateway.permission.status = 'granted';
@@ -24,10 +44,16 @@ test('acceptance 10: an online request appears as pending, with a push to the ow
   await pressButton(page, '1 booking request');
   await pressButton(page, 'Approve Mia Wong');
   await expect(getField(page, 'Message')).toHaveValue(/Hi Mia Wong, .* is confirmed/);
-  await expect.poll(async () => (await request.get(visitorPage.url())).text()).toContain('You’re booked');
+  await expect
+    .poll(async () => (await request.get(visitorPage.url())).text())
+    .toContain('You’re booked');
 });
 
-test('the owner turns booking on and shares a named link with a logo', async ({ page, request, openApp }) => {
+test('the owner turns booking on and shares a named link with a logo', async ({
+  page,
+  request,
+  openApp,
+}) => {
   const account = await openApp();
   const suffix = account.id.slice(0, 8);
   await openTab(page, 'More');

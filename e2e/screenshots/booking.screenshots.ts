@@ -1,5 +1,11 @@
 import { confirmDialog, fillField, getText, openTab, pressButton } from '../support/app';
-import { chooseTime, getBookingPath, getTimes, sendRequest, takeSlotBeforeNextRequest } from '../support/booking';
+import {
+  chooseTime,
+  getBookingPath,
+  getTimes,
+  sendRequest,
+  takeSlotBeforeNextRequest,
+} from '../support/booking';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { pushRows } from '../support/push-rows';

@@ -9,7 +9,9 @@ import { fillField, pressButton } from './app';
 import { getAuthHeaders, pushRows } from './push-rows';
 
 export async function getBookingPath(request: APIRequestContext, account: TestAccount) {
-  const response = await request.get('/account', { headers: await getAuthHeaders(request, account) });
+  const response = await request.get('/account', {
+    headers: await getAuthHeaders(request, account),
+  });
   return `/book/${(await response.json()).booking_slug}`;
 }
 

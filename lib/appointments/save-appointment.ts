@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { reassignAppointmentPayment } from '@/lib/balances/checkout';
 import { findRow } from '@/lib/db/find-row';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
@@ -44,6 +46,10 @@ export async function saveAppointment(
   }
   if (previous && previous.client_id !== input.client_id) {
     await reassignAppointmentPayment(writer, previous.id, input.client_id);
+  }
+  if (previous?.start_at === input.start_at && previous.end_at === input.end_at) {
+    // An unwritten time is not pushed, so this edit cannot undo a client's reschedule.
+    return writer.updateRow(appointments, previous.id, omit(input, ['start_at', 'end_at']));
   }
   return writer.saveRow(appointments, appointmentId, input);
 }

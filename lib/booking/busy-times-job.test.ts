@@ -14,8 +14,15 @@ async function openWorkspaceWithEvent({ isBusy = true } = {}) {
   const clock = { now: '2027-02-01T12:00:00.000Z' };
   const workspace = await openTestWorkspace({ getDeviceTime: () => Date.parse(clock.now) });
   const { deviceSettings, ports, store } = workspace;
-  await insertRow(store, bookingSettings, { id: store.userId, enabled: true, schedule_id: randomUUID() });
-  await deviceSettings.setValue(PERSONAL_CALENDARS_SETTING, { isEnabled: true, calendarIds: ['personal'] });
+  await insertRow(store, bookingSettings, {
+    id: store.userId,
+    enabled: true,
+    schedule_id: randomUUID(),
+  });
+  await deviceSettings.setValue(PERSONAL_CALENDARS_SETTING, {
+    isEnabled: true,
+    calendarIds: ['personal'],
+  });
   ports.personalCalendars.permission.status = 'granted';
   ports.personalCalendars.eventsByCalendarId = {
     personal: [{ ...INTERVAL, title: 'Dentist', isAllDay: false, isBusy }],

@@ -7,7 +7,13 @@ import { bookingRequests } from '@/lib/db/schema/booking';
 import { clients } from '@/lib/db/schema/clients';
 import { syncOps } from '@/lib/db/schema/sync';
 
-import { answerRequest, countPendingRequests, deleteRequestAsSpam, getAnswerChannel, listPendingRequests } from './requests';
+import {
+  answerRequest,
+  countPendingRequests,
+  deleteRequestAsSpam,
+  getAnswerChannel,
+  listPendingRequests,
+} from './requests';
 
 async function createRequest({ isNewClient = true, email = null as string | null } = {}) {
   const store = await openTestStore();
@@ -68,7 +74,12 @@ test.each([
 });
 
 test.each([
-  { name: 'deletes the client that it created', isNewClient: true, hasHistory: false, expectedCount: 0 },
+  {
+    name: 'deletes the client that it created',
+    isNewClient: true,
+    hasHistory: false,
+    expectedCount: 0,
+  },
   { name: 'keeps an existing client', isNewClient: false, hasHistory: false, expectedCount: 1 },
   { name: 'keeps a client with history', isNewClient: true, hasHistory: true, expectedCount: 1 },
 ])('deleting spam $name', async ({ isNewClient, hasHistory, expectedCount }) => {

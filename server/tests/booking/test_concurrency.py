@@ -37,7 +37,13 @@ def test_50_requests_for_overlapping_slots_in_5_processes_create_one_appointment
     processes = [
         context.Process(
             target=post_submissions,
-            args=(app, f"{page.path}/requests", submissions[index::PROCESS_COUNT], barrier, status_codes),
+            args=(
+                app,
+                f"{page.path}/requests",
+                submissions[index::PROCESS_COUNT],
+                barrier,
+                status_codes,
+            ),
         )
         for index in range(PROCESS_COUNT)
     ]

@@ -83,7 +83,9 @@ def test_link_survives_client_change_only_by_merge(page, is_merge, expected_stat
     [first_client] = page.owner.pull_rows("clients")
     second_client = page.add_row("clients", build_client(name="Ana Torres"))
 
-    page.owner.push_ops(build_edit("appointments", page.get_appointment(), client_id=second_client["id"]))
+    page.owner.push_ops(
+        build_edit("appointments", page.get_appointment(), client_id=second_client["id"])
+    )
     if is_merge:
         page.owner.push_ops(build_delete("clients", first_client))
 

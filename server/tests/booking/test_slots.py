@@ -12,7 +12,9 @@ from tests.support.factories import build_document, build_row, build_service, bu
 
 
 def set_daily_hours(page, intervals, slot_step_min):
-    hours = [{"weekday": day, "start": start, "end": end} for day in range(7) for start, end in intervals]
+    hours = [
+        {"weekday": day, "start": start, "end": end} for day in range(7) for start, end in intervals
+    ]
     page.update_row(WorkSchedule, page.schedule_id, weekly_hours=hours, slot_step_min=slot_step_min)
 
 

@@ -92,7 +92,13 @@ def test_typed_phone_is_stored_as_e164(page, phone):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("phone", "555 0101"), ("phone", "none"), ("name", " "), ("email", "ana@"), ("note", "x" * 1001)],
+    [
+        ("phone", "555 0101"),
+        ("phone", "none"),
+        ("name", " "),
+        ("email", "ana@"),
+        ("note", "x" * 1001),
+    ],
     ids=["local phone", "text as phone", "blank name", "partial email", "long note"],
 )
 def test_invalid_field_is_named(page, field, value):
