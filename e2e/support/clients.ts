@@ -16,3 +16,21 @@ export async function pickClient(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('textbox').fill(name);
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
+
+export async function openClientCard(page: Page, name: string) {
+  await openTab(page, 'Clients');
+  await fillField(page, 'Search name or phone', name);
+  await pressButton(page, new RegExp(`^${name}`));
+}
+
+/** Starts on a client's card. */
+export async function runClientAction(page: Page, actionName: string) {
+  await pressButton(page, 'More actions');
+  await pressButton(page, actionName);
+}
+
+/** Starts on the Clients tab. */
+export async function openImportSource(page: Page, sourceName: string) {
+  await pressButton(page, 'Import clients');
+  await pressButton(page, sourceName);
+}

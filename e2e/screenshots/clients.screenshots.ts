@@ -1,0 +1,69 @@
+import { fillField, getText, openTab, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { openClientCard, openImportSource, runClientAction } from '../support/clients';
+import { expect, test } from '../support/fixtures';
+
+test('clients of the demo business', async ({ page, openDemoApp }) => {
+  await openDemoApp();
+  await openTab(page, 'Clients');
+  await expect(getText(page, 'Ana Torres')).toBeVisible();
+  await captureScreen(page, 'clients-list');
+  await fillField(page, 'Search name or phone', 'Wanda');
+  await captureScreen(page, 'clients-no-results');
+  await openClientCard(page, 'Farah Nasser');
+  await captureScreen(page, 'clients-card');
+  await pressButton(page, 'Message');
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await captureScreen(page, 'clients-message');
+  await pressButton(page, 'WhatsApp');
+  await page.getByRole('tab', { name: /^Messages/ }).click();
+  await captureScreen(page, 'clients-card-messages');
+  await runClientAction(page, 'Merge with another client');
+  await captureScreen(page, 'clients-merge');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Edit client');
+  await captureScreen(page, 'clients-editor');
+  await pressButton(page, 'Close');
+  await page.getByRole('tab', { name: /^Appointments/ }).click();
+  await page.setViewportSize({ width: 320, height: 844 });
+  await captureScreen(page, 'clients-card-narrow');
+});
+
+test('importing clients into a new account', async ({ page, openApp }) => {
+  await openApp();
+  await openTab(page, 'Clients');
+  await pressButton(page, 'Import clients');
+  await captureScreen(page, 'clients-import-sources');
+  await pressButton(page, 'Spreadsheet');
+  await captureScreen(page, 'clients-import-file');
+  await pressButton(page, 'Choose a file');
+  await expect(getText(page, '1 row skipped')).toBeVisible();
+  await captureScreen(page, 'clients-import-preview');
+  await pressButton(page, 'Import 4 clients');
+
+  await page.evaluate(() => {
+    const { phoneContacts, spreadsheetPicker } = window.fakePorts;
+    phoneContacts.unsharedContacts = phoneContacts.contacts.splice(-1);
+    spreadsheetPicker.content = 'Item,Price';
+  });
+  await openImportSource(page, 'Spreadsheet');
+  await pressButton(page, 'Choose a file');
+  await expect(getText(page, '4 clients imported')).toBeHidden({ timeout: 10_000 });
+  await captureScreen(page, 'clients-import-refused');
+  await pressButton(page, 'Back');
+  await openImportSource(page, 'Phone contacts');
+  await captureScreen(page, 'clients-import-contacts');
+  await pressButton(page, 'Link');
+  await pressButton(page, 'Back');
+  await openImportSource(page, 'Contact sync');
+  await captureScreen(page, 'clients-contact-sync');
+});
+
+test('clients without the contacts permission', async ({ page, openApp }) => {
+  await openApp();
+  await page.evaluate(() => {
+    window.fakePorts.phoneContacts.permission.status = 'denied';
+  });
+  await openTab(page, 'Clients');
+  await captureScreen(page, 'clients-empty-denied');
+});
