@@ -10,6 +10,7 @@ interface SourceAccess {
   isGranted: boolean;
   /** The owner denied the permission, or Google revoked access. */
   isDenied: boolean;
+  isConnecting: boolean;
   /** Asks for access unless it is granted, and resolves to whether it is. */
   request: () => Promise<boolean>;
 }
@@ -24,6 +25,7 @@ export function useSourceAccess(source: ContactSource): SourceAccess {
       isOffered: true,
       isGranted: permission.status === 'granted',
       isDenied: permission.status === 'denied',
+      isConnecting: false,
       request: permission.request,
     };
   }
@@ -32,6 +34,7 @@ export function useSourceAccess(source: ContactSource): SourceAccess {
     isOffered: integrations.google !== false,
     isGranted,
     isDenied: google.status === 'revoked',
+    isConnecting: google.isConnecting,
     request: async () => isGranted || (!google.isConnecting && google.connect()),
   };
 }

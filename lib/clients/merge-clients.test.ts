@@ -1,3 +1,5 @@
+import { openTestDevice } from '@/dev/testing/test-device';
+import { startTestServer, type TestServer } from '@/dev/testing/test-server';
 import { buildAppointment, insertRow, updateRow } from '@/dev/testing/factories';
 import { openTestStore } from '@/dev/testing/test-store';
 import { appointments } from '@/lib/db/schema/appointments';
@@ -87,4 +89,34 @@ test('notes that are too long together keep both clients', async () => {
 
   await expect(mergeClients(store, MERGE)).rejects.toThrow('too long');
   expect(await listClients()).toHaveLength(2);
+});
+
+describe('with a server', () => {
+  let server: TestServer;
+
+  beforeAll(async () => {
+    server = await startTestServer();
+  });
+
+  afterAll(() => server.stop());
+
+  test('a second device receives one client with all appointments and messages', async () => {
+    const account = await server.createAccount();
+    const phone = await openTestDevice(server, account);
+    const tablet = await openTestDevice(server, account);
+    const target = await insertRow(phone.store, clients, { name: 'Ana Torres' });
+    const source = await insertRow(phone.store, clients, { name: 'Ana' });
+    await insertRow(phone.store, appointments, buildAppointment({ client_id: source.id }));
+    await insertRow(phone.store, messages, { client_id: source.id, channel: 'sms', body: 'Hi' });
+    await phone.syncEngine.runSync();
+
+    await mergeClients(phone.store, { targetId: target.id, sourceId: source.id });
+    await phone.syncEngine.runSync();
+    await tablet.syncEngine.runSync();
+
+    const { db } = tablet.store;
+    expect(await db.select().from(clients)).toMatchObject([{ id: target.id }]);
+    expect(await db.select().from(appointments)).toMatchObject([{ client_id: target.id }]);
+    expect(await db.select().from(messages)).toMatchObject([{ client_id: target.id }]);
+  });
 });

@@ -3,7 +3,7 @@
 import calendar
 import re
 from collections.abc import Iterable
-from datetime import date
+from datetime import date, timedelta
 from typing import Literal
 
 from tallyday.clock import get_current_time
@@ -12,6 +12,9 @@ DateOrder = Literal["day_first", "month_first", "unknown"]
 
 OUTLOOK_EMPTY_DATE = re.compile(r"0{1,2}[./-]0{1,2}[./-]0{2,4}")
 TIME_OR_ORDINAL_SUFFIX = re.compile(r"[t ]\d{1,2}:\d{2}.*|(?<=\d)(st|nd|rd|th)")
+# A date cell without its format. Four digits could be a year, so they stay unparsed.
+SERIAL_DATE = re.compile(r"\d{5}")
+SERIAL_DATE_EPOCH = date(1899, 12, 30)
 MAX_DATE_LENGTH = 50
 MIN_YEAR = 1900
 # Stands in for an unknown year, so that February 29 is valid.
@@ -46,6 +49,8 @@ def detect_date_order(cells: Iterable[str]) -> DateOrder:
 
 def parse_birthday(cell: str, order: DateOrder) -> str | None:
     """Return YYYY-MM-DD or --MM-DD, or None when `cell` is invalid or ambiguous."""
+    if SERIAL_DATE.fullmatch(cell):
+        cell = (SERIAL_DATE_EPOCH + timedelta(days=int(cell))).isoformat()
     text = normalize_date(cell)
     if match := NUMERIC_DATE.fullmatch(text):
         first, second = int(match[1]), int(match[2])

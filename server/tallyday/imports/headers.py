@@ -47,6 +47,8 @@ HEADER_PATTERNS = {
     ClientField.NOTE: "notes?|comments?|remarks?|notas?|notiz(en)?|заметк.|примечани.|комментари.",
 }
 
+MOBILE_HEADER_PATTERN = re.compile("mob|cell|handy|movil|portable|whatsapp|моб")
+
 # Columns about an address, such as Google's "Phone 1 - Label", and other people's numbers.
 IGNORED_HEADER_PATTERN = re.compile(
     "(label|type|emaildisplayname|consent|optin)$|phonetic|assistant|marketing|fax|pager"
@@ -70,3 +72,9 @@ def match_header(header: str) -> ClientField | None:
     text = normalize_header(header)
     matches = (field for field, pattern in HEADER_PATTERNS.items() if re.fullmatch(pattern, text))
     return next(matches, None)
+
+
+def rank_header(header: str) -> tuple[bool, list[str]]:
+    """Order mobile numbers first, then "Phone" before "Phone 2": messages go to the first one."""
+    is_mobile = MOBILE_HEADER_PATTERN.search(normalize_header(header)) is not None
+    return not is_mobile, re.findall(r"\d+", header)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import chain, islice, takewhile
+from itertools import chain, dropwhile, islice, takewhile
 
 from openpyxl.utils import get_column_letter
 
@@ -42,9 +42,9 @@ def find_layout(sheets: list[Sheet], region: str) -> Layout:
             # A valid file can be malformed when it is read with the wrong delimiter.
             refusal = error
             continue
-        if layout := read_header_layout(sample, sheet, region) or infer_layout(
-            sample, sheet, region
-        ):
+        header_row = find_header_row(sample)
+        layout = read_header_layout(header_row, sample, sheet, region) if header_row else infer_layout(sample, sheet, region)
+        if layout:
             layouts.append(layout)
     if not layouts:
         raise refusal
@@ -56,25 +56,36 @@ def count_fields(layout: Layout) -> int:
 
 
 def count_header_fields(row: SheetRow) -> int:
+    """A single match counts only when it is a name: a data row can hold a word such as "mobile"."""
     fields = {field for cell in row.cells.values() if (field := match_header(cell))}
-    return len(fields) if fields & NAME_FIELDS else 0
+    return len(fields) if len(fields) > 1 or fields & NAME_FIELDS else 0
 
 
-def read_header_layout(sample: list[SheetRow], remaining_rows: Sheet, region: str) -> Layout | None:
-    header_row = max(sample, key=count_header_fields, default=None)
-    if header_row is None or count_header_fields(header_row) == 0:
-        return None
-    sample_rows = sample[sample.index(header_row) + 1 :]
+def find_header_row(sample: list[SheetRow]) -> SheetRow | None:
+    # Above a table of several columns, a single cell such as "Clients" is a title.
+    min_cell_count = 2 if sum(len(row.cells) > 1 for row in sample) >= len(sample) / 2 else 1
+    rows = [row for row in sample if len(row.cells) >= min_cell_count and count_header_fields(row)]
+    return max(rows, key=count_header_fields, default=None)
 
-    columns = []
+
+def read_header_layout(header_row: SheetRow, sample: list[SheetRow], remaining_rows: Sheet, region: str) -> Layout | None:
+    rows_below = sample[sample.index(header_row) + 1 :]
+    # A second header row, such as "Name" below "Clients", is not a client.
+    sample_rows = list(dropwhile(lambda row: count_header_fields(row) == len(row.cells), rows_below))
+
+    fields = {index: match_header(header) for index, header in header_row.cells.items()}
     for index, header in header_row.cells.items():
-        field = match_header(header)
+        if fields[index] not in (None, ClientField.NAME) or is_ignored_header(header):
+            continue
         # A header such as "Contact" can stand above names, phones or emails.
-        if field in (None, ClientField.NAME) and not is_ignored_header(header):
-            field = infer_address_field(sample_rows, index, region) or field
-        columns.append(Column(index, header, field))
-    if not any(column.field in NAME_FIELDS for column in columns):
+        fields[index] = infer_address_field(sample_rows, index, region) or fields[index]
+        lacks_name = NAME_FIELDS.isdisjoint(fields.values())
+        if lacks_name and not fields[index] and is_text_column(sample_rows, index):
+            fields[index] = ClientField.NAME
+    if NAME_FIELDS.isdisjoint(fields.values()):
         return None
+
+    columns = [Column(index, header, fields[index]) for index, header in header_row.cells.items()]
     data_rows = (row for row in chain(sample_rows, remaining_rows) if row.cells != header_row.cells)
     return Layout(columns, data_rows, has_header=True, presumed_heading_rows=[])
 

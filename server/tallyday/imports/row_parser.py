@@ -4,7 +4,7 @@ from collections import defaultdict
 
 from tallyday.imports.addresses import parse_emails, parse_phones, parse_telegram_username
 from tallyday.imports.birthdays import OUTLOOK_EMPTY_DATE, detect_date_order, parse_birthday
-from tallyday.imports.headers import ClientField
+from tallyday.imports.headers import ClientField, rank_header
 from tallyday.imports.layout import Column
 from tallyday.imports.schemas import ImportedClient, SkippedRow, SkipReason
 from tallyday.imports.sheets import SheetRow
@@ -25,6 +25,7 @@ def skip_row(row: SheetRow, reason: SkipReason) -> SkippedRow:
 class RowParser:
     def __init__(self, columns: list[Column], rows: list[SheetRow], region: str) -> None:
         self.columns_by_index = {column.index: column for column in columns}
+        self.ranks_by_index = {column.index: rank_header(column.header) for column in columns}
         self.region = region
         birthday_indexes = {
             column.index for column in columns if column.field is ClientField.BIRTHDAY
@@ -44,13 +45,14 @@ class RowParser:
             name=name, phones=[], email=None, telegram_username=None, birthday=None, note=""
         )
         note_lines = []
-        for index, cell in row.cells.items():
-            column = self.columns_by_index.get(index)
-            if column is None or column.field is ClientField.NOTE:
+        known_indexes = [index for index in row.cells if index in self.columns_by_index]
+        for index in sorted(known_indexes, key=lambda index: self.ranks_by_index[index]):
+            column, cell = self.columns_by_index[index], row.cells[index]
+            if column.field is ClientField.NOTE:
                 note_lines.append(cell)
-            else:
-                unused_texts = self.assign_cell(client, column.field, cell)
-                note_lines += [f"{column.header}: {text}" for text in unused_texts]
+            unused_texts = self.assign_cell(client, column.field, cell)
+            note_lines += [f"{column.header}: {text}" for text in unused_texts]
+        note_lines += [cell for index, cell in row.cells.items() if index not in self.columns_by_index]
         client.note = "\n".join(note_lines)
         return client if len(client.note) <= MAX_NOTE_LENGTH else skip_row(row, "note_too_long")
 

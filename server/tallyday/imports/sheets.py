@@ -23,6 +23,7 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
 MAX_WORKSHEET_ROW_COUNT = 1_048_576
 MAX_COLUMN_COUNT = 256
+LETTER_OR_DIGIT = re.compile(r"[^\W_]")
 # Control characters, zero-width spaces and direction marks.
 INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 
@@ -93,12 +94,15 @@ def open_worksheets(content: bytes) -> list[Sheet]:
 def read_rows(records: Iterable[Sequence[object]]) -> Sheet:
     with refuse_damaged_file():
         for number, values in enumerate(records, start=1):
+            if not any(values):
+                continue
             cells = {
                 index: text
                 for index, value in enumerate(values[:MAX_COLUMN_COUNT])
                 if value and (text := format_cell(value))
             }
-            if cells:
+            # A row of punctuation, such as a rule of dashes, counts as empty.
+            if any(LETTER_OR_DIGIT.search(text) for text in cells.values()):
                 yield SheetRow(number, cells)
 
 

@@ -86,6 +86,12 @@ def test_unparsable_phone_goes_into_the_note(owner, phone):
     assert (client["phones"], client["note"]) == ([], f"Mobile: {phone}")
 
 
+def test_mobile_number_comes_first_in_any_column_order(owner):
+    [client] = read_clients(owner, "Name,Home Phone,Mobile Phone\nAna,2025550102,2025550101")
+
+    assert client["phones"] == ["+12025550101", "+12025550102"]
+
+
 def test_phone_with_a_remark_is_kept_in_both_fields(owner):
     [client] = read_clients(owner, "Name,Phone\nAna,202 555 0101 (mother)")
 
@@ -99,10 +105,14 @@ def test_phone_with_a_remark_is_kept_in_both_fields(owner):
         "Name,Vorname\nTorres,Ana",
         "Last name,First name\nTorres,Ana",
         "Name,Given Name,Family Name\nAna Torres,Ana,Torres",
+        "Who,Phone,Email\nAna Torres,,",
+        "Clients\nAna Torres,202 555 0101",
+        "Clients\nName\nAna Torres",
+        "Name\n-----\nAna Torres",
         "First Name,Company\n,Ana Torres",
     ],
 )
-def test_name_columns_are_combined(owner, text):
+def test_name_is_found(owner, text):
     assert read_clients(owner, text)[0]["name"] == "Ana Torres"
 
 
@@ -114,6 +124,7 @@ def test_name_columns_are_combined(owner, text):
         ("1st February 1990", "1990-02-01"),
         ("Feb 1", "--02-01"),
         ("25.02.90", "1990-02-25"),
+        ("32905", "1990-02-01"),
         ("0/0/00", None),
     ],
 )
@@ -170,6 +181,7 @@ def test_unknown_column_with_values_is_reported(owner):
     [
         pytest.param(b"", "missing_name_column", id="empty"),
         pytest.param("Item,Price\nShampoo,12", "missing_name_column", id="price list"),
+        pytest.param("Phone,Notes\n2025550101,Shade 6N", "missing_name_column", id="no names"),
         pytest.param(b"PK\x03\x04damaged", "unreadable_file", id="damaged workbook"),
         pytest.param(
             'Name,Note\nAna,"open quote\nBen,\nCleo,', "unreadable_file", id="unclosed quote"
