@@ -7,7 +7,9 @@ test.beforeEach(async ({ page, openApp }) => {
   await openTab(page, 'Clients');
 });
 
-test('acceptance 12: a denied contacts permission shows a banner that opens the settings', async ({ page }) => {
+test('acceptance 12: a denied contacts permission shows a banner that opens the settings', async ({
+  page,
+}) => {
   await page.evaluate(() => {
     window.fakePorts.phoneContacts.permission.promptAnswer = 'denied';
   });

@@ -8,7 +8,9 @@ test.beforeEach(async ({ page, openApp }) => {
   await createClient(page, 'Zoë Keller', '202 555 0101');
 });
 
-test('a client with history is archived instead of deleted, and can be restored', async ({ page }) => {
+test('a client with history is archived instead of deleted, and can be restored', async ({
+  page,
+}) => {
   await bookAppointment(page, 'Zoë Keller', '10:00');
   await openClientCard(page, 'Zoë Keller');
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingSettingsRow } from '@/components/booking/booking-settings-row';
 import { CallsSettingsRow } from '@/components/calls/calls-settings-row';
+import { ContactSyncSettingsRow } from '@/components/contacts/contact-sync-settings-row';
 import { DriveSettingsRow } from '@/components/drive/drive-settings-row';
 import {
   AccountsSettingsRow,
@@ -41,6 +42,7 @@ export function MoreScreen(): ReactElement {
         <Section title={t('settings.appSection')}>
           <RowGroup>
             <PersonalCalendarsSettingsRow />
+            <ContactSyncSettingsRow />
             <SyncSettingsRow />
             <DriveSettingsRow />
             <CallsSettingsRow />

@@ -33,7 +33,11 @@ export function ImportSourceSheet({ onDismiss }: { onDismiss: () => void }): Rea
     <SettingsRow
       icon={SOURCE_ICONS[source]}
       title={t(`contacts.sources.${source}`)}
-      description={t(access[source].isConnecting ? 'contacts.connecting' : `contacts.sourceDescriptions.${source}`)}
+      description={t(
+        access[source].isConnecting
+          ? 'contacts.connecting'
+          : `contacts.sourceDescriptions.${source}`,
+      )}
       onPress={() => runAction(() => openContactImport(source))}
     />
   );

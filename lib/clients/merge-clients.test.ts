@@ -1,6 +1,6 @@
+import { buildAppointment, insertRow, updateRow } from '@/dev/testing/factories';
 import { openTestDevice } from '@/dev/testing/test-device';
 import { startTestServer, type TestServer } from '@/dev/testing/test-server';
-import { buildAppointment, insertRow, updateRow } from '@/dev/testing/factories';
 import { openTestStore } from '@/dev/testing/test-store';
 import { appointments } from '@/lib/db/schema/appointments';
 import { attachments } from '@/lib/db/schema/attachments';

@@ -43,7 +43,11 @@ def find_layout(sheets: list[Sheet], region: str) -> Layout:
             refusal = error
             continue
         header_row = find_header_row(sample)
-        layout = read_header_layout(header_row, sample, sheet, region) if header_row else infer_layout(sample, sheet, region)
+        layout = (
+            read_header_layout(header_row, sample, sheet, region)
+            if header_row
+            else infer_layout(sample, sheet, region)
+        )
         if layout:
             layouts.append(layout)
     if not layouts:
@@ -68,10 +72,14 @@ def find_header_row(sample: list[SheetRow]) -> SheetRow | None:
     return max(rows, key=count_header_fields, default=None)
 
 
-def read_header_layout(header_row: SheetRow, sample: list[SheetRow], remaining_rows: Sheet, region: str) -> Layout | None:
+def read_header_layout(
+    header_row: SheetRow, sample: list[SheetRow], remaining_rows: Sheet, region: str
+) -> Layout | None:
     rows_below = sample[sample.index(header_row) + 1 :]
     # A second header row, such as "Name" below "Clients", is not a client.
-    sample_rows = list(dropwhile(lambda row: count_header_fields(row) == len(row.cells), rows_below))
+    sample_rows = list(
+        dropwhile(lambda row: count_header_fields(row) == len(row.cells), rows_below)
+    )
 
     fields = {index: match_header(header) for index, header in header_row.cells.items()}
     for index, header in header_row.cells.items():

@@ -52,7 +52,9 @@ class RowParser:
                 note_lines.append(cell)
             unused_texts = self.assign_cell(client, column.field, cell)
             note_lines += [f"{column.header}: {text}" for text in unused_texts]
-        note_lines += [cell for index, cell in row.cells.items() if index not in self.columns_by_index]
+        note_lines += [
+            cell for index, cell in row.cells.items() if index not in self.columns_by_index
+        ]
         client.note = "\n".join(note_lines)
         return client if len(client.note) <= MAX_NOTE_LENGTH else skip_row(row, "note_too_long")
 
