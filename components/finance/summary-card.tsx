@@ -14,10 +14,6 @@ export function SummaryCard({ summary }: { summary: FinanceSummary }): ReactElem
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const days = summary.days.map(({ date, incomeMinor, expenseMinor }) => ({
-    date,
-    amountsMinor: [incomeMinor, expenseMinor],
-  }));
   return (
     <Column gap="md">
       <BarChartCard
@@ -27,7 +23,11 @@ export function SummaryCard({ summary }: { summary: FinanceSummary }): ReactElem
           { label: t('finance.types.income'), totalMinor: summary.incomeMinor },
           { label: t('finance.types.expense'), totalMinor: summary.expenseMinor },
         ]}
-        groups={buildTimeBuckets(days, summary.period, today, formatter)}
+        groups={buildTimeBuckets(summary.days, ['incomeMinor', 'expenseMinor'], {
+          period: summary.period,
+          today,
+          formatter,
+        })}
         currency={summary.currency}
       />
       <UnconvertedBanner amounts={summary.unconvertedAmounts} baseCurrency={summary.currency} />

@@ -27,10 +27,6 @@ function ProfitChart({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const days = report.rows.map(({ date, revenueMinor, costMinor }) => ({
-    date,
-    amountsMinor: [revenueMinor, costMinor],
-  }));
   return (
     <BarChartCard
       title={t('reports.columns.profit')}
@@ -39,7 +35,11 @@ function ProfitChart({
         { label: t('reports.columns.revenue'), totalMinor: report.totals.revenueMinor },
         { label: t('reports.columns.cost'), totalMinor: report.totals.costMinor },
       ]}
-      groups={buildTimeBuckets(days, period, today, formatter)}
+      groups={buildTimeBuckets(report.rows, ['revenueMinor', 'costMinor'], {
+        period,
+        today,
+        formatter,
+      })}
       currency={currency}
     />
   );

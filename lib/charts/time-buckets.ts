@@ -1,4 +1,4 @@
-import { groupBy, sum, unzip } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import { ALL_TIME, type Period } from '@/lib/finance/period';
 import type { Formatter } from '@/lib/format/formatter';
@@ -11,13 +11,14 @@ const MAX_MONTHLY_BUCKET_COUNT = 24;
 export interface BarGroup {
   axisLabel: string;
   label: string;
-  /** One amount for each series. A missing one is zero. */
+  /** One amount for each series. */
   amountsMinor: number[];
 }
 
-interface DatedAmounts {
-  date: PlainDate;
-  amountsMinor: number[];
+interface BucketOptions {
+  period: Period;
+  today: PlainDate;
+  formatter: Formatter;
 }
 
 interface BucketUnit {
@@ -65,11 +66,10 @@ function trimPeriod(period: Period, dates: PlainDate[], today: PlainDate): Perio
 }
 
 /** Sums `days` by day, month or year, whichever fits `period` on a phone's width. */
-export function buildTimeBuckets(
-  days: DatedAmounts[],
-  period: Period,
-  today: PlainDate,
-  formatter: Formatter,
+export function buildTimeBuckets<Key extends string>(
+  days: ({ date: PlainDate } & Record<NoInfer<Key>, number>)[],
+  amountKeys: Key[],
+  { period, today, formatter }: BucketOptions,
 ): BarGroup[] {
   const dates = days.map((day) => day.date);
   const { startDate, endDate } = trimPeriod(period, dates, today);
@@ -77,11 +77,10 @@ export function buildTimeBuckets(
   const daysByStart = groupBy(days, (day) => unit.getStart(day.date));
   const groups: BarGroup[] = [];
   for (let start = unit.getStart(startDate); start <= endDate; start = unit.getNextStart(start)) {
-    const amountsByDay = daysByStart[start]?.map((day) => day.amountsMinor) ?? [];
     groups.push({
       axisLabel: unit.formatAxisLabel(start, formatter, groups.length),
       label: unit.formatLabel(start, formatter),
-      amountsMinor: unzip(amountsByDay).map((amounts) => sum(amounts)),
+      amountsMinor: amountKeys.map((key) => sumBy(daysByStart[start] ?? [], (day) => day[key])),
     });
   }
   return groups;

@@ -1,0 +1,84 @@
+import {
+  confirmDialog,
+  fillField,
+  getText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { dragTreeRow, openSetting, selectCurrency, startTransaction } from '../support/finance';
+import { expect, test } from '../support/fixtures';
+
+test('finance of a new account', async ({ page, openApp }) => {
+  await openApp();
+  await openTab(page, 'Finance');
+  await expect(getText(page, 'Nothing in this period yet')).toBeVisible();
+  await captureScreen(page, 'finance-empty');
+  await startTransaction(page, 'Expense', '12.345');
+  await selectCurrency(page, /^Currency:/, 'UAH');
+  await fillField(page, 'Rate', '0');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'finance-editor-invalid');
+  await fillField(page, 'Amount', '999999999999');
+  await fillField(page, 'Rate', '');
+  await fillField(page, 'Taken from the account', '123456789012');
+  await fillField(page, 'Note', 'A very long note that describes this expense in sixty letters');
+  await pressButton(page, 'Save');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await captureScreen(page, 'finance-long-content');
+  await pressButton(page, 'Reports');
+  await pressButton(page, 'By category');
+  await captureScreen(page, 'report-empty');
+  await pressButton(page, 'Expense');
+  await captureScreen(page, 'report-long-content');
+  await selectCurrency(page, /^Currency:/, 'KZT');
+  await captureScreen(page, 'report-unconverted');
+  await pressButton(page, 'Enter a rate');
+  await pressButton(page, /^KZT per USD/);
+  await captureScreen(page, 'rates-editor');
+});
+
+test('finance of the demo business', async ({ page, openDemoApp }) => {
+  await openDemoApp();
+  await openTab(page, 'Finance');
+  await expect(getText(page, /^Net$/)).toBeVisible();
+  await captureScreen(page, 'finance-list');
+  await pressButton(page, /^Jan 8:/);
+  await captureScreen(page, 'finance-chart-value');
+  await pressButton(page, 'Search');
+  await fillField(page, 'Name, note, category or amount', 'towels');
+  await captureScreen(page, 'finance-search');
+  await pressButton(page, /^Salon Supply Co.*Hair dye/);
+  await fillField(page, 'Line 2 amount', '15');
+  await captureScreen(page, 'finance-editor-split');
+  await pressButton(page, 'Transfer');
+  await selectOption(page, 'To', 'Travel card');
+  await fillField(page, 'Amount received', '75');
+  await captureScreen(page, 'finance-editor-transfer');
+  await pressButton(page, 'Close');
+  await confirmDialog(page, 'Discard');
+  await startTransaction(page, 'Expense', '24');
+  await captureScreen(page, 'finance-editor');
+  await pressButton(page, /^Category:/);
+  await captureScreen(page, 'finance-category-picker');
+  await page.getByRole('radio', { name: 'Towels' }).click();
+  await pressButton(page, 'Save');
+
+  await openSetting(page, 'Accounts and currency');
+  await captureScreen(page, 'accounts-list');
+  await pressButton(page, /^Travel card/);
+  await captureScreen(page, 'accounts-editor');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Exchange rates');
+  await captureScreen(page, 'rates-list');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openSetting(page, 'Categories, projects, places');
+  await captureScreen(page, 'trees-list');
+  await dragTreeRow(page, 'Training', { x: 32, y: -150 });
+  await captureScreen(page, 'trees-drag');
+  await page.mouse.up();
+  await pressButton(page, 'Hair dye');
+  await captureScreen(page, 'trees-menu');
+});

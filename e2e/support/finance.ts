@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, openTab, pressButton, saveEditor } from './app';
+
+export async function startTransaction(page: Page, type: string, amount: string) {
+  await openTab(page, 'Finance');
+  await pressButton(page, 'New transaction');
+  await pressButton(page, type);
+  await fillField(page, 'Amount', amount);
+}
+
+export async function selectCurrency(page: Page, buttonName: RegExp, currency: string) {
+  await pressButton(page, buttonName);
+  await fillField(page, 'Search', currency);
+  await page.getByRole('radio', { name: currency, exact: true }).click();
+}
+
+export async function openSetting(page: Page, title: string) {
+  await openTab(page, 'More');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
+export async function addAccount(page: Page, name: string, currency: string) {
+  await openSetting(page, 'Accounts and currency');
+  await pressButton(page, 'New account');
+  await fillField(page, 'Name', name);
+  await selectCurrency(page, /^Currency:/, currency);
+  await saveEditor(page);
+  await pressButton(page, 'Back');
+}
+
+export async function openReport(page: Page, title: string) {
+  await openSetting(page, 'Reports');
+  await pressButton(page, title);
+}
+
+/** Moves a tree row's handle by `x` and `y` pixels, and keeps holding it. */
+export async function dragTreeRow(page: Page, name: string, { x = 0, y = 0 }) {
+  const handle = page.getByTestId(`drag-handle-${name}`);
+  await handle.hover({ position: { x: 4, y: 20 } });
+  const bounds = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(bounds.x + 4 + x, bounds.y + 20 + y, { steps: 20 });
+}
