@@ -16,6 +16,8 @@ const ES_MODULE_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/'],
+  // The preset's pattern omits .mjs, which the d3 packages use.
+  transform: { '\\.m?[jt]sx?$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
 
@@ -27,7 +29,6 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{benchmarks,constants,dev,lib}/**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': expoPreset.transform['\\.[jt]sx?$'] },
     },
     {
       ...sharedConfig,
