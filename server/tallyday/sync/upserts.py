@@ -14,6 +14,7 @@ from tallyday.sync.registry import TABLES_BY_MODEL
 from tallyday.sync.schemas import RejectedOp
 from tallyday.sync.synced_table import Row, SyncedTable
 from tallyday.sync.writer import UserWriter
+from tallyday.telegram.links import clear_reassigned_booking_links
 
 
 class TableBatch:
@@ -63,9 +64,12 @@ def apply_upserts(writer: UserWriter, upserts: list[Upsert]) -> list[RejectedOp]
         except OpRejectedError as error:
             rejections.append(error.build_rejection(upsert.op))
 
+    appointments = batches.get(TABLES_BY_MODEL[Appointment])
+    if appointments:
+        clear_reassigned_booking_links(appointments.stored_rows, appointments.changed_rows)
     for table, batch in batches.items():
         writer.store_rows(table.model, batch.changed_rows.values())
-    if appointments := batches.get(TABLES_BY_MODEL[Appointment]):
+    if appointments:
         handle_pushed_appointments(
             writer, appointments.stored_rows, appointments.changed_rows.values()
         )

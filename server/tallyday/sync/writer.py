@@ -3,9 +3,21 @@
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, func, literal, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB, insert
 
 from tallyday.clock import get_current_time
@@ -22,6 +34,30 @@ Model = type[SyncedModel]
 def match_any_id(row_ids: Collection[UUID]) -> ColumnElement[bool]:
     """Bind `row_ids` as one array, so the statement's text is the same for any count."""
     return any_(literal(list(row_ids), ARRAY(Uuid)))
+
+
+@cache
+def build_load_statement(model: Model) -> Executable:
+    table = TABLES_BY_MODEL[model].sql_table
+    row_ids = bindparam("row_ids", type_=ARRAY(Uuid))
+    return select(table).where(table.c.user_id == bindparam("user_id"), table.c.id == any_(row_ids))
+
+
+@cache
+def build_upsert_statement(model: Model) -> Executable:
+    table = TABLES_BY_MODEL[model].sql_table
+    recordset = (
+        func.jsonb_to_recordset(bindparam("records", type_=JSONB))
+        .table_valued(*table.columns)
+        .render_derived(with_types=True)
+    )
+    statement = insert(table).from_select(table.columns.keys(), select(recordset))
+    new_values = {
+        column.name: statement.excluded[column.name]
+        for column in table.columns
+        if not column.primary_key
+    }
+    return statement.on_conflict_do_update(table.primary_key, set_=new_values)
 
 
 class UserWriter:
@@ -69,10 +105,9 @@ class UserWriter:
         db.session.execute(insert(Tombstone), tombstones)
 
     def load_rows(self, model: Model, row_ids: Collection[UUID]) -> dict[UUID, Row]:
-        statement = select(model.__table__).where(
-            model.user_id == self.user.id, model.id == match_any_id(row_ids)
-        )
-        return {row["id"]: dict(row) for row in db.session.execute(statement).mappings()}
+        parameters = {"user_id": self.user.id, "row_ids": list(row_ids)}
+        result = db.session.execute(build_load_statement(model), parameters)
+        return {row.id: row._asdict() for row in result}
 
     def find_deleted_ids(self, model: Model, row_ids: Collection[UUID]) -> set[UUID]:
         statement = select(Tombstone.row_id).where(
@@ -89,19 +124,7 @@ class UserWriter:
         records = [
             {**row, "user_id": self.user.id, "revision": self._allocate_revision()} for row in rows
         ]
-        table = TABLES_BY_MODEL[model].sql_table
-        recordset = (
-            func.jsonb_to_recordset(literal(records, JSONB))
-            .table_valued(*table.columns)
-            .render_derived(with_types=True)
-        )
-        statement = insert(table).from_select(table.columns.keys(), select(recordset))
-        new_values = {
-            column.name: statement.excluded[column.name]
-            for column in table.columns
-            if not column.primary_key
-        }
-        db.session.execute(statement.on_conflict_do_update(table.primary_key, set_=new_values))
+        db.session.execute(build_upsert_statement(model), {"records": records})
 
     def _allocate_revision(self) -> int:
         self.user.revision += 1

@@ -65,3 +65,12 @@ def move_booking_link_to_client(writer: UserWriter, appointment_id: UUID) -> Non
     client = get_stored_client(writer, appointment["client_id"])
     writer.update_row(Client, client["id"], {"telegram_chat_id": chat_id})
     writer.update_row(Appointment, appointment_id, UNLINKED)
+
+
+def clear_reassigned_booking_links(
+    stored_rows: dict[UUID, Row], pushed_rows: dict[UUID, Row]
+) -> None:
+    """Edit `pushed_rows`, so that a booking's chat gets no messages meant for another client."""
+    for row_id, row in pushed_rows.items():
+        if row_id in stored_rows and stored_rows[row_id]["client_id"] != row["client_id"]:
+            row.update(UNLINKED)
