@@ -4,7 +4,6 @@ const path = require('node:path');
 const rootConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
-config.cacheVersion = rootConfig.cacheVersion;
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.sourceExts = rootConfig.resolver.sourceExts;
 config.resolver.blockList = rootConfig.resolver.blockList;
