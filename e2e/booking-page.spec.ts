@@ -128,7 +128,6 @@ test('the first load transfers under 60 KB', async ({ page }) => {
       .filter((entry) => entry instanceof PerformanceResourceTiming);
     return entries.reduce((sum, entry) => sum + entry.transferSize, 0);
   });
-  console.log(transferredBytes);
 
   expect(transferredBytes).toBeLessThan(60_000);
 });

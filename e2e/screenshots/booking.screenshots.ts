@@ -58,6 +58,7 @@ test('the public booking pages', async ({ page, request, createAccount }) => {
 test('booking settings and requests', async ({ page, openDemoApp }) => {
   await openDemoApp();
   await pressButton(page, '1 booking request');
+  await expect(getText(page, 'Approve')).toBeVisible();
   await captureScreen(page, 'booking-requests');
   await pressButton(page, /^Today · /);
   await captureScreen(page, 'booking-request-detail');
@@ -65,6 +66,7 @@ test('booking settings and requests', async ({ page, openDemoApp }) => {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete as spam');
   await confirmDialog(page, 'Delete');
+  await expect(getText(page, 'No requests waiting')).toBeVisible();
   await captureScreen(page, 'booking-requests-empty');
   await pressButton(page, 'Back');
   await openTab(page, 'More');

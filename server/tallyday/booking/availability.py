@@ -5,8 +5,6 @@ from datetime import UTC, datetime, timedelta
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from tallyday.booking.business import Business, check_booking_enabled, load_business_by_slug
 from tallyday.booking.busy_times import list_busy_intervals
 from tallyday.booking.offered_services import select_services
@@ -16,16 +14,9 @@ from tallyday.booking.working_hours import list_working_intervals
 from tallyday.clock import format_instant, get_current_time
 from tallyday.errors import ApiError
 from tallyday.extensions import db
-from tallyday.models.schedules import ScheduleOverride
 from tallyday.models.services import Service
 from tallyday.sync.document_limit import DocumentQuota
 from tallyday.sync.rows.appointments import MAX_APPOINTMENT_DURATION
-
-OVERRIDES_STATEMENT = select(ScheduleOverride).where(
-    ScheduleOverride.user_id == bindparam("user_id"),
-    ScheduleOverride.schedule_id == bindparam("schedule_id"),
-    ScheduleOverride.end_date >= bindparam("start_date"),
-)
 
 
 class SlotUnavailableError(ApiError):
@@ -53,12 +44,12 @@ def list_bookable_intervals(business: Business, dates: DateRange) -> list[Interv
         return []
     start_date = max(dates.start_date, business.today)
     end_date = min(dates.end_date, business.last_bookable_date)
-    parameters = {"user_id": schedule.user_id, "schedule_id": schedule.id, "start_date": start_date}
-    overrides = db.session.scalars(OVERRIDES_STATEMENT, parameters).all()
     intervals = []
     for offset in range((end_date - start_date).days + 1):
         day = start_date + timedelta(days=offset)
-        intervals += list_working_intervals(day, time_zone, schedule.weekly_hours, overrides)
+        intervals += list_working_intervals(
+            day, time_zone, schedule.weekly_hours, business.overrides
+        )
     return intervals
 
 
@@ -91,6 +82,8 @@ def check_slot(
 
 
 def list_page_slots(slug: str, query: SlotsQuery) -> SlotsResponse:
+    # These reads need no transaction, whose rollback would discard psycopg's prepared statements.
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     business = load_business_by_slug(slug)
     check_booking_enabled(business)
     duration = sum_durations(select_services(business, query.service_id))

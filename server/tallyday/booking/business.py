@@ -6,16 +6,21 @@ from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Executable, and_, bindparam, select
 
 from tallyday.booking.schemas import SLUG_PATTERN
 from tallyday.clock import get_current_time
 from tallyday.errors import ApiError
 from tallyday.extensions import db
 from tallyday.models.booking import BookingSettings
-from tallyday.models.schedules import WorkSchedule
+from tallyday.models.schedules import ScheduleOverride, WorkSchedule
 from tallyday.models.users import Profile, User
 from tallyday.sync.rows.booking import OpenStatus
+
+
+class UnknownBusinessError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(404, "not_found", "slug matches no booking page")
 
 
 @dataclass(frozen=True)
@@ -25,6 +30,8 @@ class Business:
     settings: BookingSettings
     # None when the offered schedule is archived or deleted.
     schedule: WorkSchedule | None
+    # The schedule's overrides that have not ended.
+    overrides: list[ScheduleOverride]
 
     @property
     def time_zone(self) -> ZoneInfo:
@@ -48,7 +55,7 @@ class Business:
 
 
 BUSINESS_STATEMENT = (
-    select(User, Profile, BookingSettings, WorkSchedule)
+    select(User, Profile, BookingSettings, WorkSchedule, ScheduleOverride)
     .join_from(User, Profile)
     .join_from(User, BookingSettings)
     .outerjoin(
@@ -59,23 +66,39 @@ BUSINESS_STATEMENT = (
             ~WorkSchedule.archived,
         ),
     )
+    .outerjoin(
+        ScheduleOverride,
+        and_(
+            ScheduleOverride.user_id == User.id,
+            ScheduleOverride.schedule_id == WorkSchedule.id,
+            ScheduleOverride.end_date >= bindparam("earliest_date"),
+        ),
+    )
     # A load under the user's lock must replace what the session read before it.
     .execution_options(populate_existing=True)
 )
 BUSINESS_BY_SLUG_STATEMENT = BUSINESS_STATEMENT.where(User.booking_slug == bindparam("slug"))
 
 
+def query_business(statement: Executable, **parameters: str) -> Business:
+    # No time zone is more than one date behind UTC.
+    earliest_date = get_current_time().date() - timedelta(days=1)
+    rows = db.session.execute(statement, {**parameters, "earliest_date": earliest_date}).all()
+    if not rows:
+        raise UnknownBusinessError
+    overrides = [row.ScheduleOverride for row in rows if row.ScheduleOverride is not None]
+    row = rows[0]
+    return Business(row.User, row.Profile, row.BookingSettings, row.WorkSchedule, overrides)
+
+
 def load_business(user_id: UUID) -> Business:
-    return Business(*db.session.execute(BUSINESS_STATEMENT.where(User.id == user_id)).one())
+    return query_business(BUSINESS_STATEMENT.where(User.id == user_id))
 
 
 def load_business_by_slug(slug: str) -> Business:
-    slug = slug.lower()
-    if re.fullmatch(SLUG_PATTERN, slug):
-        row = db.session.execute(BUSINESS_BY_SLUG_STATEMENT, {"slug": slug}).one_or_none()
-        if row is not None:
-            return Business(*row)
-    raise ApiError(404, "not_found", "slug matches no booking page")
+    if not re.fullmatch(SLUG_PATTERN, slug.lower()):
+        raise UnknownBusinessError
+    return query_business(BUSINESS_BY_SLUG_STATEMENT, slug=slug.lower())
 
 
 def check_booking_enabled(business: Business) -> None:

@@ -41,8 +41,11 @@ def find_email(writer: UserWriter, appointment: Row) -> str | None:
 def announce_outcome(writer: UserWriter, previous: Row, appointment: Row) -> None:
     message = MESSAGES_BY_TRANSITION.get((previous["status"], appointment["status"]))
     is_upcoming = appointment["start_at"] > get_current_time()
-    if message is None or previous["source"] != "online" or not is_upcoming:
-        return
+    if message and previous["source"] == "online" and is_upcoming:
+        enqueue_outcome(writer, appointment, message)
+
+
+def enqueue_outcome(writer: UserWriter, appointment: Row, message: tuple[str, str]) -> None:
     subject, template = message
     profile = load_business(writer.user.id).profile
     body = template.format(

@@ -11,6 +11,7 @@ from tallyday.booking.outcomes import announce_outcome
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.models.appointments import Appointment
+from tallyday.models.booking import BookingRequest
 from tallyday.notifications.service import notify_owner
 from tallyday.sync.rows.appointments import MAX_APPOINTMENT_DURATION
 from tallyday.sync.synced_table import Row
@@ -34,6 +35,11 @@ def handle_pushed_appointments(
     ]
     if placed_rows:
         report_collisions(writer, placed_rows)
+
+
+def delete_booking_requests(writer: UserWriter, appointment_ids: Collection[UUID]) -> None:
+    """Delete the visitor's phone and email together with the appointment."""
+    writer.delete_rows(BookingRequest, writer.load_rows(BookingRequest, appointment_ids).keys())
 
 
 def takes_new_slot(previous: Row | None, row: Row) -> bool:

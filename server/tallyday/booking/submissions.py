@@ -18,6 +18,7 @@ from tallyday.booking.business import (
 )
 from tallyday.booking.links import get_self_service_url
 from tallyday.booking.offered_services import select_services
+from tallyday.booking.outcomes import CONFIRMED, enqueue_outcome
 from tallyday.booking.schemas import BookingResponse, BookingSubmission
 from tallyday.booking.visitors import find_client_id, parse_phone
 from tallyday.clock import get_current_time
@@ -61,9 +62,7 @@ def create_request(writer: UserWriter, submission: BookingSubmission) -> Row:
         client = {"name": submission.name, "phones": [phone], "email": submission.email}
         writer.insert_row(Client, {**client, "id": client_id})
     appointment = writer.insert_row(Appointment, {**values, "client_id": client_id})
-    is_accepted = business.settings.auto_accept
-    notify_owner(writer, "booking_accepted" if is_accepted else "booking_requested", appointment)
-    request = {
+    request_values = {
         "id": appointment["id"],
         "request_id": submission.request_id,
         "phone": phone,
@@ -71,7 +70,14 @@ def create_request(writer: UserWriter, submission: BookingSubmission) -> Row:
         "initial_status": appointment["status"],
         "created_client_id": None if existing_client_id else client_id,
     }
-    return writer.insert_row(BookingRequest, request)
+    request = writer.insert_row(BookingRequest, request_values)
+
+    if business.settings.auto_accept:
+        notify_owner(writer, "booking_accepted", appointment)
+        enqueue_outcome(writer, appointment, CONFIRMED)
+    else:
+        notify_owner(writer, "booking_requested", appointment)
+    return request
 
 
 def build_appointment(business: Business, submission: BookingSubmission) -> Row:

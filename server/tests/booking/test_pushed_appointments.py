@@ -39,6 +39,14 @@ def test_deleted_request_sends_no_message(page):
     assert page.owner.pull_rows("messages") == []
 
 
+def test_contact_details_are_deleted_with_appointment(page):
+    page.book_slot(email="ana@example.com")
+
+    page.owner.push_ops(build_delete("appointments", page.get_appointment()))
+
+    assert page.owner.pull_rows("booking_requests") == []
+
+
 def test_offline_booking_over_online_one_notifies_owner_once(page):
     page.book_slot("10:15")
 

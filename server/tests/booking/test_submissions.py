@@ -20,6 +20,15 @@ def test_auto_accept_creates_booked_appointment(page):
     assert page.list_notification_kinds() == ["booking_accepted"]
 
 
+def test_auto_accept_emails_confirmation_with_link(page):
+    page.update_settings(auto_accept=True)
+
+    path = page.book_slot(email="ana@example.com")
+
+    [message] = page.owner.pull_rows("messages")
+    assert message["body"].endswith(path)
+
+
 def test_price_and_duration_come_from_stored_services(page):
     color = page.add_row("services", build_service(duration_min=90, price_minor=8000))
 
