@@ -4,8 +4,10 @@ from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
+from tallyday.booking.pushed_appointments import delete_booking_requests
 from tallyday.clock import format_instant, get_current_time
 from tallyday.errors import ApiError
+from tallyday.models.appointments import Appointment
 from tallyday.models.attachments import Attachment
 from tallyday.models.clients import Client
 from tallyday.sync.attachment_deletion import delete_orphaned_attachments
@@ -40,6 +42,8 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
     with open_user_writer(user_id) as writer:
         for model, row_ids in deleted_ids.items():
             writer.delete_rows(model, row_ids)
+        if Appointment in deleted_ids:
+            delete_booking_requests(writer, deleted_ids[Appointment])
         rejections += apply_upserts(writer, upserts)
         if deleted_client_ids:
             delete_or_archive_clients(writer, deleted_client_ids)
