@@ -10,6 +10,7 @@ import {
   selectOption,
 } from './support/app';
 import { createClient, pickClient } from './support/clients';
+import { openReport } from './support/finance';
 import { expect, test } from './support/fixtures';
 import { addLine, createProduct, getFigure, openCatalog, recordPurchase } from './support/stock';
 
@@ -48,44 +49,69 @@ test('a sale beyond the counted stock warns and is saved', async ({ page, openAp
   await expect(getFigure(page, '−1 piece in stock')).toBeVisible();
 });
 
-test('a sale on credit is owed until it is settled', async ({ page, openApp }) => {
-  await openApp();
-  await createClient(page, 'Ana');
-  await createProduct(page, SHAMPOO);
-  await pressButton(page, 'New sale');
-  await pickClient(page, 'Ana');
-  await addLine(page, 'Shampoo');
-  await pressButton(page, 'Pay later');
-  await saveEditor(page);
-  await openTab(page, 'Clients');
-  await page.getByRole('checkbox', { name: 'Owes 1' }).click();
-  await pressButton(page, /^Ana.*\$20\.00, Owes/);
+test.describe('a 20.00 sale to a client', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp();
+    await createClient(page, 'Ana');
+    await createProduct(page, SHAMPOO);
+    await openCatalog(page, 'Sales & purchases');
+    await pressButton(page, 'New sale');
+    await pickClient(page, 'Ana');
+    await addLine(page, 'Shampoo');
+  });
 
-  await pressButton(page, 'Settle');
-  await saveEditor(page);
+  test('is 20.00 of income when it is paid later through Settle', async ({ page }) => {
+    await pressButton(page, 'Pay later');
+    await saveEditor(page);
+    await openTab(page, 'Clients');
+    await page.getByRole('checkbox', { name: 'Owes 1' }).click();
+    await pressButton(page, /^Ana.*\$20\.00, Owes/);
 
-  await expect(getFigure(page, 'Balance · all settled: $0.00')).toBeVisible();
-});
+    await pressButton(page, 'Settle');
+    await saveEditor(page);
 
-test('the payment of an edited and deleted sale can stay as credit', async ({ page, openApp }) => {
-  await openApp();
-  await createClient(page, 'Ana');
-  await createProduct(page, SHAMPOO);
-  await openCatalog(page, 'Sales & purchases');
-  await pressButton(page, 'New sale');
-  await pickClient(page, 'Ana');
-  await addLine(page, 'Shampoo');
-  await saveEditor(page);
-  await pressButton(page, /^Ana/);
-  await pressButton(page, 'Edit sale');
-  await fillField(page, 'Quantity', '2');
-  await saveEditor(page);
+    await expect(getFigure(page, 'Balance · all settled: $0.00')).toBeVisible();
+    await pressButton(page, 'Back');
+    await openReport(page, 'By category');
+    await expect(getButton(page, 'Product sales, $20.00, 100.0%')).toBeVisible();
+  });
 
-  await pressButton(page, 'Delete');
-  await confirmDialog(page, 'Keep payment as credit');
+  test('leaves its edited payment as credit when it is deleted', async ({ page }) => {
+    await saveEditor(page);
+    await pressButton(page, /^Ana/);
+    await pressButton(page, 'Edit sale');
+    await fillField(page, 'Quantity', '2');
+    await saveEditor(page);
 
-  await openTab(page, 'Clients');
-  await expect(getButton(page, /^Ana.*\$40\.00, Credit/)).toBeVisible();
+    await pressButton(page, 'Delete');
+    await confirmDialog(page, 'Keep payment as credit');
+
+    await openTab(page, 'Clients');
+    await expect(getButton(page, /^Ana.*\$40\.00, Credit/)).toBeVisible();
+  });
+
+  test('acceptance 11: an archived client leaves the picker and stays in reports', async ({
+    page,
+  }) => {
+    await saveEditor(page);
+    await openTab(page, 'Clients');
+    await pressButton(page, /^Ana/);
+
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Archive');
+
+    await pressButton(page, 'Back');
+    await openTab(page, 'Catalog');
+    await pressButton(page, 'New sale');
+    await pressButton(page, /^Client:/);
+    await page.getByRole('dialog').getByRole('textbox').fill('Ana');
+    await expect(getText(page, 'No results for “Ana”')).toBeVisible();
+    await pressButton(page, 'Dismiss');
+    await pressButton(page, 'Close');
+    await openReport(page, 'Client settlements');
+    await pressButton(page, /^Ana/);
+    await expect(getButton(page, /^Sale, Today · Shampoo, \$20\.00/)).toBeVisible();
+  });
 });
 
 test('part of a debt is settled into an account in euros', async ({ page, openDemoApp }) => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TransactionLabels } from '@/components/finance/transaction-labels';
+import { Row } from '@/components/ui/stack';
 import { useAccounts } from '@/hooks/finance/use-accounts';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -15,7 +16,6 @@ import {
 import { transactions } from '@/lib/db/schema/finance';
 
 import { AmountLine } from './amount-line';
-import { PaymentLabelsButton } from './payment-labels-button';
 
 interface PaymentLinesProps {
   link: PaymentLink;
@@ -62,8 +62,11 @@ export function PaymentLines(props: PaymentLinesProps): ReactElement | null {
           amount={formatMoney(-unpaidMinor, currency)}
         />
       )}
-      <TransactionLabels transaction={linkedRows.find((row) => !isTip(row))} />
-      {mainTransaction && <PaymentLabelsButton transaction={mainTransaction} />}
+      {mainTransaction && (
+        <Row>
+          <TransactionLabels transaction={mainTransaction} />
+        </Row>
+      )}
     </>
   );
 }

@@ -3,10 +3,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteTransactionButton } from '@/components/finance/editor/delete-transaction-button';
+import { TransactionLabels } from '@/components/finance/transaction-labels';
 import { Card } from '@/components/ui/card';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Row } from '@/components/ui/stack';
 import { FormTextField } from '@/components/ui/text-field';
 import {
   type SettlementEditorOptions,
@@ -21,7 +23,6 @@ import { AmountAndAccountFields } from './amount-and-account-fields';
 import { BalanceAmount } from './balance-amount';
 import { BalanceOutcome } from './balance-outcome';
 import { DateAndCurrencyFields } from './date-and-currency-fields';
-import { PaymentLabelsButton } from './payment-labels-button';
 
 const DIRECTIONS = ['payment', 'refund'] as const;
 
@@ -74,7 +75,11 @@ export function SettlementEditor({
         <Card>
           <DateAndCurrencyFields currencyLabel={t('balances.settle.currency')} />
           <FormTextField control={control} name="note" label={t('common.note')} />
-          {options.savedSettlement && <PaymentLabelsButton transaction={options.savedSettlement} />}
+          {options.savedSettlement && (
+            <Row>
+              <TransactionLabels transaction={options.savedSettlement} />
+            </Row>
+          )}
         </Card>
       </Section>
       {options.savedSettlement && (

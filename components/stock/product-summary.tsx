@@ -15,6 +15,7 @@ import { formatUnit } from '@/lib/stock/quantity';
 import { MOVEMENT_ICONS, PRODUCT_ICONS } from './stock-icons';
 
 const ICON_TILE_SIZE = 56;
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 function ProductActions({ productId }: { productId: string }): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +52,9 @@ export function ProductSummary({ product }: { product: Product }): ReactElement 
       <Row gap="md">
         <IconTile icon={PRODUCT_ICONS[product.icon]} size={ICON_TILE_SIZE} />
         <Column fill>
-          <Text variant="screenTitle">{product.name}</Text>
+          <Text variant={product.name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'screenTitle'}>
+            {product.name}
+          </Text>
           <Text color="secondaryText">
             {product.sale_price_minor > 0
               ? t('stock.products.pricePerUnit', { price, unit: formatUnit(product.unit, 1) })

@@ -7,6 +7,14 @@ import { createStyles, useTheme } from '@/hooks/use-theme';
 /** Labels up to this length get equal widths; a longer one gets a proportionally wider segment. */
 const EQUAL_WIDTH_LABEL_LENGTH = 10;
 
+/** Paper sets each corner in an inline style, so each is overridden in an inline style. */
+const SEGMENT_CORNERS = {
+  borderTopLeftRadius: RADIUS.control,
+  borderTopRightRadius: RADIUS.control,
+  borderBottomLeftRadius: RADIUS.control,
+  borderBottomRightRadius: RADIUS.control,
+};
+
 interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
   value: Value;
@@ -34,6 +42,7 @@ export function SegmentedControl<Value extends string>({
         labelStyle: styles.label,
         style: [
           styles.segment,
+          SEGMENT_CORNERS,
           option.value === value && styles.selectedSegment,
           { flex: Math.max(option.label.length, EQUAL_WIDTH_LABEL_LENGTH) },
         ],
@@ -49,15 +58,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
-  // Paper sets each corner of the outer segments, so each must be overridden.
   segment: {
     minWidth: 0,
     overflow: 'hidden',
     borderWidth: 0,
-    borderTopLeftRadius: RADIUS.control,
-    borderTopRightRadius: RADIUS.control,
-    borderBottomLeftRadius: RADIUS.control,
-    borderBottomRightRadius: RADIUS.control,
   },
   selectedSegment: { backgroundColor: colors.primary },
   label: { ...TYPOGRAPHY.control, maxWidth: 400, marginHorizontal: -SPACING.md },

@@ -1,4 +1,12 @@
-import { confirmDialog, fillField, openTab, pressButton, selectOption } from '../support/app';
+import {
+  confirmDialog,
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { pickClient } from '../support/clients';
 import { test } from '../support/fixtures';
@@ -34,6 +42,7 @@ test('goods and sales of the demo business', async ({ page, openDemoApp }) => {
   await captureScreen(page, 'stock-product-editor');
   await pressButton(page, 'Close');
   await pressButton(page, /^Beard balm/);
+  await getText(page, 'Average cost').waitFor();
   await captureScreen(page, 'stock-product');
   await pressButton(page, 'Adjust');
   await captureScreen(page, 'stock-adjustment');
@@ -42,6 +51,7 @@ test('goods and sales of the demo business', async ({ page, openDemoApp }) => {
   await openCatalog(page, 'Sales & purchases');
   await captureScreen(page, 'stock-documents');
   await pressButton(page, /^Mia Rossi.*Daily shampoo, Silk/);
+  await getText(page, /^Paid ·/).waitFor();
   await captureScreen(page, 'stock-sale');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'stock-sale-delete');
@@ -59,12 +69,15 @@ test('checkout and balances of the demo business', async ({ page, openDemoApp })
   await openDemoApp();
   await pressButton(page, /Nora Whitfield/);
   await pressButton(page, 'Complete');
+  await getButton(page, 'Account: Cash').waitFor();
   await captureScreen(page, 'balances-checkout');
   await pressButton(page, 'Dismiss');
   await pressButton(page, 'No-show');
   await pressButton(page, 'Charge a fee');
+  await getButton(page, 'Pay later').waitFor();
   await captureScreen(page, 'balances-fee');
   await pressButton(page, /^Charge \$/);
+  await getText(page, 'Charged to the balance').waitFor();
   await captureScreen(page, 'balances-fee-charged');
   await pressButton(page, 'Back');
   await pressButton(page, /Farah Nasser/);
@@ -73,15 +86,18 @@ test('checkout and balances of the demo business', async ({ page, openDemoApp })
   await page.getByRole('checkbox', { name: 'Tip' }).click();
   await captureScreen(page, 'balances-checkout-tip');
   await pressButton(page, /^Complete and record/);
+  await getText(page, 'Tip · Cash').waitFor();
   await captureScreen(page, 'balances-completed');
-  await pressButton(page, 'Undo');
   await pressButton(page, 'Back');
   await openTab(page, 'Clients');
+  await getButton(page, /^Ben Okafor.*Owes/).waitFor();
   await captureScreen(page, 'balances-client-list');
   await pressButton(page, /^Farah Nasser/);
   await page.getByRole('tab', { name: 'Sales' }).click();
+  await getButton(page, /^Argan oil, 50 ml, Yesterday/).waitFor();
   await captureScreen(page, 'balances-client-sales');
   await pressButton(page, 'Statement');
+  await getText(page, 'Charges and payments').waitFor();
   await captureScreen(page, 'balances-statement');
   await pressButton(page, 'Settle');
   await selectOption(page, 'Account', 'Travel card');
