@@ -33,20 +33,20 @@ export function MoreScreen(): ReactElement {
           <RowGroup>
             <SchedulesSettingsRow />
             <BookingSettingsRow />
+            <ReminderSettingsRow />
             <AccountsSettingsRow />
             <TreesSettingsRow />
             <ReportsSettingsRow />
-            <ReminderSettingsRow />
           </RowGroup>
         </Section>
         <Section title={t('settings.appSection')}>
           <RowGroup>
             <PersonalCalendarsSettingsRow />
+            <CallsSettingsRow />
+            <WidgetSettingsRow />
             <ContactSyncSettingsRow />
             <SyncSettingsRow />
             <DriveSettingsRow />
-            <CallsSettingsRow />
-            <WidgetSettingsRow />
             <ThemeRow />
             <ProfileRow />
           </RowGroup>

@@ -1,4 +1,4 @@
-import { partition, pick, uniq, upperFirst } from 'es-toolkit';
+import { intersection, partition, pick, union, uniq, upperFirst } from 'es-toolkit';
 
 import type { CsvCell } from './csv';
 import { buildCell, type ExportRow, findName } from './export-cells';
@@ -6,6 +6,15 @@ import type { ExportContext } from './export-context';
 
 /** Each nested row repeats these columns of its parent, so that its sheet can be read alone. */
 const INHERITED_COLUMNS = ['name', 'date', 'start_at', 'kind', 'type', 'currency'];
+const LEADING_NESTED_COLUMNS = [
+  'name',
+  'date',
+  'start_at',
+  'weekday',
+  'start',
+  'product_id',
+  'category_id',
+];
 const TECHNICAL_COLUMN_PATTERN = /^(id|.+_id|archived|created_at|updated_at)$/;
 
 export interface Sheet {
@@ -65,6 +74,12 @@ function listNestedRows(parentRows: ExportRow[], column: string): ExportRow[] {
   });
 }
 
+/** PostgreSQL orders the keys of stored JSON by length, which would put `end` before `start`. */
+function listNestedColumns(rows: ExportRow[]): string[] {
+  const columns = uniq(rows.flatMap(Object.keys));
+  return union(intersection(LEADING_NESTED_COLUMNS, columns), columns);
+}
+
 /** Returns the sheet of `rows`, and one more for each column that holds a list of objects. */
 export function buildSheets(
   name: string,
@@ -78,12 +93,7 @@ export function buildSheets(
   const sheetColumns = listSheetColumns(flatColumns, rows, context);
   const nestedSheets = nestedColumns.flatMap((column) => {
     const nestedRows = listNestedRows(rows, column);
-    return buildSheets(
-      `${name}_${column}`,
-      uniq(nestedRows.flatMap(Object.keys)),
-      nestedRows,
-      context,
-    );
+    return buildSheets(`${name}_${column}`, listNestedColumns(nestedRows), nestedRows, context);
   });
   return [{ name, columns: sheetColumns, rows }, ...nestedSheets];
 }
