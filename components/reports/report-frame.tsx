@@ -54,7 +54,9 @@ export function ReportFrame<Report>({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [periodChoice, setPeriodChoice] = useState(props.initialPeriod);
-  const [currency, setCurrency] = useState(useProfile().base_currency);
+  const [chosenCurrency, setChosenCurrency] = useState<string>();
+  const baseCurrency = useProfile().base_currency;
+  const currency = chosenCurrency ?? baseCurrency;
   const period = usePeriod(periodChoice);
   useRateDownload([currency]);
   const query = useLocalQuery({
@@ -84,7 +86,7 @@ export function ReportFrame<Report>({
           icon="cash"
           options={CURRENCY_OPTIONS}
           value={currency}
-          onChange={setCurrency}
+          onChange={setChosenCurrency}
         />
         {filter?.chip}
       </FilterBar>

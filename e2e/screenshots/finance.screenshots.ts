@@ -1,6 +1,7 @@
 import {
   confirmDialog,
   fillField,
+  getButton,
   getText,
   openTab,
   pressButton,
@@ -26,13 +27,16 @@ test('finance of a new account', async ({ page, openApp }) => {
   await fillField(page, 'Note', 'A very long note that describes this expense in sixty letters');
   await pressButton(page, 'Save');
   await page.setViewportSize({ width: 320, height: 640 });
+  await expect(getButton(page, /^A very long note/)).toBeVisible();
   await captureScreen(page, 'finance-long-content');
   await pressButton(page, 'Reports');
   await pressButton(page, 'By category');
+  await expect(getButton(page, 'Export')).toBeVisible();
   await captureScreen(page, 'report-empty');
   await pressButton(page, 'Expense');
   await captureScreen(page, 'report-long-content');
   await selectCurrency(page, /^Currency:/, 'KZT');
+  await expect(getButton(page, 'Enter a rate')).toBeVisible();
   await captureScreen(page, 'report-unconverted');
   await pressButton(page, 'Enter a rate');
   await pressButton(page, /^KZT per USD/);
@@ -48,9 +52,11 @@ test('finance of the demo business', async ({ page, openDemoApp }) => {
   await captureScreen(page, 'finance-chart-value');
   await pressButton(page, 'Search');
   await fillField(page, 'Name, note, category or amount', 'towels');
+  await expect(getButton(page, /^Salon Supply Co.*Hair dye/)).toBeVisible();
   await captureScreen(page, 'finance-search');
   await pressButton(page, /^Salon Supply Co.*Hair dye/);
   await fillField(page, 'Line 2 amount', '15');
+  await expect(getButton(page, 'Category: Towels')).toBeVisible();
   await captureScreen(page, 'finance-editor-split');
   await pressButton(page, 'Transfer');
   await selectOption(page, 'To', 'Travel card');
@@ -59,22 +65,27 @@ test('finance of the demo business', async ({ page, openDemoApp }) => {
   await pressButton(page, 'Close');
   await confirmDialog(page, 'Discard');
   await startTransaction(page, 'Expense', '24');
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'finance-editor');
   await pressButton(page, /^Category:/);
+  await expect(page.getByRole('radio', { name: 'Towels' })).toBeVisible();
   await captureScreen(page, 'finance-category-picker');
   await page.getByRole('radio', { name: 'Towels' }).click();
   await pressButton(page, 'Save');
 
   await openSetting(page, 'Accounts and currency');
+  await expect(getButton(page, /^Travel card/)).toBeVisible();
   await captureScreen(page, 'accounts-list');
   await pressButton(page, /^Travel card/);
   await captureScreen(page, 'accounts-editor');
   await pressButton(page, 'Close');
   await pressButton(page, 'Exchange rates');
+  await expect(getText(page, /^As of/)).toBeVisible();
   await captureScreen(page, 'rates-list');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openSetting(page, 'Categories, projects, places');
+  await expect(getButton(page, 'Training')).toBeVisible();
   await captureScreen(page, 'trees-list');
   await dragTreeRow(page, 'Training', { x: 32, y: -150 });
   await captureScreen(page, 'trees-drag');

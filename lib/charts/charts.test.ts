@@ -14,7 +14,11 @@ function listBuckets(period, ...dates) {
 }
 
 test('a month has one bucket per day up to today', () => {
-  expect(listBuckets(JANUARY, '2027-01-02')).toEqual([['Jan 1'], ['2', 100, 20], ['3']]);
+  expect(listBuckets(JANUARY, '2027-01-02')).toEqual([
+    ['Jan 1', 0, 0],
+    ['2', 100, 20],
+    ['3', 0, 0],
+  ]);
 });
 
 test('a future transaction extends the chart', () => {
@@ -25,18 +29,18 @@ test('a quarter sums its days by month', () => {
   const quarter = { startDate: '2026-10-01', endDate: '2026-12-31' };
 
   expect(listBuckets(quarter, '2026-11-01', '2026-11-30')).toEqual([
-    ['Oct'],
+    ['Oct', 0, 0],
     ['Nov', 200, 40],
-    ['Dec'],
+    ['Dec', 0, 0],
   ]);
 });
 
 test('all time starts at the first transaction', () => {
   expect(listBuckets(ALL_TIME, '2024-05-01')).toEqual([
     ['2024', 100, 20],
-    ['2025'],
-    ['2026'],
-    ['2027'],
+    ['2025', 0, 0],
+    ['2026', 0, 0],
+    ['2027', 0, 0],
   ]);
 });
 

@@ -20,6 +20,7 @@ export function ScopeChip(props: ScopeChipProps): ReactElement {
       {...props}
       title={t('finance.scopeFilter')}
       icon="briefcase-outline"
+      valueText={props.value ? undefined : t('finance.allScopes')}
       options={SCOPES.map((value) => ({ value, label: t(`finance.scopes.${value ?? 'all'}`) }))}
     />
   );
