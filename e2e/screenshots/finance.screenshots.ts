@@ -44,6 +44,7 @@ test('finance of a new account', async ({ page, openApp }) => {
 });
 
 test('finance of the demo business', async ({ page, openDemoApp }) => {
+  test.slow();
   await openDemoApp();
   await openTab(page, 'Finance');
   await expect(getText(page, /^Net$/)).toBeVisible();

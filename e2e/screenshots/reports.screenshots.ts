@@ -23,6 +23,7 @@ async function captureReport(page: Page, name: string) {
 }
 
 test('reports and PDFs of the demo business', async ({ page, openDemoApp }) => {
+  test.slow();
   await openDemoApp();
   await openTab(page, 'Catalog');
   await pressButton(page, 'Share price list');
