@@ -6,7 +6,8 @@ import { phoneContacts } from './phone-contacts';
 const mockContact = { getDetails: jest.fn(), updatePhone: jest.fn(), patch: jest.fn() };
 
 jest.mock('expo-contacts', () => ({
-  ...jest.requireActual('expo-contacts'),
+  ContactField: { BIRTHDAY: 'birthday', DATES: 'dates' },
+  ContactsSortOrder: { GivenName: 'givenName' },
   Contact: Object.assign(
     jest.fn(() => mockContact),
     { getCount: jest.fn(), getAllDetails: jest.fn() },

@@ -1,4 +1,4 @@
-import { getButton, getText, openTab, pressButton } from './support/app';
+import { getButton, openTab, pressButton } from './support/app';
 import { openImportSource } from './support/clients';
 import { expect, test } from './support/fixtures';
 

@@ -11,6 +11,7 @@ test('clients of the demo business', async ({ page, openDemoApp }) => {
   await fillField(page, 'Search name or phone', 'Wanda');
   await captureScreen(page, 'clients-no-results');
   await openClientCard(page, 'Farah Nasser');
+  await expect(getText(page, 'Upcoming')).toBeVisible();
   await captureScreen(page, 'clients-card');
   await pressButton(page, 'Message');
   await page.getByRole('dialog').getByRole('checkbox').first().click();

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES } from '@/constants/theme';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { createStyles } from '@/hooks/use-theme';
 import type { Client } from '@/lib/db/schema/clients';
@@ -59,7 +59,7 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,

@@ -16,11 +16,10 @@ export function ClientStat({ label, value = '–', isFirst }: ClientStatProps): 
   const styles = useStyles();
   return (
     <Column
-      fill
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={!isFirst && styles.divided}
+      style={[styles.stat, !isFirst && styles.divided]}
     >
       <Text variant="section" align="center" tabular>
         {value}
@@ -33,5 +32,7 @@ export function ClientStat({ label, value = '–', isFirst }: ClientStatProps): 
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // A long amount takes width from its neighbors before it wraps.
+  stat: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -2,7 +2,8 @@
 
 from urllib.parse import urlencode
 
-from tallyday.context import get_gateways, get_settings
+from tallyday.booking.links import build_public_url
+from tallyday.context import get_gateways
 from tallyday.errors import ApiError
 from tallyday.gateways.google_oauth import (
     GoogleOAuthError,
@@ -19,6 +20,7 @@ from tallyday.google.schemas import (
     ScopeName,
 )
 
+CALLBACK_PATH = "/google/callback"
 APP_REDIRECT_URL = "tallyday://google-callback"
 SCOPE_URLS: dict[ScopeName, str] = {
     "contacts": "https://www.googleapis.com/auth/contacts",
@@ -35,15 +37,11 @@ def get_oauth_gateway() -> GoogleOAuthGateway:
     return gateway
 
 
-def get_callback_url() -> str:
-    return f"{str(get_settings().public_base_url).rstrip('/')}/google/callback"
-
-
 def build_authorization_url(request: GoogleAuthorizationRequest) -> str:
     return get_oauth_gateway().build_authorization_url(
         {
             "response_type": "code",
-            "redirect_uri": get_callback_url(),
+            "redirect_uri": build_public_url(CALLBACK_PATH),
             "scope": SCOPE_URLS[request.scope],
             "include_granted_scopes": "true",
             "state": request.state,
@@ -75,7 +73,7 @@ def exchange_code(request: GoogleTokenRequest) -> GoogleTokenResponse:
         grant_type="authorization_code",
         code=request.code,
         code_verifier=request.code_verifier,
-        redirect_uri=get_callback_url(),
+        redirect_uri=build_public_url(CALLBACK_PATH),
     )
     if tokens.refresh_token is None:
         raise ApiError(502, "google_unavailable", "token endpoint returned no refresh_token")
