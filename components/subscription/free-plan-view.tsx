@@ -22,6 +22,7 @@ interface FreePlanViewProps {
 export function FreePlanView({ status, hasDraft }: FreePlanViewProps): ReactElement {
   const { t } = useTranslation();
   const purchase = usePlanPurchase();
+  const canChoosePlan = ['ready', 'buying', 'cancelled'].includes(purchase.step);
   return (
     <Screen title={t('subscription.title')} footer={<PurchaseFooter purchase={purchase} />}>
       <ScreenContent>
@@ -34,7 +35,7 @@ export function FreePlanView({ status, hasDraft }: FreePlanViewProps): ReactElem
         <LapsedPlanBanner status={status} />
         <UsageCard />
         <ProPlanCard />
-        {purchase.step !== 'unavailable' && <PlanOptions purchase={purchase} />}
+        {canChoosePlan && <PlanOptions purchase={purchase} />}
         <SubscriptionLinks canRestore={purchase.step !== 'unavailable'} />
       </ScreenContent>
     </Screen>
