@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { openTab, pressButton } from './app';
+import { openClientCard } from './clients';
 
 export async function openReminderSettings(page: Page) {
   await openTab(page, 'More');
@@ -15,8 +16,7 @@ export async function chooseLeadTime(page: Page, rowTitle: string, optionName: s
 }
 
 export async function openClientMessages(page: Page, clientName: string) {
-  await openTab(page, 'Clients');
-  await pressButton(page, new RegExp(`^${clientName}`));
+  await openClientCard(page, clientName);
   await page.getByRole('tab', { name: /^Messages/ }).click();
 }
 

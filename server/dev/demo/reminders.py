@@ -18,7 +18,7 @@ from tallyday.sync.synced_table import Row
 
 LEAD_TIME = timedelta(days=1)
 HISTORY_LENGTH = timedelta(days=7)
-UNREAD_PERIOD = timedelta(hours=3)
+UNREAD_PERIOD = timedelta(hours=26)
 LINKED_CLIENT_NAMES = CLIENT_NAMES[1::2]
 BLOCKING_CLIENT_NAME = "Leo Park"
 
@@ -100,6 +100,10 @@ def create_reminders(business: DemoBusiness) -> None:
         for row, reminder in pairs
     ]
     writer.insert_rows(Notification, notifications)
-    upcoming_pairs = [(row, reminder) for row, reminder in pairs if row["start_at"] > business.now]
+    upcoming_pairs = [
+        (row, reminder)
+        for row, reminder in pairs
+        if row["start_at"] > business.now and reminder["status"] == "sent"
+    ]
     if upcoming_pairs:
         confirm_appointment(business, *upcoming_pairs[0])

@@ -28,6 +28,8 @@ def list_users_with_outcomes() -> list[UUID]:
 def record_user_outcomes(user_id: UUID) -> None:
     with open_user_writer(user_id) as writer:
         deliveries = remove_finished_deliveries(user_id)
+        if not deliveries:
+            return
         messages = update_messages(writer, deliveries)
         for delivery in deliveries:
             if delivery.error == "telegram_blocked":
