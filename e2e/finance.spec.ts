@@ -177,3 +177,30 @@ test('a payment opens the appointment that it belongs to', async ({ page, openDe
 
   await expect(page.getByRole('heading', { name: 'Appointment', exact: true })).toBeVisible();
 });
+
+test.describe('a starter category of a new account', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp();
+    await openSetting(page, 'Categories, projects, places');
+    await pressButton(page, 'Rent');
+  });
+
+  test('can be renamed', async ({ page }) => {
+    await pressButton(page, 'Rename');
+    await fillField(page, 'Name', 'Chair rent');
+    await saveEditor(page);
+
+    await expect(getButton(page, 'Chair rent')).toBeVisible();
+  });
+
+  test('leaves the picker once it is archived', async ({ page }) => {
+    await pressButton(page, 'Archive');
+    await expect(getText(page, 'Rent archived')).toBeVisible();
+    await pressButton(page, 'Back');
+    await startTransaction(page, 'Expense', '5');
+    await pressButton(page, /^Category:/);
+
+    await expect(page.getByRole('radio', { name: 'Equipment' })).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Rent' })).toBeHidden();
+  });
+});

@@ -14,7 +14,7 @@ const BAR_GAP = 1.5;
 const MIN_BAR_LENGTH = 2;
 const MAX_BAR_WIDTH = 28;
 
-export interface Bar {
+interface Bar {
   groupIndex: number;
   seriesIndex: number;
   x: number;

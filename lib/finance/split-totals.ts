@@ -1,5 +1,5 @@
 import { and, between, eq, ne, type SQL, sql } from 'drizzle-orm';
-import { groupBy, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import {
@@ -47,7 +47,7 @@ type BaseGroup = [key: string, kind: CategoryKind, amountMinor: number];
 type ForeignSplit = [
   key: string,
   amountMinor: number,
-  transactionId: string,
+  splitIndex: number,
   kind: CategoryKind,
   currency: string,
   date: PlainDate,
@@ -55,6 +55,7 @@ type ForeignSplit = [
   /** The transaction's account amount, when that account is in the base currency. */
   baseAmountMinor: number | null,
 ];
+type ForeignTransaction = [ForeignSplit, ...ForeignSplit[]];
 
 function matchFilter({ period, scope, accountId }: TotalsFilter): SQL | undefined {
   return and(
@@ -74,12 +75,23 @@ function addUnconvertedAmount({ unconvertedAmounts }: KindTotals, money: Money):
   else unconvertedAmounts.push(money);
 }
 
+/** `rows` must be ordered by transaction and split index. */
+function groupByTransaction(rows: ForeignSplit[]): ForeignTransaction[] {
+  const groups: ForeignTransaction[] = [];
+  for (const row of rows) {
+    const [, , splitIndex] = row;
+    if (splitIndex === 0) groups.push([row]);
+    else groups.at(-1)?.push(row);
+  }
+  return groups;
+}
+
 function addForeignTransaction(
   totals: SplitTotals,
-  rows: ForeignSplit[],
+  rows: ForeignTransaction,
   convert: Converter,
 ): void {
-  const [, , , kind, currency, date, typedRate, baseAmountMinor] = rows[0] as ForeignSplit;
+  const [, , , kind, currency, date, typedRate, baseAmountMinor] = rows[0];
   const splitAmounts = rows.map(([, splitAmountMinor]) => splitAmountMinor);
   const amountMinor = sum(splitAmounts);
   const convertedMinor = baseAmountMinor ?? convert(amountMinor, currency, date, typedRate);
@@ -105,7 +117,7 @@ export async function sumSplits(
     where ${and(matchFilter(filter), eq(splits.currency, baseCurrency))} group by 1, 2
   `);
   const foreignSplits = await db.values<ForeignSplit>(sql`
-    select ${groupKey}, amount_minor, transaction_id, kind, currency, date, usd_rate, iif(
+    select ${groupKey}, amount_minor, split_index, kind, currency, date, usd_rate, iif(
       account_id in (select id from ${accounts} where ${accounts.currency} = ${baseCurrency}),
       account_amount_minor, null
     )
@@ -119,9 +131,7 @@ export async function sumSplits(
     expense: { amountsByKey: new Map(), unconvertedAmounts: [] },
   };
   for (const [key, kind, amountMinor] of baseGroups) addAmount(totals[kind], key, amountMinor);
-  for (const rows of Object.values(
-    groupBy(foreignSplits, ([, , transactionId]) => transactionId),
-  )) {
+  for (const rows of groupByTransaction(foreignSplits)) {
     addForeignTransaction(totals, rows, convert);
   }
   return totals;

@@ -1,4 +1,4 @@
-import { and, between, eq, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
 import { appointmentServices } from '@/lib/db/schema/appointments';
@@ -32,21 +32,22 @@ async function matchAmount(db: Db, { query, locale }: TransactionSearch): Promis
 }
 
 async function matchSupplier(db: Db, term: string, period: Period): Promise<SQL> {
-  const suppliers = await db
-    .selectDistinct({ name: documents.supplier_name })
+  const { id, supplier_name, date } = documents;
+  const purchases = await db
+    .select({ id, supplier_name })
     .from(documents)
-    .where(between(documents.date, period.startDate, period.endDate));
-  const names = suppliers.map(({ name }) => name);
-  return isAnyOf(
-    documents.supplier_name,
-    names.filter((name) => normalizeText(name).includes(term)),
-  );
+    .where(and(between(date, period.startDate, period.endDate), ne(supplier_name, '')));
+  const matchingIds = purchases
+    .filter((purchase) => normalizeText(purchase.supplier_name).includes(term))
+    .map((purchase) => purchase.id);
+  return isAnyOf(transactions.document_id, matchingIds);
 }
 
 function matchNamedRows(term: string, names: NamesById): SQL | undefined {
   const ids = [...names].flatMap(([id, name]) =>
     id && normalizeText(name).includes(term) ? [id] : [],
   );
+  if (ids.length === 0) return undefined;
   const { transaction_id, category_id, project_id, place_id } = transactionSplits;
   const { appointment_id, service_id } = appointmentServices;
   return or(
@@ -63,7 +64,7 @@ function matchNamedRows(term: string, names: NamesById): SQL | undefined {
   );
 }
 
-/** Builds the search condition for transactions joined with `clients` and `documents`. */
+/** Builds a condition that needs no join, so only matching transactions pay for the list's joins. */
 export async function matchSearch(
   db: Db,
   search: TransactionSearch,
@@ -73,7 +74,9 @@ export async function matchSearch(
   const term = normalizeText(search.query);
   return or(
     sql`instr(${transactions.normalized_note}, ${term})`,
-    sql`instr(${clients.normalized_name}, ${term})`,
+    sql`${transactions.client_id} in (
+      select id from ${clients} where instr(${clients.normalized_name}, ${term})
+    )`,
     await matchAmount(db, search),
     await matchSupplier(db, term, period),
     matchNamedRows(term, names),

@@ -18,7 +18,7 @@ import { storeRates } from './store-rates';
 const REFRESH_INTERVAL_MIN = 60;
 
 /** What an open editor or report needs beyond the stored rows. */
-export interface RateNeeds {
+interface RateNeeds {
   currencies?: string[];
   date?: PlainDate;
   /** Downloads everything again, even if the last download was recent. */

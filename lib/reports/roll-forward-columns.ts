@@ -8,7 +8,7 @@ import type { TurnoverRow } from '@/lib/stock/turnover-report';
 
 export type RollForwardName = 'turnover' | 'settlements';
 
-export interface RollForwardReport {
+interface RollForwardReport {
   rows: RollForward[];
   totals: RollForward;
 }
