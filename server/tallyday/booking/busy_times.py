@@ -34,7 +34,8 @@ PADDED_APPOINTMENTS = select(
 ).where(
     Appointment.user_id == bindparam("user_id"),
     Appointment.start_at.between(bindparam("earliest_start_at"), bindparam("latest_start_at")),
-    Appointment.status.in_(OPEN_STATUSES),
+    # `in_` would render the statement again on every execution.
+    or_(*(Appointment.status == status for status in OPEN_STATUSES)),
     Appointment.id.is_distinct_from(bindparam("excluded_id")),
     or_(
         bindparam("block_other_schedules", type_=Boolean),

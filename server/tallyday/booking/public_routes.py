@@ -39,8 +39,8 @@ def get_ip_rate_limit() -> str:
 @blueprint.get("/book/<slug>/slots")
 @blueprint.input(RepeatedSlotsQuery, location="query", arg_name="query")
 @blueprint.output(SlotsResponse)
-def get_slots(slug: str, query: SlotsQuery) -> SlotsResponse:
-    return list_page_slots(slug, query)
+def get_slots(slug: str, query: SlotsQuery) -> Response:
+    return Response(list_page_slots(slug, query).model_dump_json(), mimetype="application/json")
 
 
 @blueprint.post("/book/<slug>/requests")
