@@ -18,7 +18,9 @@ interface SkeletonProps {
 
 export function Skeleton({ width, height, radius = RADIUS.badge }: SkeletonProps): ReactElement {
   const backgroundColor = useTheme().colors.border;
-  return <View style={{ width, height, borderRadius: radius, backgroundColor }} />;
+  return (
+    <View testID="skeleton" style={{ width, height, borderRadius: radius, backgroundColor }} />
+  );
 }
 
 export function ListSkeleton(): ReactElement {

@@ -1,9 +1,13 @@
 import which from 'which';
 
+function findProgram(name: string) {
+  return which.sync(name, { nothrow: true }) ?? undefined;
+}
+
 export const LAUNCH_OPTIONS = {
-  // Without either, Playwright uses the browser from `npx playwright install chromium`.
+  // Without any of these, Playwright uses the browser from `npx playwright install chromium`.
   executablePath:
-    process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? undefined,
+    process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell') ?? findProgram('chromium'),
 };
 
 export const PHONE_OPTIONS = {
