@@ -27,6 +27,7 @@ export function AddPhotosSheet({ onAdd, onDismiss }: AddPhotosSheetProps): React
   const runAction = useRunAction();
   const cameraPermission = usePermission('camera', imagePicker.cameraPermission);
   const [isPicking, setIsPicking] = useState(false);
+  const isCameraDenied = cameraPermission.status === 'denied';
 
   async function pickImages(source: ImageSource): Promise<void> {
     if (source === 'camera' && !(await cameraPermission.request())) return;
@@ -43,7 +44,7 @@ export function AddPhotosSheet({ onAdd, onDismiss }: AddPhotosSheetProps): React
 
   return (
     <Sheet title={t('attachments.add')} onDismiss={onDismiss}>
-      {cameraPermission.status === 'denied' && !isPicking && (
+      {isCameraDenied && !isPicking && (
         <PermissionBanner
           icon="camera-off-outline"
           title={t('attachments.cameraDenied.title')}
@@ -57,11 +58,13 @@ export function AddPhotosSheet({ onAdd, onDismiss }: AddPhotosSheetProps): React
         </Column>
       ) : (
         <Column>
-          <SettingsRow
-            icon="camera-outline"
-            title={t('attachments.camera')}
-            onPress={() => selectSource('camera')}
-          />
+          {!isCameraDenied && (
+            <SettingsRow
+              icon="camera-outline"
+              title={t('attachments.camera')}
+              onPress={() => selectSource('camera')}
+            />
+          )}
           <SettingsRow
             icon="image-multiple-outline"
             title={t('attachments.library')}

@@ -3,7 +3,7 @@ import type { ColorName } from '@/constants/theme';
 import type { PhotoStatus } from '@/lib/attachments/photo-status';
 
 export const PHOTO_STATUS_ICONS: Record<PhotoStatus, { name: IconName; color: ColorName }> = {
-  unsaved: { name: 'plus', color: 'primary' },
+  unsaved: { name: 'pencil-outline', color: 'secondaryText' },
   deviceOnly: { name: 'cellphone', color: 'secondaryText' },
   local: { name: 'cloud-clock-outline', color: 'secondaryText' },
   uploading: { name: 'cloud-upload-outline', color: 'primary' },

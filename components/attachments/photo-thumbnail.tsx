@@ -33,9 +33,11 @@ export function PhotoThumbnail({ photo, label, onPress }: PhotoThumbnailProps): 
       {photo.uri ? (
         <>
           <Image source={photo.uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
-          <View style={styles.statusBadge}>
-            <Icon size={14} {...PHOTO_STATUS_ICONS[status]} />
-          </View>
+          {photo.attachment && (
+            <View style={styles.statusBadge}>
+              <Icon size={14} {...PHOTO_STATUS_ICONS[status]} />
+            </View>
+          )}
         </>
       ) : (
         <>

@@ -47,6 +47,7 @@ test('photos and Drive sync', async ({ page, baseURL, openDemoApp }) => {
 test('calls and the widget', async ({ page, openDemoApp }) => {
   await openDemoApp();
   await openMoreRow(page, 'Home screen widget');
+  await expect(getText(page, 'Thu, Jan 14')).toBeVisible();
   await captureScreen(page, 'widget-settings');
   await pressButton(page, 'Back');
 

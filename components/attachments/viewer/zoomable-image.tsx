@@ -78,7 +78,7 @@ export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps): Reac
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, transformStyle]}>
+          <Animated.View pointerEvents="none" style={[styles.fill, transformStyle]}>
             <Image
               accessible
               accessibilityLabel={label}
