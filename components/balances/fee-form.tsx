@@ -49,7 +49,7 @@ export function FeeForm({ appointment, context, onSaved }: ChargeFormProps): Rea
     schema: (values: FeeFormValues) => createFeeSchema(values, buildTerms(values.fee), locale),
     defaultValues: { fee, payment: buildPaymentValues(buildTerms(fee), context.linkedPayment) },
     async onSave(input) {
-      await store.write((writer) => chargeAppointmentFee(writer, appointment.id, input));
+      await store.write((writer) => chargeAppointmentFee(writer, appointment.id, input, today));
       onSaved();
     },
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { type SaveForm, useSaveForm } from '@/hooks/forms/use-save-form';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useToday } from '@/hooks/use-now';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
@@ -26,6 +27,7 @@ export function useCheckoutForm(
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const { locale } = useFormatter();
+  const today = useToday();
   const runAction = useRunAction();
   const buildPaymentValues = useBuildPaymentValues(context.accounts);
   const terms = buildAppointmentTerms(appointment, appointment.price_minor, context);
@@ -48,7 +50,7 @@ export function useCheckoutForm(
       payment: buildPaymentValues(terms, isCorrection ? context.linkedPayment : undefined),
     },
     async onSave(input) {
-      await store.write((writer) => checkOutAppointment(writer, appointment.id, input));
+      await store.write((writer) => checkOutAppointment(writer, appointment.id, input, today));
       onSaved();
       if (!isCorrection) offerUndo();
     },

@@ -26,10 +26,10 @@ beforeEach(async () => {
   appointment = await insertRow(fixture.store, appointments, values);
 });
 
-function runCheckout(payment: Payment | null) {
+function runCheckout(payment: Payment | null, today = '2027-02-01') {
   const materials = [{ product_id: fixture.product.id, service_id: null, qty: '60' }];
   return fixture.store.write((writer) =>
-    checkOutAppointment(writer, appointment.id, { materials, payment }),
+    checkOutAppointment(writer, appointment.id, { materials, payment }, today),
   );
 }
 
@@ -79,6 +79,14 @@ test('a second checkout replaces the payment of the first', async () => {
   expect(await readTransactions()).toMatchObject([{ type: 'settlement', amount_minor: 5000 }]);
 });
 
+test('a corrected payment keeps its date', async () => {
+  await runCheckout(fixture.buildPayment(9000), '2027-02-02');
+
+  await runCheckout(fixture.buildPayment(5000), '2027-03-01');
+
+  expect(await readTransactions()).toMatchObject([{ date: '2027-02-02' }]);
+});
+
 test('the payment follows the appointment to another client', async () => {
   await runCheckout(fixture.buildPayment(9000));
   const otherClient = await insertRow(fixture.store, clients, { name: 'Ben' });
@@ -110,7 +118,9 @@ describe('a no-show fee of 45.00 with 20.00 paid', () => {
   beforeEach(async () => {
     await updateRow(fixture.store, appointments, appointment.id, { status: 'no_show' });
     const fee = { fee_minor: 4500, payment: fixture.buildPayment(2000) };
-    await fixture.store.write((writer) => chargeAppointmentFee(writer, appointment.id, fee));
+    await fixture.store.write((writer) =>
+      chargeAppointmentFee(writer, appointment.id, fee, '2027-02-01'),
+    );
   });
 
   test('leaves 25.00 owed', async () => {

@@ -1,9 +1,8 @@
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { transactions } from '@/lib/db/schema/finance';
 import type { UsedMaterial } from '@/lib/db/schema/stock';
-import { getProfile } from '@/lib/profile/profile';
 import type { Writer } from '@/lib/sync/writer';
-import { toWallClock } from '@/lib/time/zoned-time';
+import type { PlainDate } from '@/lib/time/plain-date';
 
 import { listLinkedTransactions, type Payment, removePayment, savePayment } from './payments';
 
@@ -17,16 +16,16 @@ export interface FeeInput {
   payment: Payment | null;
 }
 
-/** A new payment is dated today, and a corrected one keeps its date. */
+/** A new payment is dated `today`, and a corrected one keeps its date. */
 async function saveAppointmentPayment(
   writer: Writer,
   { id, client_id, currency }: Appointment,
   payment: Payment | null,
+  today: PlainDate,
 ): Promise<void> {
   const link = { appointment_id: id };
   const [previous] = await listLinkedTransactions(writer.db, link);
-  const { time_zone } = await getProfile(writer.db);
-  const date = previous?.date ?? toWallClock(writer.now, time_zone).date;
+  const date = previous?.date ?? today;
   await savePayment(
     writer,
     { link, type: 'settlement', defaultCategory: 'services', client_id, currency, date },
@@ -39,10 +38,11 @@ export async function checkOutAppointment(
   writer: Writer,
   appointmentId: string,
   { materials, payment }: CheckoutInput,
+  today: PlainDate,
 ): Promise<void> {
   const changes = { status: 'completed', materials } as const;
   const appointment = await writer.updateRow(appointments, appointmentId, changes);
-  await saveAppointmentPayment(writer, appointment, payment);
+  await saveAppointmentPayment(writer, appointment, payment, today);
 }
 
 /** Restores the status and materials that `appointment` had before checkout, and deletes its payment. */
@@ -57,9 +57,10 @@ export async function chargeAppointmentFee(
   writer: Writer,
   appointmentId: string,
   { fee_minor, payment }: FeeInput,
+  today: PlainDate,
 ): Promise<void> {
   const appointment = await writer.updateRow(appointments, appointmentId, { fee_minor });
-  await saveAppointmentPayment(writer, appointment, payment);
+  await saveAppointmentPayment(writer, appointment, payment, today);
 }
 
 export async function waiveAppointmentFee(

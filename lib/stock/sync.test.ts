@@ -60,7 +60,7 @@ describe('a checkout and a later offline edit of the note', () => {
       materials: [{ product_id: productId, service_id: null, qty: '1.5' }],
       payment: buildPayment(2000),
     };
-    await phone.store.write((writer) => checkOutAppointment(writer, id, checkout));
+    await phone.store.write((writer) => checkOutAppointment(writer, id, checkout, '2027-02-01'));
     await phone.syncEngine.runSync();
     await updateRow(tablet.store, appointments, id, { note: 'Bring photos' });
     await syncBothDevices();

@@ -34,7 +34,7 @@ export const EMPTY_STOCK: StockState = {
 
 export const OUTGOING_KINDS: MovementKind[] = ['sale', 'material', 'write_off'];
 
-export function calculateAverageCost(state: StockState, qtyMilli: number): number {
+function calculateAverageCost(state: StockState, qtyMilli: number): number {
   return prorateAmount(state.average_value_minor, qtyMilli, state.average_qty_milli);
 }
 
