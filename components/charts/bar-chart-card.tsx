@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ColorDot } from '@/components/ui/color-dot';
@@ -10,6 +11,8 @@ import { useTheme } from '@/hooks/use-theme';
 import type { BarGroup } from '@/lib/charts/time-buckets';
 
 import { BarChart } from './bar-chart';
+
+const MAX_LARGE_HEADLINE_LENGTH = 13;
 
 interface BarChartCardProps {
   title: string;
@@ -32,15 +35,18 @@ export function BarChartCard({ groups, currency, ...props }: BarChartCardProps):
   return (
     <Card>
       <Row wrap gap="sm" justify="space-between" align="flex-start">
-        <Column>
+        <Column style={styles.column}>
           <Text variant="caption" color="secondaryText">
             {props.title}
           </Text>
-          <Text variant="amount" tabular numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={props.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'section' : 'amount'}
+            tabular
+          >
             {props.headline}
           </Text>
         </Column>
-        <Column gap="xs">
+        <Column gap="xs" style={styles.column}>
           {series.map(({ label, color, totalMinor }) =>
             totalMinor === undefined ? null : (
               <Row key={label} gap="sm" justify="space-between">
@@ -63,3 +69,5 @@ export function BarChartCard({ groups, currency, ...props }: BarChartCardProps):
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ column: { maxWidth: '100%' } });
