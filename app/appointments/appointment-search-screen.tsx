@@ -20,7 +20,7 @@ export function AppointmentSearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SearchFilter>('all');
-  const { result, loadMore } = useAppointmentSearch(query, filter);
+  const { query: resultsQuery, loadMore } = useAppointmentSearch(query, filter);
   const awaitingCount = useAwaitingOutcomeCount();
 
   const toolbar = (
@@ -56,7 +56,7 @@ export function AppointmentSearchScreen(): ReactElement {
 
   return (
     <Screen title={t('appointments.search.title')} toolbar={toolbar}>
-      <QueryView query={result}>
+      <QueryView query={resultsQuery}>
         {(appointments) => (
           <List
             key={filter}

@@ -1,47 +1,23 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
-
 import { useLocalQuery } from '@/hooks/use-local-query';
-import { useNow } from '@/hooks/use-now';
+import { type PagedRows, usePagedRows } from '@/hooks/use-paged-rows';
 import { APPOINTMENT_SUMMARY_TABLES, type AppointmentSummary } from '@/lib/appointments/queries';
-import {
-  countAwaitingOutcome,
-  searchAppointments,
-  type SearchFilter,
-} from '@/lib/appointments/search';
+import { countAwaitingOutcome, searchAppointments, type SearchFilter } from '@/lib/appointments/search';
 import { appointments } from '@/lib/db/schema/appointments';
+import { getCurrentInstant } from '@/lib/time/instant';
 
-const PAGE_SIZE = 50;
-
-interface AppointmentSearchResult {
-  result: UseQueryResult<AppointmentSummary[]>;
-  loadMore: () => void;
-}
-
-export function useAppointmentSearch(query: string, filter: SearchFilter): AppointmentSearchResult {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const search = { query, filter, limit, now: useNow() };
-  const result = useLocalQuery({
-    key: ['appointments', 'search', search],
+export function useAppointmentSearch(query: string, filter: SearchFilter): PagedRows<AppointmentSummary> {
+  return usePagedRows({
+    key: ['appointments', 'search', query, filter],
     tables: APPOINTMENT_SUMMARY_TABLES,
-    read: (db) => searchAppointments(db, search),
-    keepsPreviousData: true,
+    read: (db, limit) => searchAppointments(db, { query, filter, limit, now: getCurrentInstant() }),
   });
-  return {
-    result,
-    loadMore() {
-      if (result.data?.length === limit) setLimit(limit + PAGE_SIZE);
-    },
-  };
 }
 
 export function useAwaitingOutcomeCount(): number {
-  const now = useNow();
   const { data: count = 0 } = useLocalQuery({
-    key: ['appointments', 'awaitingOutcomeCount', now],
+    key: ['appointments', 'awaitingOutcomeCount'],
     tables: [appointments],
-    read: (db) => countAwaitingOutcome(db, now),
-    keepsPreviousData: true,
+    read: (db) => countAwaitingOutcome(db, getCurrentInstant()),
   });
   return count;
 }

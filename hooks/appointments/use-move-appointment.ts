@@ -31,7 +31,7 @@ export function useMoveAppointment(): (
       start_at,
       end_at: addMinutes(start_at, getDurationMin(appointment)),
     };
-    if (start_at === appointment.start_at || !(await confirmOverlap(slot, id))) return;
+    if (!(await confirmOverlap(slot, id))) return;
 
     const warnings = await listSlotWarnings(workspace, slot, id);
     await writeInterval(id, slot);

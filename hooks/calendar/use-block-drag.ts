@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
@@ -77,7 +78,7 @@ export function useBlockDrag(
     const startDrag = (): void => setDraggedAppointment(appointment);
     const finishDrag = async (target: DropTarget | null): Promise<void> => {
       const start = target && columns[target.columnIndex]?.axis.toInstant(target.offsetMin);
-      if (start) await moveAppointment(appointment, start);
+      if (start && !isEqual(target, origin)) await moveAppointment(appointment, start);
       setDraggedAppointment(null);
       dragState.set(null);
     };
