@@ -50,6 +50,7 @@ test('a returning client is booked in four taps with their last services', async
   await pressButton(page, /^Add at 1:00\sPM/);
   await pressButton(page, /^Client:/);
   await page.getByRole('dialog').getByRole('button', { name: 'Ana' }).first().click();
+  await expect(page.getByRole('checkbox', { name: 'Color' })).toBeChecked();
   await pressButton(page, 'Save');
 
   await expect(getButton(page, /^Ana, 1:00 – 2:30\sPM, Color/)).toBeVisible();

@@ -27,6 +27,7 @@ test('calendar and appointments of the demo business', async ({ page, openDemoAp
   await openTab(page, 'Calendar');
   for (const view of ['Week', 'Month', 'Year', 'Day']) {
     await pressButton(page, view);
+    await expect(getButton(page, /^(Nora Whitfield|January 2027), \d/).first()).toBeVisible();
     await captureScreen(page, `calendar-${view.toLowerCase()}`);
   }
 
@@ -34,6 +35,7 @@ test('calendar and appointments of the demo business', async ({ page, openDemoAp
   await captureScreen(page, 'appointment-detail');
   await pressButton(page, 'More actions');
   await pressButton(page, 'Reschedule');
+  await expect(getText(page, 'Free times')).toBeVisible();
   await captureScreen(page, 'appointment-reschedule');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
@@ -48,8 +50,10 @@ test('calendar and appointments of the demo business', async ({ page, openDemoAp
 
   await pressButton(page, 'Search appointments');
   await fillField(page, 'Client, service or note', 'nora');
+  await expect(getButton(page, /^Nora Whitfield, Jan 13/)).toBeVisible();
   await captureScreen(page, 'appointment-search');
   await fillField(page, 'Client, service or note', 'xylophone');
+  await expect(getText(page, 'No results')).toBeVisible();
   await captureScreen(page, 'appointment-search-no-results');
 });
 

@@ -12,7 +12,7 @@ export async function fillAppointment(
   await openTab(page, 'Calendar');
   await pressButton(page, 'New appointment');
   await pickClient(page, clientName);
-  if (serviceName) await page.getByRole('checkbox', { name: serviceName }).click();
+  if (serviceName) await page.getByRole('checkbox', { name: serviceName }).check();
   await pickDateOrTime(page, 'Time', time);
 }
 

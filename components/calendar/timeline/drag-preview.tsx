@@ -41,7 +41,7 @@ export function DragPreview({
   const frame = {
     top: 0,
     left: LABEL_GUTTER_WIDTH,
-    width: columnWidth,
+    width: columns.length === 1 ? columnWidth - SPACING.md : columnWidth,
     height: Math.max(durationMin * MINUTE_HEIGHT, SPACING.xl),
   };
 

@@ -39,7 +39,9 @@ function EmptyNotice(): ReactElement {
   return (
     <Row gap="sm" justify="center" style={useStyles().emptyNotice}>
       <Icon name="gesture-tap" size={18} color="primary" />
-      <Text color="secondaryText">{t('calendar.empty')}</Text>
+      <Text variant="caption" color="secondaryText">
+        {t('calendar.empty')}
+      </Text>
     </Row>
   );
 }
