@@ -18,6 +18,7 @@ CREATE TABLE `appointments` (
 	`updated_at` text NOT NULL,
 	`client_id` text NOT NULL,
 	`schedule_id` text NOT NULL,
+	`series_id` text,
 	`start_at` text NOT NULL,
 	`end_at` text NOT NULL,
 	`service_ids` text NOT NULL,
@@ -38,6 +39,7 @@ CREATE INDEX `appointments_start` ON `appointments` (`start_at`);--> statement-b
 CREATE INDEX `appointments_client` ON `appointments` (`client_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `appointments_created` ON `appointments` (`created_at`);--> statement-breakpoint
 CREATE INDEX `appointments_schedule` ON `appointments` (`schedule_id`,`start_at`);--> statement-breakpoint
+CREATE INDEX `appointments_series` ON `appointments` (`series_id`,`start_at`) WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX `appointments_open` ON `appointments` (`status`,`start_at`) WHERE status = 'booked' or status = 'pending_online';--> statement-breakpoint
 CREATE TABLE `attachment_files` (
 	`attachment_id` text PRIMARY KEY NOT NULL,

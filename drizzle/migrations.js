@@ -10,4 +10,4 @@ import m0000 from './0000_initial_schema.sql';
     }
   }
   
-// Schema hash: b1b21ced0494
+// Schema hash: bf9f405bc767

@@ -15,6 +15,8 @@ export const appointments = sqliteTable(
     ...syncedColumns,
     client_id: text().notNull(),
     schedule_id: text().notNull(),
+    /** Shared by the appointments that were booked with one recurrence rule. */
+    series_id: text(),
     start_at: text().notNull(),
     end_at: text().notNull(),
     service_ids: text({ mode: 'json' }).$type<string[]>().notNull(),
@@ -39,6 +41,9 @@ export const appointments = sqliteTable(
     index('appointments_client').on(table.client_id, table.start_at),
     index('appointments_created').on(table.created_at),
     index('appointments_schedule').on(table.schedule_id, table.start_at),
+    index('appointments_series')
+      .on(table.series_id, table.start_at)
+      .where(sql`series_id is not null`),
     // Partial, so that a query for completed appointments never prefers it to a selective index.
     index('appointments_open')
       .on(table.status, table.start_at)

@@ -12,6 +12,7 @@ class Appointment(SyncedModel):
 
     client_id: Mapped[UUID]
     schedule_id: Mapped[UUID]
+    series_id: Mapped[UUID | None]
     start_at: Mapped[datetime]
     end_at: Mapped[datetime]
     service_ids: Mapped[JsonList]

@@ -22,6 +22,9 @@ class Confirmation(StoredSchema):
 class AppointmentRow(SyncedRow):
     client_id: UUID
     schedule_id: UUID
+    series_id: UUID | None = Field(
+        default=None, description="Shared by the appointments of one recurring series"
+    )
     start_at: Instant
     end_at: Instant
     service_ids: list[UUID] = Field(max_length=50)
