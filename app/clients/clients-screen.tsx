@@ -42,6 +42,11 @@ export function ClientsScreen(): ReactElement {
   const actions = (
     <>
       <IconButton
+        icon="account-clock-outline"
+        accessibilityLabel={t('insights.due.title')}
+        onPress={() => navigation.navigate('DueClients')}
+      />
+      <IconButton
         icon="account-arrow-down-outline"
         accessibilityLabel={t('imports.action')}
         onPress={openImportSheet}

@@ -1,3 +1,4 @@
+import { DueClientsScreen } from '@/app/insights/due-clients-screen';
 import { EDITOR_OPTIONS } from '@/app/navigation/route-options';
 
 import { ClientCardScreen } from './client-card-screen';
@@ -11,5 +12,6 @@ export const clientRoutes = {
   ClientEditor: { screen: ClientEditorScreen, options: EDITOR_OPTIONS },
   ContactImport: ContactImportScreen,
   ContactSync: ContactSyncScreen,
+  DueClients: DueClientsScreen,
   FileImport: FileImportScreen,
 };

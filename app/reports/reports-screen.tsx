@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DueClientsRow, InsightsRow } from '@/components/insights/navigation-rows';
 import { REPORT_ICONS } from '@/components/reports/report-names';
 import { RowGroup } from '@/components/ui/card';
 import { Screen, ScreenContent } from '@/components/ui/screen';
@@ -23,6 +24,9 @@ export function ReportsScreen({ route }: Props): ReactElement {
   return (
     <Screen title={t('reports.title')}>
       <ScreenContent>
+        <RowGroup>
+          <InsightsRow showsDescription periodChoice={route.params.periodChoice} />
+        </RowGroup>
         {SECTIONS.map(({ section, names }) => (
           <Section key={section} title={t(`reports.sections.${section}`)}>
             <RowGroup>
@@ -35,6 +39,7 @@ export function ReportsScreen({ route }: Props): ReactElement {
                   onPress={() => navigation.navigate('Report', { ...route.params, name })}
                 />
               ))}
+              {section === 'clients' && <DueClientsRow />}
             </RowGroup>
           </Section>
         ))}

@@ -10,6 +10,7 @@ import {
   ReportsSettingsRow,
   TreesSettingsRow,
 } from '@/components/finance/settings-rows';
+import { InsightsRow } from '@/components/insights/navigation-rows';
 import { PersonalCalendarsSettingsRow } from '@/components/personal-calendars/personal-calendars-settings-row';
 import { ReminderSettingsRow } from '@/components/reminders/reminder-settings-row';
 import { SchedulesSettingsRow } from '@/components/schedules/schedules-settings-row';
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactElement {
             <ReminderSettingsRow />
             <AccountsSettingsRow />
             <TreesSettingsRow />
+            <InsightsRow />
             <ReportsSettingsRow />
           </RowGroup>
         </Section>

@@ -17,6 +17,8 @@ const MAX_LARGE_HEADLINE_LENGTH = 13;
 interface BarChartCardProps {
   title: string;
   headline: string;
+  /** Shown under the headline. */
+  headlineDetail?: ReactNode;
   /** One or two. Those with a total appear in the legend. */
   series: { label: string; totalMinor?: number }[];
   groups: BarGroup[];
@@ -45,6 +47,7 @@ export function BarChartCard({ groups, currency, ...props }: BarChartCardProps):
           >
             {props.headline}
           </Text>
+          {props.headlineDetail}
         </Column>
         <Column gap="xs" style={styles.column}>
           {series.map(({ label, color, totalMinor }) =>

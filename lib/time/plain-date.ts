@@ -1,5 +1,6 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit';
@@ -18,6 +19,11 @@ export function addDays(date: PlainDate, dayCount: number): PlainDate {
 /** A day that the target month lacks becomes that month's last day. */
 export function addMonths(date: PlainDate, monthCount: number): PlainDate {
   return toPlainDate(addMonthsToDate(parseISO(date), monthCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: PlainDate, endDate: PlainDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** 0 is Sunday. */

@@ -13,8 +13,10 @@ import errors from './errors.json';
 import finance from './finance.json';
 import google from './google.json';
 import imports from './imports.json';
+import insights from './insights.json';
 import messaging from './messaging.json';
 import notifications from './notifications.json';
+import onboarding from './onboarding.json';
 import personalCalendars from './personal-calendars.json';
 import rates from './rates.json';
 import reminders from './reminders.json';
@@ -46,8 +48,10 @@ export const en = {
   finance,
   google,
   imports,
+  insights,
   messaging,
   notifications,
+  onboarding,
   rates,
   reminders,
   reports,

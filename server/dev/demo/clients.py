@@ -18,6 +18,8 @@ CLIENT_NAMES = [
 ]
 # fmt: on
 
+BIRTHDAY_CLIENT_NAME = "Dana Ruiz"
+
 NOTES = {
     "Farah Nasser": "Shade 6N with 20 volume. Prefers afternoons.",
     "Nora Whitfield": "Sensitive scalp.",
@@ -26,6 +28,9 @@ NOTES = {
 
 def build_client(business: DemoBusiness, index: int, name: str) -> Row:
     birthday = business.now.date() - timedelta(days=business.random.randint(20 * 365, 65 * 365))
+    if name == BIRTHDAY_CLIENT_NAME:
+        # A multiple of four years, so that February 29 stays valid.
+        birthday = business.now.date().replace(year=business.now.year - 32)
     return {
         "name": name,
         "phones": [f"+120255501{index + 10}"],
