@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestsButton } from '@/components/booking/requests-button';
+import { SetupChecklistRow } from '@/components/onboarding/setup-checklist-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column, Row } from '@/components/ui/stack';
@@ -32,6 +33,7 @@ export function CalendarToolbar({ view, onViewChange }: CalendarToolbarProps): R
           onPress={() => navigation.navigate('AppointmentSearch')}
         />
       </Row>
+      <SetupChecklistRow />
       <TimeZoneNotice />
     </>
   );
