@@ -28,7 +28,7 @@ export function ReminderActions(context: ReminderContext & { client: Client }): 
     <Row wrap gap="sm" style={{ paddingVertical: SPACING.md }}>
       {text ? <SendByHandButton client={client} appointment={appointment} text={text} /> : null}
       {isChannelEnabled('telegram', context) && !client.telegram_chat_id && (
-        <InviteButton client={client} icon="send-outline" label={t('telegram.invite.longLabel')} />
+        <InviteButton client={client} label={t('telegram.invite.longLabel')} />
       )}
     </Row>
   );
