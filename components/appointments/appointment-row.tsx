@@ -58,6 +58,7 @@ export function AppointmentRow({
       edgeColor={getAppointmentColor(appointment)}
       leading={
         <RowTime
+          isDate={showsDate}
           text={showsDate ? dateText : timeText}
           caption={showsDate ? timeText : durationText}
         />
