@@ -10,6 +10,7 @@ import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { AppLockGate } from '@/components/settings/app-lock-gate';
+import { CoverableView } from '@/components/ui/coverable-view';
 import { type AppContextValue, useDependencies } from '@/hooks/use-dependencies';
 
 import { SignInScreen } from './auth/sign-in-screen';
@@ -42,13 +43,16 @@ function SessionSwitch(): ReactElement | null {
 
   if (fontError) throw fontError;
   if (!isReady) return null;
-  if (state.status === 'signedOut') return <SignInScreen expiredEmail={state.expiredEmail} />;
+  if (state.status === 'signedOut') return <SignInScreen />;
+  const { user } = state.credentials;
   return (
-    <WorkspaceProviders workspace={state.handle.workspace}>
-      <AppLockGate>
-        <RootNavigation />
-      </AppLockGate>
-    </WorkspaceProviders>
+    <CoverableView cover={state.status === 'expired' && <SignInScreen expiredEmail={user.email} />}>
+      <WorkspaceProviders key={user.id} workspace={state.handle.workspace}>
+        <AppLockGate>
+          <RootNavigation />
+        </AppLockGate>
+      </WorkspaceProviders>
+    </CoverableView>
   );
 }
 

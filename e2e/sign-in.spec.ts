@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import {
   confirmDialog,
   fillField,
@@ -7,6 +9,7 @@ import {
   getText,
   openTab,
   pressButton,
+  saveEditor,
   submitEmail,
   triggerSync,
 } from './support/app';
@@ -111,21 +114,37 @@ test('a signed-in owner opens the calendar without the server', async ({ page, o
   await expect(getText(page, EMPTY_CALENDAR_TEXT)).toBeVisible();
 });
 
-test('unsynced changes survive an ended session', async ({ page, openApp }) => {
-  const account = await openApp();
-  await page.route('**/sync/*', (route) => route.abort());
-  await createClient(page, 'Ana');
+async function endSessionAndSignIn(page: Page, code: string) {
   await page.route(/\/(sync\/|auth\/refresh)/, (route) =>
     route.fulfill({ status: 401, json: { error: 'unauthorized' } }),
   );
   await triggerSync(page);
   await expect(getText(page, 'Please sign in again.')).toBeVisible();
   await page.unrouteAll();
-
   await pressButton(page, 'Send code');
-  await fillField(page, 'Six-digit code', account.code);
+  await fillField(page, 'Six-digit code', code);
+}
+
+test('unsynced changes survive an ended session', async ({ page, openApp }) => {
+  const account = await openApp();
+  await page.route('**/sync/*', (route) => route.abort());
+  await createClient(page, 'Ana');
+
+  await endSessionAndSignIn(page, account.code);
 
   await openTab(page, 'Clients');
+  await expect(getButton(page, /^Ana/)).toBeVisible();
+});
+
+test('a draft survives an ended session', async ({ page, openApp }) => {
+  const account = await openApp();
+  await openTab(page, 'Clients');
+  await pressButton(page, 'New client');
+  await fillField(page, 'Name', 'Ana');
+
+  await endSessionAndSignIn(page, account.code);
+
+  await saveEditor(page);
   await expect(getButton(page, /^Ana/)).toBeVisible();
 });
 

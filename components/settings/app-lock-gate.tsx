@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BrandLayout } from '@/components/auth/brand-layout';
 import { Logo } from '@/components/auth/logo';
 import { InlineNotice } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/stack';
+import { CoverableView } from '@/components/ui/coverable-view';
 import { Text } from '@/components/ui/text';
 import { BRAND_COLORS } from '@/constants/theme';
 import { useAppLock } from '@/hooks/settings/use-app-lock';
@@ -25,38 +25,26 @@ function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement {
     },
   });
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    requestUnlock();
-    // Android's back button would otherwise close the screens behind the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, [requestUnlock]);
+  useEffect(() => requestUnlock(), [requestUnlock]);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <BrandLayout title={t('settings.appLock.lockedTitle')}>
-        <Text color="secondaryText">{t('settings.appLock.lockedMessage')}</Text>
-        {error && <InlineNotice color="error" title={describeError(error)} />}
-        <Button
-          icon="lock-open-outline"
-          label={t('settings.appLock.unlock')}
-          onPress={requestUnlock}
-        />
-      </BrandLayout>
-    </View>
+    <BrandLayout title={t('settings.appLock.lockedTitle')}>
+      <Text color="secondaryText">{t('settings.appLock.lockedMessage')}</Text>
+      {error && <InlineNotice color="error" title={describeError(error)} />}
+      <Button
+        icon="lock-open-outline"
+        label={t('settings.appLock.unlock')}
+        onPress={requestUnlock}
+      />
+    </BrandLayout>
   );
 }
 
-/** Covers `children` while the app is locked. They stay mounted, so a draft survives the lock. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactElement {
   const { isLocked, isConcealed, unlock } = useAppLock();
   return (
     <>
-      <Column fill collapsable={false} aria-hidden={isLocked}>
-        {children}
-      </Column>
-      {isLocked && <LockScreen onUnlock={unlock} />}
+      <CoverableView cover={isLocked && <LockScreen onUnlock={unlock} />}>{children}</CoverableView>
       {isConcealed && !isLocked && (
         <LinearGradient colors={[BRAND_COLORS.dark, BRAND_COLORS.main]} style={styles.cover}>
           <Logo />

@@ -6,6 +6,7 @@ import { createTestPorts, openTestDevice } from '@/dev/testing/test-device';
 import { startTestServer } from '@/dev/testing/test-server';
 import { clients } from '@/lib/db/schema/clients';
 import { deleteAccount, requestDeletionCode } from '@/lib/settings/account';
+import { buildMessageRows } from '@/lib/widget/rows';
 
 import { createSession } from './session';
 import { requestSignInCode } from './sign-in';
@@ -55,6 +56,14 @@ test('a refused refresh keeps the database for the next sign-in', async () => {
   await signIn(account);
 
   expect(await getWorkspace().store.db.$count(clients)).toBe(1);
+});
+
+test('a refused refresh clears the widget', async () => {
+  await endSessionWithUnsyncedClient();
+  // restore waits for the transition in progress.
+  await session.restore();
+
+  expect(ports.homeWidget.timeline).toMatchObject([{ rows: buildMessageRows('signedOut') }]);
 });
 
 test('another user on the same device gets a separate database', async () => {

@@ -17,8 +17,10 @@ import { revokeSession, verifySignInCode } from './sign-in';
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'signedOut'; expiredEmail?: string }
-  | { status: 'signedIn'; credentials: Credentials; handle: WorkspaceHandle };
+  | { status: 'signedOut' }
+  | { status: 'signedIn'; credentials: Credentials; handle: WorkspaceHandle }
+  // The workspace is suspended, and its screens keep their drafts behind Sign-in.
+  | { status: 'expired'; credentials: Credentials; handle: WorkspaceHandle };
 
 export interface Session {
   state: StoreApi<SessionState>;
@@ -62,9 +64,9 @@ export function createSession(ports: Ports): Session {
     const current = state.getState();
     if (current.status !== 'signedIn' || !isActive(credentials)) return;
     if (reason === 'accountDeleted') return signOut();
-    state.setState({ status: 'signedOut', expiredEmail: credentials.user.email }, true);
+    state.setState({ ...current, status: 'expired' }, true);
     await deleteCredentials(ports);
-    await current.handle.close();
+    await current.handle.suspend();
   }
 
   async function restore(): Promise<void> {
@@ -77,6 +79,8 @@ export function createSession(ports: Ports): Session {
   async function signIn(email: string, code: string): Promise<void> {
     const credentials = await verifySignInCode(ports, email, code);
     await saveCredentials(ports, credentials);
+    const previous = state.getState();
+    if (previous.status === 'expired') await previous.handle.close();
     await startSession(credentials);
   }
 

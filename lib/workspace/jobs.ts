@@ -31,3 +31,6 @@ export const WORKSPACE_JOBS: WorkspaceJob[] = [
   sharedFilesJob,
   widgetJob,
 ];
+
+/** The jobs that display client data outside the app, where Sign-in cannot cover it. */
+export const EXTERNAL_DISPLAY_JOBS: WorkspaceJob[] = [alertsJob, callerSnapshotJob, widgetJob];

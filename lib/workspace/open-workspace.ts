@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { once } from 'es-toolkit';
 
 import type { User } from '@/lib/api/types';
 import type { Ports } from '@/lib/ports';
@@ -9,13 +10,15 @@ import { getDatabaseFileName, openStore } from '@/lib/sync/store';
 import { createHttpTransport } from '@/lib/sync/transport';
 
 import { startJobRunner } from './job-runner';
-import { WORKSPACE_JOBS } from './jobs';
-import type { Workspace } from './types';
+import { EXTERNAL_DISPLAY_JOBS, WORKSPACE_JOBS } from './jobs';
+import type { Workspace, WorkspaceJob } from './types';
 
 export interface WorkspaceHandle {
   workspace: Workspace;
   /** Syncs, then waits for every job, so that the system does not suspend them. */
   runBackgroundWork(): Promise<void>;
+  /** Stops all work, and clears what is displayed outside the app. The database stays open. */
+  suspend(): Promise<void>;
   /** Stops all work, and keeps the database with its queue. */
   close(): Promise<void>;
   /** Stops all work, and deletes the user's data from this device. */
@@ -38,10 +41,15 @@ export async function openWorkspace(
   const stopScheduler = startSyncScheduler(store, syncEngine.runSync, ports);
   const jobRunners = WORKSPACE_JOBS.map((job) => startJobRunner(workspace, job));
 
-  async function stopWork(): Promise<void> {
+  const stopWork = once(async () => {
     stopScheduler();
     abortController.abort();
     await Promise.all([syncEngine.waitUntilIdle(), ...jobRunners.map((runner) => runner.stop())]);
+  });
+  const closeStore = once(() => store.close());
+
+  async function clearJobs(jobs: WorkspaceJob[]): Promise<void> {
+    for (const job of jobs) await job.clear?.(workspace).catch(ports.reportError);
   }
 
   return {
@@ -53,15 +61,19 @@ export async function openWorkspace(
         await Promise.all(jobRunners.map((runner) => runner.runJob()));
       }
     },
+    async suspend() {
+      await stopWork();
+      await clearJobs(EXTERNAL_DISPLAY_JOBS);
+    },
     async close() {
       await stopWork();
-      await store.close();
+      await closeStore();
     },
     async destroy() {
       await stopWork();
-      for (const job of WORKSPACE_JOBS) await job.clear?.(workspace).catch(ports.reportError);
+      await clearJobs(WORKSPACE_JOBS);
       await deviceSettings.clear();
-      await store.close();
+      await closeStore();
       await ports.databaseFiles.delete(getDatabaseFileName(user.id));
     },
   };
