@@ -23,6 +23,7 @@ export function BusinessProfileScreen(): ReactElement {
   const editor = useEditorForm({
     schema: profileSchema,
     defaultValues: pick(profile, ['business_name', 'business_address', 'time_zone', 'region']),
+    editedRow: { table: profiles, id: profile.id },
     onSave: (input) => store.write((writer) => writer.updateRow(profiles, profile.id, input)),
   });
   const { control } = editor.form;

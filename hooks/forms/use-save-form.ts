@@ -11,10 +11,14 @@ import type { z } from 'zod';
 
 import { useRunAction } from '@/hooks/use-run-action';
 
+import { type EditedRow, useConfirmOverwrite } from './use-confirm-overwrite';
+
 export interface SaveFormOptions<Values extends FieldValues, Output> {
   /** A function when one field's rules depend on another, as an amount's do on its currency. */
   schema: z.ZodType<Output, Values> | ((values: Values) => z.ZodType<Output, Values>);
   defaultValues: NoInfer<Values>;
+  /** The row that `onSave` overwrites. If it changes while the form is open, Save asks first. */
+  editedRow?: EditedRow;
   /** A rejection is shown to the owner, and the input is kept. */
   onSave: (output: Output) => Promise<unknown>;
 }
@@ -31,6 +35,7 @@ export function useSaveForm<Values extends FieldValues, Output>(
   options: SaveFormOptions<Values, Output>,
 ): SaveForm<Values, Output> {
   const runAction = useRunAction();
+  const confirmOverwrite = useConfirmOverwrite(options.editedRow);
   const form = useForm<Values, unknown, Output>({
     resolver(values, context, resolverOptions) {
       const schema = typeof options.schema === 'function' ? options.schema(values) : options.schema;
@@ -46,7 +51,8 @@ export function useSaveForm<Values extends FieldValues, Output>(
   async function saveOutput(output: Output): Promise<void> {
     if (isSaveLocked.current) return;
     isSaveLocked.current = true;
-    const hasSucceeded = await runAction(() => options.onSave(output));
+    const hasSucceeded =
+      (await confirmOverwrite()) && (await runAction(() => options.onSave(output)));
     isSaveLocked.current = hasSucceeded;
     setIsSaved(hasSucceeded);
   }
