@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { BRAND_COLORS, SIZES, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -74,10 +75,22 @@ interface SwitchRowProps extends RowLabelProps {
 }
 
 export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProps): ReactElement {
+  const { colors, getTint } = useTheme();
+  const offTrackColor = getTint(colors.secondaryText, 0.7);
   return (
     <Row gap="md" style={styles.row}>
       <RowLabel {...label} />
-      <Switch aria-label={label.title} value={value} onValueChange={onChange} disabled={disabled} />
+      <Switch
+        aria-label={label.title}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        color={BRAND_COLORS.onBrand}
+        thumbColor={BRAND_COLORS.onBrand}
+        trackColor={{ false: offTrackColor, true: colors.primary }}
+        ios_backgroundColor={offTrackColor}
+        style={disabled && styles.disabledSwitch}
+      />
     </Row>
   );
 }
@@ -85,5 +98,6 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: SPACING.sm },
   label: { flexGrow: 1, flexShrink: 1 },
+  disabledSwitch: { opacity: 0.5 },
   value: { maxWidth: '50%', marginRight: -SPACING.sm },
 });
