@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FreePlanView } from '@/components/subscription/free-plan-view';
 import { PaidPlanView } from '@/components/subscription/paid-plan-view';
+import { SuspendedPlanView } from '@/components/subscription/suspended-plan-view';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { usePlanStatus } from '@/hooks/subscription/use-plan-status';
@@ -18,6 +19,9 @@ export function SubscriptionScreen({ route }: Props): ReactElement {
   const hasDraft = route.params?.hasDraft ?? false;
 
   if (status?.kind === 'paid') return <PaidPlanView status={status} hasDraft={hasDraft} />;
+  if (status?.kind === 'on_hold' || status?.kind === 'paused') {
+    return <SuspendedPlanView status={status} hasDraft={hasDraft} />;
+  }
   if (status) return <FreePlanView status={status} hasDraft={hasDraft} />;
   return (
     <Screen title={t('subscription.title')}>

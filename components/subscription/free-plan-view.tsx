@@ -7,7 +7,7 @@ import { usePlanPurchase } from '@/hooks/billing/use-plan-purchase';
 import { FREE_DOCUMENT_LIMIT } from '@/lib/subscription/document-usage';
 import type { PlanStatus } from '@/lib/subscription/plan-status';
 
-import { LapsedPlanBanner } from './lapsed-plan-banner';
+import { ExpiredPlanBanner } from './expired-plan-banner';
 import { PlanOptions } from './plan-options';
 import { ProPlanCard } from './pro-plan-card';
 import { PurchaseFooter } from './purchase-footer';
@@ -32,7 +32,7 @@ export function FreePlanView({ status, hasDraft }: FreePlanViewProps): ReactElem
             message={t('subscription.draft.message')}
           />
         )}
-        <LapsedPlanBanner status={status} />
+        {status.kind === 'expired' && <ExpiredPlanBanner endsAt={status.endsAt} />}
         <UsageCard />
         <ProPlanCard />
         {canChoosePlan && <PlanOptions purchase={purchase} />}

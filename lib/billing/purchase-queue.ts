@@ -52,21 +52,26 @@ async function submitPurchase(workspace: Workspace, purchaseId: string): Promise
   }
 }
 
-/** A purchase leaves the queue only after the server's verdict and the new plan have arrived. */
-export async function verifyQueuedPurchases(workspace: Workspace): Promise<void> {
+/** A purchase leaves the queue only after the server's response and the new plan have arrived. */
+async function verifyPurchase(workspace: Workspace, purchase: StorePurchase): Promise<void> {
   const { deviceSettings, ports, syncEngine } = workspace;
-  for (const purchase of deviceSettings.getValue(PURCHASE_QUEUE_SETTING)) {
-    const isOwnPurchase = await submitPurchase(workspace, purchase.id);
-    await syncEngine.runSync();
-    if (purchase.state === 'unfinished') {
-      await ports.billing.finishPurchase(purchase.id).catch(throwStoreError);
-    }
-    await deviceSettings.setValue(
-      PURCHASE_QUEUE_SETTING,
-      deviceSettings
-        .getValue(PURCHASE_QUEUE_SETTING)
-        .filter((queued) => !isEqual(queued, purchase)),
-    );
-    if (!isOwnPurchase) throw new UserFacingError(t('subscription.errors.otherAccount'));
+  const isOwnPurchase = await submitPurchase(workspace, purchase.id);
+  await syncEngine.runSync();
+  if (purchase.state === 'unfinished') {
+    await ports.billing.finishPurchase(purchase.id).catch(throwStoreError);
   }
+  await deviceSettings.setValue(
+    PURCHASE_QUEUE_SETTING,
+    deviceSettings.getValue(PURCHASE_QUEUE_SETTING).filter((queued) => !isEqual(queued, purchase)),
+  );
+  if (!isOwnPurchase) throw new UserFacingError(t('subscription.errors.otherAccount'));
+}
+
+/** Tries every purchase, so that a failing one blocks no other. Rejects with the first error. */
+export async function verifyQueuedPurchases(workspace: Workspace): Promise<void> {
+  const errors: unknown[] = [];
+  for (const purchase of workspace.deviceSettings.getValue(PURCHASE_QUEUE_SETTING)) {
+    await verifyPurchase(workspace, purchase).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
 }

@@ -44,6 +44,15 @@ test('a purchase upgrades the account', async () => {
   expect(await getPlan(device)).toBe('paid');
 });
 
+test('a purchase that the server cannot find does not block a later one', async () => {
+  const device = await openDevice();
+  device.ports.billing.statesByPurchaseId.set('unknown', 'unfinished');
+
+  await buyPlan(device, PRODUCT_ID);
+
+  expect(await getPlan(device)).toBe('paid');
+});
+
 test('a cancelled purchase changes nothing', async () => {
   const device = await openDevice();
   device.ports.billing.nextOutcome = 'cancelled';

@@ -39,6 +39,12 @@ test('a grant hides an expired subscription', () => {
   });
 });
 
+test('a cancelled subscription ends with a longer grant', () => {
+  const subscription = { ...SUBSCRIPTION, will_renew: false };
+
+  expect(getStatus({ plan_expires_at: FUTURE, subscription })).toMatchObject({ endsAt: FUTURE });
+});
+
 test('a paid plan expires without a sync', () => {
   expect(getStatus({ plan_expires_at: PAST })).toEqual({ kind: 'expired', endsAt: PAST });
 });

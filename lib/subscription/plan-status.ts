@@ -5,10 +5,12 @@ import type { Instant } from '@/lib/time/instant';
 import { hasPaidPlan } from './document-usage';
 
 export type PlanStatus =
-  | { kind: 'free' }
-  | { kind: 'expired'; endsAt: Instant }
-  | { kind: 'on_hold' | 'paused'; subscription: Subscription }
-  | PaidPlanStatus;
+  { kind: 'free' } | { kind: 'expired'; endsAt: Instant } | SuspendedPlanStatus | PaidPlanStatus;
+
+export interface SuspendedPlanStatus {
+  kind: 'on_hold' | 'paused';
+  subscription: Subscription;
+}
 
 export interface PaidPlanStatus {
   kind: 'paid';
@@ -21,9 +23,12 @@ export interface PaidPlanStatus {
 export function getPlanStatus(user: User, now: Instant): PlanStatus {
   const { subscription, plan_expires_at } = user;
   if (hasPaidPlan(user, now)) {
-    return subscription?.status === 'active' || subscription?.status === 'grace_period'
-      ? { kind: 'paid', subscription, endsAt: subscription.expires_at }
-      : { kind: 'paid', subscription: null, endsAt: plan_expires_at };
+    if (subscription?.status !== 'active' && subscription?.status !== 'grace_period') {
+      return { kind: 'paid', subscription: null, endsAt: plan_expires_at };
+    }
+    // A grant can outlast a cancelled subscription.
+    const endsAt = subscription.will_renew ? subscription.expires_at : plan_expires_at;
+    return { kind: 'paid', subscription, endsAt };
   }
   if (subscription?.status === 'on_hold' || subscription?.status === 'paused') {
     return { kind: subscription.status, subscription };
