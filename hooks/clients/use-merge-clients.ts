@@ -15,10 +15,9 @@ export function useMergeClients(target: Client): (source: Client) => Promise<voi
 
   return async (source) => {
     const names = { source: source.name, target: target.name };
-    const losesTelegramLink = source.telegram_chat_id && !target.telegram_chat_id;
     const isConfirmed = await requestConfirmation({
       title: t('clients.merge.title', names),
-      message: t(losesTelegramLink ? 'clients.merge.telegramMessage' : 'clients.merge.message'),
+      message: t('clients.merge.message'),
       confirmLabel: t('clients.merge.confirm'),
       isDestructive: true,
     });

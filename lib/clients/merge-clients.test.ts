@@ -1,5 +1,5 @@
 import { buildAppointment, insertRow, updateRow } from '@/dev/testing/factories';
-import { openTestDevice } from '@/dev/testing/test-device';
+import { openTestDevice, type TestDevice } from '@/dev/testing/test-device';
 import { startTestServer, type TestServer } from '@/dev/testing/test-server';
 import { openTestStore } from '@/dev/testing/test-store';
 import { appointments } from '@/lib/db/schema/appointments';
@@ -11,7 +11,7 @@ import { documents } from '@/lib/db/schema/stock';
 import { MAX_NOTE_LENGTH } from '@/lib/forms/fields';
 import type { Store } from '@/lib/sync/store';
 
-import { mergeClients } from './merge-clients';
+import { type ClientMerge, mergeClients } from './merge-clients';
 
 const MERGE = { targetId: 'target', sourceId: 'source' };
 let store: Store;
@@ -93,6 +93,9 @@ test('notes that are too long together keep both clients', async () => {
 
 describe('with a server', () => {
   let server: TestServer;
+  let phone: TestDevice;
+  let tablet: TestDevice;
+  let merge: ClientMerge;
 
   beforeAll(async () => {
     server = await startTestServer();
@@ -100,23 +103,56 @@ describe('with a server', () => {
 
   afterAll(() => server.stop());
 
-  test('a second device receives one client with all appointments and messages', async () => {
-    const account = await server.createAccount();
-    const phone = await openTestDevice(server, account);
-    const tablet = await openTestDevice(server, account);
-    const target = await insertRow(phone.store, clients, { name: 'Ana Torres' });
-    const source = await insertRow(phone.store, clients, { name: 'Ana' });
-    await insertRow(phone.store, appointments, buildAppointment({ client_id: source.id }));
-    await insertRow(phone.store, messages, { client_id: source.id, channel: 'sms', body: 'Hi' });
-    await phone.syncEngine.runSync();
-
-    await mergeClients(phone.store, { targetId: target.id, sourceId: source.id });
+  async function syncDevices() {
     await phone.syncEngine.runSync();
     await tablet.syncEngine.runSync();
+  }
+
+  beforeEach(async () => {
+    const account = await server.createAccount();
+    phone = await openTestDevice(server, account);
+    tablet = await openTestDevice(server, account);
+    const target = await insertRow(phone.store, clients, { name: 'Ana Torres' });
+    const source = await insertRow(phone.store, clients, { name: 'Ana' });
+    merge = { targetId: target.id, sourceId: source.id };
+    await syncDevices();
+  });
+
+  test('a second device receives one client with all appointments and messages', async () => {
+    const { sourceId, targetId } = merge;
+    await insertRow(phone.store, appointments, buildAppointment({ client_id: sourceId }));
+    await insertRow(phone.store, messages, { client_id: sourceId, channel: 'sms', body: 'Hi' });
+    await phone.syncEngine.runSync();
+
+    await mergeClients(phone.store, merge);
+    await syncDevices();
 
     const { db } = tablet.store;
-    expect(await db.select().from(clients)).toMatchObject([{ id: target.id }]);
-    expect(await db.select().from(appointments)).toMatchObject([{ client_id: target.id }]);
-    expect(await db.select().from(messages)).toMatchObject([{ client_id: target.id }]);
+    expect(await db.select().from(clients)).toMatchObject([{ id: targetId }]);
+    expect(await db.select().from(appointments)).toMatchObject([{ client_id: targetId }]);
+    expect(await db.select().from(messages)).toMatchObject([{ client_id: targetId }]);
+  });
+
+  test('a photo that an offline device added to the deleted client moves too', async () => {
+    await insertRow(tablet.store, attachments, { owner_type: 'client', owner_id: merge.sourceId });
+
+    await mergeClients(phone.store, merge);
+    await syncDevices();
+
+    expect(await tablet.store.db.select().from(attachments)).toMatchObject([
+      { owner_id: merge.targetId },
+    ]);
+  });
+
+  test('an opt-out that the merging device has not pulled survives', async () => {
+    await updateRow(tablet.store, clients, merge.targetId, { reminders_enabled: false });
+    await tablet.syncEngine.runSync();
+
+    await mergeClients(phone.store, merge);
+    await syncDevices();
+
+    expect(await phone.store.db.select().from(clients)).toMatchObject([
+      { reminders_enabled: false },
+    ]);
   });
 });

@@ -1,19 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { compact, union, uniq } from 'es-toolkit';
 
 import { moveLinks } from '@/lib/contacts/links';
 import { findRow } from '@/lib/db/find-row';
-import { appointments } from '@/lib/db/schema/appointments';
 import { attachments } from '@/lib/db/schema/attachments';
 import { type Client, clients } from '@/lib/db/schema/clients';
-import { transactions } from '@/lib/db/schema/finance';
-import { messages } from '@/lib/db/schema/messaging';
-import { documents } from '@/lib/db/schema/stock';
 import type { RowChanges, SyncedTable } from '@/lib/db/synced-columns';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { MAX_NOTE_LENGTH } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
+import { TABLE_CONFIGS } from '@/lib/sync/registry';
 import type { Store } from '@/lib/sync/store';
 import type { Writer } from '@/lib/sync/writer';
 
@@ -21,11 +18,8 @@ import { MAX_PHONE_COUNT } from './client-form';
 
 /** Every column of a synced table that holds a client's id. */
 const CLIENT_REFERENCES: SQLiteColumn[] = [
-  appointments.client_id,
+  ...TABLE_CONFIGS.flatMap(({ table }) => getTableColumns(table).client_id ?? []),
   attachments.owner_id,
-  documents.client_id,
-  messages.client_id,
-  transactions.client_id,
 ];
 
 export interface ClientMerge {
@@ -51,7 +45,8 @@ function mergeClientFields(target: Client, source: Client): RowChanges<typeof cl
     telegram_username: target.telegram_username ?? source.telegram_username,
     birthday: target.birthday ?? source.birthday,
     contact_ref: target.contact_ref ?? source.contact_ref,
-    reminders_enabled: target.reminders_enabled && source.reminders_enabled,
+    // Writing true would revert an opt-out that this device has not pulled.
+    reminders_enabled: source.reminders_enabled ? undefined : false,
     archived: target.archived && source.archived,
     note,
   };
@@ -79,9 +74,9 @@ export function mergeClients(store: Store, merge: ClientMerge): Promise<void> {
       target.id,
       mergeClientFields(target, source),
     );
+    // Queued before the moves, so that the server does not treat appointments as reassigned.
+    await writer.deleteMergedRow(clients, source, target.id);
     await moveReferences(writer, merge);
     await moveLinks(writer, source.id, mergedClient);
-    // The delete is queued last, because the server archives a client that still has history.
-    await writer.deleteRows(clients, [source.id]);
   });
 }

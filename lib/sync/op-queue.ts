@@ -69,6 +69,17 @@ export function enqueueDeletes(
   return replaceOps(db, table, ops);
 }
 
+/** A merge is a delete whose payload names the row that remains. */
+export function enqueueMerge(
+  db: Db,
+  table: SyncedTable,
+  row: SyncedRow,
+  targetId: string,
+): Promise<void> {
+  const upsert = buildUpsert(table, { ...row, merged_into_id: targetId });
+  return replaceOps(db, table, [{ ...upsert, op: 'delete' }]);
+}
+
 export async function countOps(db: Db): Promise<OpCounts> {
   const [counts = { total: 0, rejected: 0 }] = await db
     .select({ total: count(), rejected: count(syncOps.error) })

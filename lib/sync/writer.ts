@@ -11,7 +11,7 @@ import { t } from '@/lib/i18n';
 import type { Instant } from '@/lib/time/instant';
 
 import type { ChangeSet } from './change-set';
-import { enqueueDeletes, enqueueInserts, enqueueUpdate } from './op-queue';
+import { enqueueDeletes, enqueueInserts, enqueueMerge, enqueueUpdate } from './op-queue';
 
 /** Keeps an INSERT of the widest table below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 500;
@@ -86,6 +86,13 @@ export class Writer {
       await enqueueDeletes(this.db, table, batch, this.now);
       this.recordRows(table, batch);
     }
+  }
+
+  /** Deletes `row`, and has the server move whatever still refers to it to `targetId`. */
+  async deleteMergedRow(table: SyncedTable, row: SyncedRow, targetId: string): Promise<void> {
+    await this.db.delete(table).where(eq(table.id, row.id));
+    await enqueueMerge(this.db, table, { ...row, updated_at: this.now }, targetId);
+    this.recordRows(table, [row.id]);
   }
 
   /** Invalidates the queries over a local-only `table` that was written through `db`. */

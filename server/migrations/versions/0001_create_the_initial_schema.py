@@ -260,6 +260,16 @@ def upgrade() -> None:
         op.f("ix_categories_user_id_revision"), "categories", ["user_id", "revision"], unique=False
     )
     op.create_table(
+        "client_merges",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_client_merges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "source_id", name=op.f("pk_client_merges")),
+    )
+    op.create_table(
         "clients",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -405,6 +415,9 @@ def upgrade() -> None:
         "messages",
         ["user_id", "appointment_id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_user_id_client_id"), "messages", ["user_id", "client_id"], unique=False
     )
     op.create_index(
         op.f("ix_messages_user_id_revision"), "messages", ["user_id", "revision"], unique=False
@@ -809,6 +822,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_revision"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_messages_user_id_revision"), table_name="messages")
+    op.drop_index(op.f("ix_messages_user_id_client_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_user_id_appointment_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_documents_user_id_revision"), table_name="documents")
@@ -838,6 +852,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_clients_phones"), table_name="clients", postgresql_using="gin")
     op.drop_table("clients")
+    op.drop_table("client_merges")
     op.drop_index(op.f("ix_categories_user_id_revision"), table_name="categories")
     op.drop_table("categories")
     op.drop_table("business_logos")

@@ -23,6 +23,7 @@ class Message(SyncedModel):
 
 
 Index(None, Message.user_id, Message.appointment_id)
+Index(None, Message.user_id, Message.client_id)
 
 
 class ReminderSettings(SyncedModel):

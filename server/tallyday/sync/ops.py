@@ -25,20 +25,23 @@ class OpRejectedError(Exception):
         )
 
 
-class PayloadVersion(BaseModel):
+class PayloadFields(BaseModel):
     updated_at: Instant
+    merged_into_id: UUID | None = None
 
 
 class OpFields(BaseModel):
     row_id: UUID
     op: Literal["upsert", "delete"]
-    payload: PayloadVersion | None
+    payload: PayloadFields | None
 
 
 @dataclass(frozen=True)
 class Delete:
     table: SyncedTable
     row_id: UUID
+    # The client that remains, when a merge deleted this one.
+    merged_into_id: UUID | None
 
 
 @dataclass(frozen=True)
@@ -62,7 +65,8 @@ def parse_op(op: SyncOp, user_id: UUID) -> Upsert | Delete:
     if fields.op == "delete":
         if table.is_singleton or table.is_archive_only:
             raise OpRejectedError("invalid", f"op: rows of {table.name} cannot be deleted")
-        return Delete(table, fields.row_id)
+        merged_into_id = fields.payload.merged_into_id if fields.payload else None
+        return Delete(table, fields.row_id, merged_into_id)
 
     if op.payload is None or fields.payload is None:
         raise OpRejectedError("invalid", "payload: required for an upsert")

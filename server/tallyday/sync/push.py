@@ -12,10 +12,11 @@ from tallyday.models.attachments import Attachment
 from tallyday.models.clients import Client
 from tallyday.sync.attachment_deletion import delete_orphaned_attachments
 from tallyday.sync.client_deletion import delete_or_archive_clients
+from tallyday.sync.client_merges import merge_client
 from tallyday.sync.ops import OpRejectedError, Upsert, parse_op
 from tallyday.sync.schemas import PushResponse, RejectedOp, SyncOp
 from tallyday.sync.upserts import apply_upserts
-from tallyday.sync.writer import Model, open_user_writer
+from tallyday.sync.writer import Model, UserWriter, open_user_writer
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
@@ -23,6 +24,7 @@ MAX_CLOCK_SKEW = timedelta(minutes=5)
 def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
     upserts: list[Upsert] = []
     deleted_ids: dict[Model, set[UUID]] = defaultdict(set)
+    merge_target_ids: dict[UUID, UUID] = {}
     rejections: list[RejectedOp] = []
     for op in ops:
         try:
@@ -32,6 +34,8 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
             continue
         if isinstance(parsed_op, Upsert):
             upserts.append(parsed_op)
+        elif parsed_op.table.model is Client and parsed_op.merged_into_id:
+            merge_target_ids[parsed_op.row_id] = parsed_op.merged_into_id
         else:
             deleted_ids[parsed_op.table.model].add(parsed_op.row_id)
     check_clock_skew(upserts)
@@ -44,7 +48,7 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
             writer.delete_rows(model, row_ids)
         if Appointment in deleted_ids:
             delete_booking_requests(writer, deleted_ids[Appointment])
-        rejections += apply_upserts(writer, upserts)
+        rejections += apply_upserts_and_merges(writer, upserts, merge_target_ids)
         if deleted_client_ids:
             delete_or_archive_clients(writer, deleted_client_ids)
         delete_orphaned_attachments(
@@ -53,6 +57,18 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
             pushed_attachment_ids={op.row_id for op in upserts if op.table.model is Attachment},
         )
     return PushResponse(rejected_ops=rejections, server_time=get_current_time())
+
+
+def apply_upserts_and_merges(
+    writer: UserWriter, upserts: list[Upsert], merge_target_ids: dict[UUID, UUID]
+) -> list[RejectedOp]:
+    """Merge after the clients are stored, and before a moved appointment can look reassigned."""
+    client_upserts = [upsert for upsert in upserts if upsert.table.model is Client]
+    other_upserts = [upsert for upsert in upserts if upsert.table.model is not Client]
+    rejections = apply_upserts(writer, client_upserts)
+    for source_id, target_id in merge_target_ids.items():
+        merge_client(writer, source_id, target_id)
+    return rejections + apply_upserts(writer, other_upserts)
 
 
 def check_clock_skew(upserts: list[Upsert]) -> None:

@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from tallyday.booking.pushed_appointments import handle_pushed_appointments
 from tallyday.errors import describe_validation_error
 from tallyday.models.appointments import Appointment
+from tallyday.sync.client_merges import redirect_merged_clients
 from tallyday.sync.document_limit import FREE_DOCUMENT_LIMIT, DocumentQuota, is_limited_document
 from tallyday.sync.ops import OpRejectedError, Upsert
 from tallyday.sync.registry import TABLES_BY_MODEL
@@ -64,11 +65,13 @@ def apply_upserts(writer: UserWriter, upserts: list[Upsert]) -> list[RejectedOp]
         except OpRejectedError as error:
             rejections.append(error.build_rejection(upsert.op))
 
+    rows_by_model = {table.model: batch.changed_rows.values() for table, batch in batches.items()}
+    redirect_merged_clients(writer.user.id, rows_by_model)
     appointments = batches.get(TABLES_BY_MODEL[Appointment])
     if appointments:
         clear_reassigned_booking_links(appointments.stored_rows, appointments.changed_rows)
-    for table, batch in batches.items():
-        writer.store_rows(table.model, batch.changed_rows.values())
+    for model, rows in rows_by_model.items():
+        writer.store_rows(model, rows)
     if appointments:
         handle_pushed_appointments(
             writer, appointments.stored_rows, appointments.changed_rows.values()
