@@ -335,6 +335,15 @@ CREATE TABLE `rate_downloads` (
 	`resume_date` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `typed_rates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`currency` text NOT NULL,
+	`date` text NOT NULL,
+	`usd_rate` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `schedule_overrides` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

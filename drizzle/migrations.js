@@ -10,4 +10,4 @@ import m0000 from './0000_initial_schema.sql';
     }
   }
   
-// Schema hash: bf9f405bc767
+// Schema hash: 338e65a5e2a2

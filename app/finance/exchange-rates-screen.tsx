@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StoredRateRow } from '@/components/rates/stored-rate-row';
+import { TypedRatesSection } from '@/components/rates/typed-rates-section';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,19 +13,21 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenContent } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
-import { useUsedCurrencies } from '@/hooks/finance/use-used-currencies';
 import { useRates } from '@/hooks/rates/use-rates';
+import { useLocalQuery } from '@/hooks/use-local-query';
 import { useToday } from '@/hooks/use-now';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { describeError } from '@/lib/errors/describe-error';
+import { CURRENCY_TABLES, listUsedCurrencies } from '@/lib/finance/currencies';
+import { findEarliestDate } from '@/lib/finance/earliest-date';
 import { downloadRates } from '@/lib/rates/download-rates';
 import { REFERENCE_CURRENCY } from '@/lib/rates/rate-lookup';
+import type { PlainDate } from '@/lib/time/plain-date';
 
-function RateList({ currencies }: { currencies: string[] }): ReactElement {
+function RateList({ currencies, date }: { currencies: string[]; date: PlainDate }): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const today = useToday();
-  const findRate = useRates(currencies, today);
+  const findRate = useRates(currencies, date);
   const update = useMutation({
     mutationFn: () => downloadRates(workspace, { currencies, isForced: true }),
     onSuccess: () => showSnackbar({ text: t('rates.updated') }),
@@ -44,7 +47,7 @@ function RateList({ currencies }: { currencies: string[] }): ReactElement {
       <Text color="secondaryText">{t('rates.description')}</Text>
       <RowGroup>
         {without(currencies, REFERENCE_CURRENCY).map((currency) => (
-          <StoredRateRow key={currency} currency={currency} date={today} findRate={findRate} />
+          <StoredRateRow key={currency} currency={currency} date={date} findRate={findRate} />
         ))}
       </RowGroup>
       <Button
@@ -54,22 +57,30 @@ function RateList({ currencies }: { currencies: string[] }): ReactElement {
         loading={update.isPending}
         onPress={update.mutate}
       />
+      <TypedRatesSection />
     </ScreenContent>
   );
 }
 
-/** `currencies` adds to the ones that the business uses. */
+/** `currencies` are those of an amount that could not be converted. */
 type Props = StaticScreenProps<{ currencies: string[] } | undefined>;
 
 export function ExchangeRatesScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
+  const unconvertedCurrencies = route.params?.currencies;
+  const query = useLocalQuery({
+    key: ['rates', 'currencies', unconvertedCurrencies, today],
+    tables: CURRENCY_TABLES,
+    read: async (db) => ({
+      currencies: union(await listUsedCurrencies(db), unconvertedCurrencies ?? []),
+      // A rate applies from its date on, so one typed for today would convert no earlier amount.
+      date: unconvertedCurrencies ? await findEarliestDate(db, today) : today,
+    }),
+  });
   return (
     <Screen title={t('rates.title')}>
-      <QueryView query={useUsedCurrencies()}>
-        {(currencies) => (
-          <RateList currencies={union(currencies, route.params?.currencies ?? [])} />
-        )}
-      </QueryView>
+      <QueryView query={query}>{(data) => <RateList {...data} />}</QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { FormDateTimeField } from '@/components/ui/date-time-field';
@@ -8,29 +7,40 @@ import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
 import { useSaveForm } from '@/hooks/forms/use-save-form';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { createRateField } from '@/lib/rates/rate-text';
-import { storeRates } from '@/lib/rates/store-rates';
-import type { PlainDate } from '@/lib/time/plain-date';
+import { type TypedRate, typedRates } from '@/lib/db/schema/rates';
+import { formatDecimalInput } from '@/lib/money/decimal-text';
+import { createTypedRateSchema, saveTypedRate } from '@/lib/rates/typed-rates';
 
 interface RateSheetProps {
-  currency: string;
-  date: PlainDate;
+  /** A new rate has only a currency and a date. */
+  rate: Pick<TypedRate, 'currency' | 'date'> & Partial<TypedRate>;
   onDismiss: () => void;
 }
 
-export function RateSheet({ currency, date, onDismiss }: RateSheetProps): ReactElement {
+export function RateSheet({ rate, onDismiss }: RateSheetProps): ReactElement {
+  const { id, currency, date, usd_rate = '' } = rate;
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const { locale } = useFormatter();
+  const runAction = useRunAction();
   const { form, save, isSaving } = useSaveForm({
-    schema: z.object({ per_usd: createRateField(locale), date: z.string() }),
-    defaultValues: { per_usd: '', date },
-    async onSave(rate) {
-      await store.write((writer) => storeRates(writer, [{ ...rate, currency }]));
+    schema: createTypedRateSchema(locale),
+    defaultValues: { currency, date, usd_rate: formatDecimalInput(usd_rate, locale) },
+    async onSave(input) {
+      await store.write((writer) => saveTypedRate(writer, input, id));
       onDismiss();
     },
   });
+
+  async function deleteRate(rateId: string): Promise<void> {
+    const isDeleted = await runAction(() =>
+      store.write((writer) => writer.deleteRows(typedRates, [rateId])),
+    );
+    if (isDeleted) onDismiss();
+  }
+
   return (
     <Sheet
       title={t('rates.sheet.title', { currency })}
@@ -38,9 +48,9 @@ export function RateSheet({ currency, date, onDismiss }: RateSheetProps): ReactE
       onDismiss={onDismiss}
     >
       <FormTextField
-        autoFocus
+        autoFocus={!id}
         control={form.control}
-        name="per_usd"
+        name="usd_rate"
         inputMode="decimal"
         label={t('rates.unit', { currency })}
       />
@@ -51,6 +61,14 @@ export function RateSheet({ currency, date, onDismiss }: RateSheetProps): ReactE
         label={t('rates.sheet.date')}
       />
       <Button label={t('rates.sheet.save')} disabled={isSaving} onPress={save} />
+      {id ? (
+        <Button
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          onPress={() => deleteRate(id)}
+        />
+      ) : null}
     </Sheet>
   );
 }

@@ -25,13 +25,13 @@ export function StoredRateRow({ currency, date, findRate }: StoredRateRowProps):
     <>
       <SettingsRow
         title={t('rates.unit', { currency })}
-        description={rate ? t('rates.asOf', { date: formatDate(rate.date) }) : t('rates.missing')}
+        description={t(rate ? 'rates.asOf' : 'rates.missing', {
+          date: formatDate(rate?.date ?? date),
+        })}
         value={rate ? formatRate(rate.per_usd, locale) : t('rates.enter')}
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && (
-        <RateSheet currency={currency} date={date} onDismiss={() => setIsEditing(false)} />
-      )}
+      {isEditing && <RateSheet rate={{ currency, date }} onDismiss={() => setIsEditing(false)} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useProfile } from '@/hooks/use-profile';
 import type { Db } from '@/lib/db/database';
-import { exchangeRates } from '@/lib/db/schema/rates';
+import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { formatPeriod, type Period, type PeriodChoice } from '@/lib/finance/period';
 import type { Printout, PrintoutTable } from '@/lib/printouts/printout';
 
@@ -61,7 +61,7 @@ export function ReportFrame<Report>({
   useRateDownload([currency]);
   const query = useLocalQuery({
     key: ['reports', name, period, currency, filter?.label],
-    tables: [...props.sourceTables, exchangeRates],
+    tables: [...props.sourceTables, ...RATE_TABLES],
     read: async (db) => ({
       period,
       currency,

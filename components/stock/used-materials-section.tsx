@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/section';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import type { Appointment } from '@/lib/db/schema/appointments';
-import { exchangeRates } from '@/lib/db/schema/rates';
+import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { products } from '@/lib/db/schema/stock';
 import { formatQuantity } from '@/lib/stock/quantity';
 import { getMaterialUsage } from '@/lib/stock/source-movements';
@@ -23,7 +23,7 @@ export function UsedMaterialsSection({
   const { formatMoney, locale } = useFormatter();
   const { data: usage } = useLocalQuery({
     key: ['materialUsage', appointment.id],
-    tables: [products, exchangeRates],
+    tables: [products, ...RATE_TABLES],
     read: (db) => getMaterialUsage(db, appointment.id),
   });
   if (!usage?.movements.length) return null;

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { exchangeRates } from '@/lib/db/schema/rates';
+import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { downloadRates } from '@/lib/rates/download-rates';
 import { loadRateLookup, type RateLookup } from '@/lib/rates/rate-lookup';
 import type { PlainDate } from '@/lib/time/plain-date';
@@ -23,7 +23,7 @@ export function useRates(currencies: string[], date: PlainDate): RateLookup {
   useRateDownload(currencies, date);
   const { data } = useLocalQuery({
     key: ['rates', 'lookup', date],
-    tables: [exchangeRates],
+    tables: RATE_TABLES,
     read: (db) => loadRateLookup(db, { startDate: date, endDate: date }),
   });
   return data ?? findNoRate;

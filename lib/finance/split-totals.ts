@@ -9,7 +9,7 @@ import {
   type TransactionScope,
   transactionSplits as splits,
 } from '@/lib/db/schema/finance';
-import { exchangeRates } from '@/lib/db/schema/rates';
+import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { allocateAmount } from '@/lib/money/arithmetic';
 import { type Converter, loadConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
@@ -17,7 +17,7 @@ import type { Dimension } from '@/lib/trees/queries';
 
 import type { Period } from './period';
 
-export const TOTALS_TABLES = [accounts, exchangeRates, transactions];
+export const TOTALS_TABLES = [accounts, ...RATE_TABLES, transactions];
 
 /** The key of the splits that have no category, project or place. */
 export const UNASSIGNED_KEY = '';

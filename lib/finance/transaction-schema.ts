@@ -6,7 +6,7 @@ import { createAmountField, noteField } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
 import { createRateField } from '@/lib/rates/rate-text';
 
-import { ALL_TIME } from './period';
+import { dateField } from './date-field';
 import type { TransactionInput } from './save-transaction';
 import { getSecondCurrency, type TransactionFormValues } from './transaction-form';
 
@@ -14,12 +14,6 @@ import { getSecondCurrency, type TransactionFormValues } from './transaction-for
 const hiddenField = z.string().transform(() => null);
 const nodeIdField = z.string().nullable();
 const accountField = z.string().min(1, t('finance.errors.accountRequired'));
-const dateField = z
-  .string()
-  .refine(
-    (date) => ALL_TIME.startDate <= date && date <= ALL_TIME.endDate,
-    t('finance.errors.date'),
-  );
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- inferred as ParsedFields
 function createFieldsSchema(values: TransactionFormValues, locale: string) {

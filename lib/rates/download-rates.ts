@@ -1,14 +1,11 @@
-import { min } from 'drizzle-orm';
-import { compact, union, without } from 'es-toolkit';
+import { union, without } from 'es-toolkit';
 
 import type { ApiSchemas } from '@/lib/api/types';
-import type { Db } from '@/lib/db/database';
-import { transactions } from '@/lib/db/schema/finance';
 import { type RateDownload, rateDownloads } from '@/lib/db/schema/rates';
-import { documents } from '@/lib/db/schema/stock';
 import { CURRENCY_TABLES, listUsedCurrencies } from '@/lib/finance/currencies';
+import { findEarliestDate } from '@/lib/finance/earliest-date';
 import { ALL_TIME } from '@/lib/finance/period';
-import { addMinutes, type Instant } from '@/lib/time/instant';
+import { addMinutes } from '@/lib/time/instant';
 import { addDays, type PlainDate } from '@/lib/time/plain-date';
 import type { Workspace, WorkspaceJob } from '@/lib/workspace/types';
 
@@ -23,17 +20,6 @@ interface RateNeeds {
   date?: PlainDate;
   /** Downloads everything again, even if the last download was recent. */
   isForced?: boolean;
-}
-
-async function findEarliestDate(db: Db, now: Instant, extraDate?: PlainDate): Promise<PlainDate> {
-  // In some time zones, today is the day before the UTC date.
-  const yesterday = addDays(now.slice(0, 10), -1);
-  const [transaction] = await db.select({ date: min(transactions.date) }).from(transactions);
-  const [document] = await db.select({ date: min(documents.date) }).from(documents);
-  return compact([transaction?.date, document?.date, extraDate]).reduce(
-    (earliestDate, date) => (date < earliestDate ? date : earliestDate),
-    yesterday,
-  );
 }
 
 async function downloadCurrency({ api, store }: Workspace, request: RateDownload): Promise<void> {
@@ -60,7 +46,10 @@ export async function downloadRates(workspace: Workspace, needs: RateNeeds = {})
   const currencies = union(await listUsedCurrencies(db), needs.currencies ?? []);
   if (currencies.length < 2) return;
   const now = new Date(getDeviceTime()).toISOString();
-  const startDate = await findEarliestDate(db, now, needs.date);
+  // In some time zones, today is the day before the UTC date.
+  const yesterday = addDays(now.slice(0, 10), -1);
+  const neededDate = needs.date && needs.date < yesterday ? needs.date : yesterday;
+  const startDate = await findEarliestDate(db, neededDate);
   const downloads = needs.isForced ? [] : await db.select().from(rateDownloads);
 
   for (const currency of without(currencies, REFERENCE_CURRENCY)) {

@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { clients } from '@/lib/db/schema/clients';
-import { exchangeRates } from '@/lib/db/schema/rates';
+import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { type DocumentKind, documents, products, type StockDocument } from '@/lib/db/schema/stock';
 import type { Period } from '@/lib/finance/period';
 import { t } from '@/lib/i18n';
@@ -32,7 +32,7 @@ export interface DocumentFilter {
   period?: Period;
 }
 
-export const DOCUMENT_SUMMARY_TABLES = [documents, products, clients, exchangeRates];
+export const DOCUMENT_SUMMARY_TABLES = [documents, products, clients, ...RATE_TABLES];
 
 function matchDocuments(filter: DocumentFilter): SQL | undefined {
   const { documentId, kind, clientId, appointmentId, period } = filter;

@@ -19,6 +19,7 @@ import { accounts, categories, places, projects, transactions } from '@/lib/db/s
 import { messages, reminderSettings } from '@/lib/db/schema/messaging';
 import { notifications } from '@/lib/db/schema/notifications';
 import { profiles } from '@/lib/db/schema/profiles';
+import { typedRates } from '@/lib/db/schema/rates';
 import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 import { services } from '@/lib/db/schema/services';
 import { documents, products } from '@/lib/db/schema/stock';
@@ -61,6 +62,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
   { table: categories },
   { table: projects },
   { table: places },
+  { table: typedRates },
   {
     table: transactions,
     localOnlyColumns: ['normalized_note'],

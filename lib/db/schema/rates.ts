@@ -1,6 +1,8 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Local only: rates downloaded from the server, or typed by the owner. */
+import { syncedColumns } from '@/lib/db/synced-columns';
+
+/** Local only: rates downloaded from the server. */
 export const exchangeRates = sqliteTable(
   'exchange_rates',
   {
@@ -21,5 +23,18 @@ export const rateDownloads = sqliteTable('rate_downloads', {
   resume_date: text().notNull(),
 });
 
+/** Rates that the owner typed. They sync, so that every device shows the same totals. */
+export const typedRates = sqliteTable('typed_rates', {
+  ...syncedColumns,
+  currency: text().notNull(),
+  date: text().notNull(),
+  /** Units of `currency` per USD, as a decimal string. */
+  usd_rate: text().notNull(),
+});
+
+/** The tables that a conversion reads. */
+export const RATE_TABLES = [exchangeRates, typedRates];
+
+export type TypedRate = typeof typedRates.$inferSelect;
 export type ExchangeRate = typeof exchangeRates.$inferSelect;
 export type RateDownload = typeof rateDownloads.$inferSelect;

@@ -40,6 +40,16 @@ class Place(TreeNode):
     __tablename__ = "places"
 
 
+class TypedRate(SyncedModel):
+    """An exchange rate that the owner typed, in units of `currency` per USD."""
+
+    __tablename__ = "typed_rates"
+
+    currency: Mapped[str]
+    date: Mapped[datetime.date]
+    usd_rate: Mapped[str]
+
+
 class Transaction(SyncedModel):
     __tablename__ = "transactions"
 

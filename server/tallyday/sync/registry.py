@@ -4,7 +4,7 @@ from tallyday.models.appointments import Appointment
 from tallyday.models.attachments import Attachment
 from tallyday.models.booking import BookingRequest, BookingSettings, PersonalBusyTimes
 from tallyday.models.clients import Client
-from tallyday.models.finance import Account, Category, Place, Project, Transaction
+from tallyday.models.finance import Account, Category, Place, Project, Transaction, TypedRate
 from tallyday.models.messaging import Message, ReminderSettings
 from tallyday.models.notifications import Notification
 from tallyday.models.schedules import ScheduleOverride, WorkSchedule
@@ -20,7 +20,13 @@ from tallyday.sync.rows.booking import (
     PersonalBusyTimesRow,
 )
 from tallyday.sync.rows.clients import ClientRow
-from tallyday.sync.rows.finance import AccountRow, CategoryRow, TransactionRow, TreeNodeRow
+from tallyday.sync.rows.finance import (
+    AccountRow,
+    CategoryRow,
+    TransactionRow,
+    TreeNodeRow,
+    TypedRateRow,
+)
 from tallyday.sync.rows.messaging import MessageRow, ReminderSettingsRow
 from tallyday.sync.rows.notifications import NOTIFICATION_CONTENT_COLUMNS, NotificationRow
 from tallyday.sync.rows.profiles import ProfileRow
@@ -51,6 +57,7 @@ SYNCED_TABLES = [
     SyncedTable(Category, CategoryRow),
     SyncedTable(Project, TreeNodeRow),
     SyncedTable(Place, TreeNodeRow),
+    SyncedTable(TypedRate, TypedRateRow),
     SyncedTable(Transaction, TransactionRow),
     SyncedTable(
         Message,

@@ -36,6 +36,12 @@ class CategoryRow(TreeNodeRow):
     )
 
 
+class TypedRateRow(SyncedRow):
+    currency: CurrencyCode
+    date: PlainDate
+    usd_rate: Rate
+
+
 class TransactionSplit(StoredSchema):
     category_id: UUID | None = None
     project_id: UUID | None = None
