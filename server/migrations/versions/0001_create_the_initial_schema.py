@@ -749,6 +749,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "typed_rates",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("usd_rate", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_typed_rates_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_typed_rates")),
+    )
+    op.create_index(
+        op.f("ix_typed_rates_user_id_revision"),
+        "typed_rates",
+        ["user_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "work_schedules",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -789,6 +810,8 @@ def downgrade() -> None:
     op.drop_table("push_registrations")
     op.drop_index(op.f("ix_work_schedules_user_id_revision"), table_name="work_schedules")
     op.drop_table("work_schedules")
+    op.drop_index(op.f("ix_typed_rates_user_id_revision"), table_name="typed_rates")
+    op.drop_table("typed_rates")
     op.drop_index(op.f("ix_transactions_user_id_revision"), table_name="transactions")
     op.drop_index(op.f("ix_transactions_user_id_client_id"), table_name="transactions")
     op.drop_table("transactions")
