@@ -1,16 +1,17 @@
 import { type ReactElement, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { PhotosSection } from '@/components/attachments/photos-section';
+import { RecurrenceSection } from '@/components/recurrence/recurrence-section';
 import { EditorScreen } from '@/components/ui/editor-screen';
+import { useSaveAppointment } from '@/hooks/appointments/use-save-appointment';
 import { usePhotoDraft } from '@/hooks/attachments/use-photo-draft';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useFormatter } from '@/hooks/use-formatter';
-import {
-  type AppointmentFormValues,
-  createAppointmentSchema,
-} from '@/lib/appointments/appointment-form';
-import { saveAppointment } from '@/lib/appointments/save-appointment';
-import type { Appointment } from '@/lib/db/schema/appointments';
+import type { AppointmentFormValues } from '@/lib/appointments/appointment-form';
+import { createEditorSchema, type EditorValues } from '@/lib/appointments/editor-form';
+import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import { DEFAULT_RECURRENCE_VALUES } from '@/lib/recurrence/recurrence-form';
 
 import { AppointmentDetailFields } from './appointment-detail-fields';
 import { ClientSection } from './client-section';
@@ -34,17 +35,19 @@ export function AppointmentEditor({
   onSaved,
 }: AppointmentEditorProps): ReactElement {
   const photos = usePhotoDraft('appointment', appointmentId);
-  const { locale } = useFormatter();
+  const formatter = useFormatter();
+  const saveAppointment = useSaveAppointment({ appointmentId, photos, onSaved });
   const allowsOverlap = useRef(false);
   const editor = useEditorForm({
-    schema: (values: AppointmentFormValues) => createAppointmentSchema(values.currency, locale),
-    defaultValues,
+    schema: (values: EditorValues) => createEditorSchema(values, formatter),
+    defaultValues: { ...defaultValues, recurrence: DEFAULT_RECURRENCE_VALUES },
+    editedRow: { table: appointments, id: appointmentId },
     hasExternalEdits: photos.isDirty,
-    async onSave(input) {
-      const options = { appointmentId, allowsOverlap: allowsOverlap.current };
-      onSaved(await photos.saveWithOwner((writer) => saveAppointment(writer, input, options)));
-    },
+    onSave: (output) => saveAppointment(output, allowsOverlap.current),
   });
+  const recurrence = useWatch({ control: editor.form.control, name: 'recurrence' });
+  // A series shows its checks in its preview, and a saved appointment would overlap its own row.
+  const showsChecks = !recurrence.isEnabled && !editor.isSaved;
 
   async function bookAnyway(): Promise<void> {
     allowsOverlap.current = true;
@@ -53,7 +56,11 @@ export function AppointmentEditor({
   }
 
   const timeSection = (
-    <TimeSection appointmentId={appointmentId} isSaved={editor.isSaved} onBookAnyway={bookAnyway} />
+    <TimeSection
+      appointmentId={appointmentId}
+      showsChecks={showsChecks}
+      onBookAnyway={bookAnyway}
+    />
   );
   if (appointmentId && isRescheduling) {
     return (
@@ -68,6 +75,7 @@ export function AppointmentEditor({
       <ClientSection isNew={!appointmentId} />
       {timeSection}
       <AppointmentDetailFields />
+      {!appointmentId && <RecurrenceSection isSaving={editor.isSaving} onBookAnyway={bookAnyway} />}
       <PhotosSection collection={photos} />
     </EditorScreen>
   );

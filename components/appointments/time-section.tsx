@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/ui/banner';
@@ -7,48 +7,37 @@ import { Card } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
+import { useFormSlot } from '@/hooks/appointments/use-form-slot';
 import { useCalendarQuery } from '@/hooks/calendar/use-calendar-query';
 import { useFormatter } from '@/hooks/use-formatter';
-import {
-  type AppointmentFormValues,
-  DEFAULT_DURATION_MIN,
-  durationField,
-} from '@/lib/appointments/appointment-form';
-import { findConflict } from '@/lib/appointments/conflicts';
-import { listSlotWarnings } from '@/lib/appointments/slot-warnings';
-import { addMinutes } from '@/lib/time/instant';
+import type { AppointmentFormValues } from '@/lib/appointments/appointment-form';
+import { checkSlots } from '@/lib/appointments/slot-warnings';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
 import { FreeTimeChips } from './free-time-chips';
 
 interface TimeSectionProps {
   appointmentId?: string;
-  /** A new appointment would overlap its own row while the editor closes. */
-  isSaved: boolean;
+  showsChecks: boolean;
   onBookAnyway: () => void;
 }
 
 export function TimeSection({
   appointmentId,
-  isSaved,
+  showsChecks,
   onBookAnyway,
 }: TimeSectionProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone, formatTimeRange } = useFormatter();
   const { control } = useFormContext<AppointmentFormValues>();
   const { field, fieldState } = useController({ control, name: 'start_at' });
-  const [duration, schedule_id] = useWatch({ control, name: ['duration', 'schedule_id'] });
   const { date, time } = toWallClock(field.value, timeZone);
-  const durationMin = durationField.safeParse(duration).data ?? DEFAULT_DURATION_MIN;
-  const slot = { schedule_id, start_at: field.value, end_at: addMinutes(field.value, durationMin) };
-  const { data: checks } = useCalendarQuery(
-    ['slotChecks', slot, appointmentId],
-    async (workspace) => ({
-      conflict: await findConflict(workspace.store.db, slot, appointmentId),
-      warnings: await listSlotWarnings(workspace, slot, appointmentId),
-    }),
+  const slot = useFormSlot();
+  const { data: checks } = useCalendarQuery(['slotChecks', slot, appointmentId], (workspace) =>
+    checkSlots(workspace, [slot], appointmentId),
   );
-  const conflict = isSaved ? undefined : checks?.conflict;
+  const check = showsChecks ? checks?.[0] : undefined;
+  const conflict = check?.conflict;
 
   return (
     <Section title={t('appointments.whenSection')}>
@@ -78,7 +67,7 @@ export function TimeSection({
             action={{ label: t('appointments.bookAnyway'), onPress: onBookAnyway }}
           />
         )}
-        {checks?.warnings.map((warning) => (
+        {check?.warnings.map((warning) => (
           <InlineNotice key={warning} icon="information-outline" title={warning} />
         ))}
         <FreeTimeChips slot={slot} appointmentId={appointmentId} onSelect={field.onChange} />

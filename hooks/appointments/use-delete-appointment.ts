@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
+import { requestScope } from '@/hooks/recurrence/request-scope';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { removePayment } from '@/lib/balances/payments';
 import { appointments } from '@/lib/db/schema/appointments';
+import { listFollowingAppointments } from '@/lib/recurrence/queries';
 
 /** Returns a function that deletes after confirmation, and resolves to whether it deleted. */
 export function useDeleteAppointment(): (appointment: AppointmentSummary) => Promise<boolean> {
@@ -16,18 +18,29 @@ export function useDeleteAppointment(): (appointment: AppointmentSummary) => Pro
   const runAction = useRunAction();
   const confirmRemoval = useConfirmChargeRemoval();
 
-  return async ({ id, clientName, start_at }) => {
-    const link = { appointment_id: id };
+  return async (appointment) => {
+    const following = await listFollowingAppointments(store.db, appointment);
+    const scope = await requestScope('delete', following.length);
+    if (!scope) return false;
+    const isSingle = scope === 'single';
+    const followingIds = isSingle ? [] : following.map((row) => row.id);
+    const link = { appointment_id: appointment.id };
     const removal = await confirmRemoval({
       link,
-      title: t('appointments.delete.title', { name: clientName }),
-      deletionMessage: t('appointments.delete.message', { time: formatDateTime(start_at) }),
+      title: t(isSingle ? 'appointments.delete.title' : 'appointments.delete.seriesTitle', {
+        name: appointment.clientName,
+        count: 1 + followingIds.length,
+      }),
+      deletionMessage: t(
+        isSingle ? 'appointments.delete.message' : 'appointments.delete.seriesMessage',
+        { time: formatDateTime(appointment.start_at) },
+      ),
     });
     if (!removal) return false;
     return runAction(() =>
       store.write(async (writer) => {
         await removePayment(writer, link, removal.keepsAsCredit);
-        await writer.deleteRows(appointments, [id]);
+        await writer.deleteRows(appointments, [appointment.id, ...followingIds]);
       }),
     );
   };

@@ -17,6 +17,7 @@ import type { Workspace } from '@/lib/workspace/types';
 export function useCalendarQuery<Data>(
   key: unknown[],
   read: (workspace: Workspace) => Promise<Data>,
+  { enabled = true } = {},
 ): UseQueryResult<Data> {
   const workspace = useWorkspace();
   const { appLifecycle } = workspace.ports;
@@ -25,6 +26,7 @@ export function useCalendarQuery<Data>(
     key: ['calendar', ...key, selection],
     tables: [...APPOINTMENT_SUMMARY_TABLES, workSchedules, scheduleOverrides, profiles],
     read: () => read(workspace),
+    enabled,
     keepsPreviousData: true,
   });
   const { refetch } = query;

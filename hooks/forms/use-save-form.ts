@@ -13,6 +13,9 @@ import { useRunAction } from '@/hooks/use-run-action';
 
 import { type EditedRow, useConfirmOverwrite } from './use-confirm-overwrite';
 
+/** The result of an `onSave` that the owner cancelled, such as in a dialog. The form stays open. */
+export const SAVE_CANCELLED = Symbol('SAVE_CANCELLED');
+
 export interface SaveFormOptions<Values extends FieldValues, Output> {
   /** A function when one field's rules depend on another, as an amount's do on its currency. */
   schema: z.ZodType<Output, Values> | ((values: Values) => z.ZodType<Output, Values>);
@@ -51,8 +54,11 @@ export function useSaveForm<Values extends FieldValues, Output>(
   async function saveOutput(output: Output): Promise<void> {
     if (isSaveLocked.current) return;
     isSaveLocked.current = true;
-    const hasSucceeded =
-      (await confirmOverwrite()) && (await runAction(() => options.onSave(output)));
+    let hasSucceeded = false;
+    await runAction(async () => {
+      hasSucceeded =
+        (await confirmOverwrite()) && (await options.onSave(output)) !== SAVE_CANCELLED;
+    });
     isSaveLocked.current = hasSucceeded;
     setIsSaved(hasSucceeded);
   }

@@ -69,7 +69,7 @@ export async function findFreeTimes(
     const workingIntervals = getWorkingIntervals(schedule, overrides, date, time_zone);
     if (workingIntervals.every((working) => getDurationMin(working) < search.durationMin)) continue;
     const day = getDateInterval(date, date, time_zone);
-    const appointments = await findOverlappingAppointments(db, day, search.excludedId);
+    const appointments = await findOverlappingAppointments(db, [day], [search.excludedId]);
     const events = await listPersonalEvents(workspace, day);
     const starts = listFreeStarts({
       workingIntervals,

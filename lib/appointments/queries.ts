@@ -86,12 +86,14 @@ export function listAppointments(db: Db, interval: Interval): Promise<Appointmen
   return listAppointmentSummaries(db, { filter: matchInterval(interval) });
 }
 
-/** Finds the booked and pending appointments of every schedule that intersect `interval`. */
+/** Finds the open appointments of every schedule that intersect any of `intervals`. */
 export async function findOverlappingAppointments(
   db: Db,
-  interval: Interval,
-  excludedId?: string,
+  intervals: Interval[],
+  excludedIds: (string | undefined)[] = [],
 ): Promise<AppointmentSummary[]> {
-  const summaries = await listAppointments(db, interval);
-  return summaries.filter(({ id, status }) => isOpenStatus(status) && id !== excludedId);
+  if (intervals.length === 0) return [];
+  const filter = or(...intervals.map(matchInterval));
+  const summaries = await listAppointmentSummaries(db, { filter });
+  return summaries.filter(({ id, status }) => isOpenStatus(status) && !excludedIds.includes(id));
 }

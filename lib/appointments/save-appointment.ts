@@ -22,13 +22,16 @@ interface SaveOptions {
   allowsOverlap?: boolean;
 }
 
+export function isSameSlot(first: Slot, second: Slot): boolean {
+  return (
+    first.start_at === second.start_at &&
+    first.end_at === second.end_at &&
+    first.schedule_id === second.schedule_id
+  );
+}
+
 function occupiesNewSlot(previous: Appointment | null, slot: Slot): boolean {
-  if (!previous) return true;
-  const isSameSlot =
-    previous.start_at === slot.start_at &&
-    previous.end_at === slot.end_at &&
-    previous.schedule_id === slot.schedule_id;
-  return isOpenStatus(previous.status) && !isSameSlot;
+  return !previous || (isOpenStatus(previous.status) && !isSameSlot(previous, slot));
 }
 
 export async function saveAppointment(

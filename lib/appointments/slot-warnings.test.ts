@@ -8,10 +8,10 @@ import {
 } from '@/dev/testing/calendar-workspace';
 import { insertRow, updateRow } from '@/dev/testing/factories';
 import { clients } from '@/lib/db/schema/clients';
-import { workSchedules } from '@/lib/db/schema/schedules';
+import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 
 import { findConflict } from './conflicts';
-import { listSlotWarnings } from './slot-warnings';
+import { checkSlots, listSlotWarnings } from './slot-warnings';
 
 function buildSlot(start: string, durationMin?: number) {
   return { ...buildInterval(start, durationMin), schedule_id: SCHEDULE_ID };
@@ -73,5 +73,25 @@ test('names an overlapping personal event', async () => {
 
   expect(await listSlotWarnings(workspace, buildSlot('2027-02-01T10:00'))).toEqual([
     'Overlaps your event “Gym”',
+  ]);
+});
+
+test('reports a conflict and time off only for the slots that have them', async () => {
+  const workspace = await openCalendarWorkspace();
+  const { id } = await insertAppointment(workspace.store, buildInterval('2027-02-08T10:30'));
+  await insertRow(workspace.store, scheduleOverrides, {
+    schedule_id: SCHEDULE_ID,
+    start_date: '2027-02-15',
+    end_date: '2027-02-19',
+    working_intervals: [],
+  });
+  const slots = ['2027-02-01', '2027-02-08', '2027-02-15'].map((date) =>
+    buildSlot(`${date}T10:00`),
+  );
+
+  expect(await checkSlots(workspace, slots)).toMatchObject([
+    { conflict: undefined, isTimeOff: false, warnings: [] },
+    { conflict: { id }, isTimeOff: false, warnings: [] },
+    { conflict: undefined, isTimeOff: true, warnings: ['During your time off'] },
   ]);
 });

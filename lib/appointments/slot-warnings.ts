@@ -1,50 +1,90 @@
-import type { Db } from '@/lib/db/database';
-import { findRow } from '@/lib/db/find-row';
-import { workSchedules } from '@/lib/db/schema/schedules';
+import { compact } from 'es-toolkit';
+
+import type { ScheduleOverride, WorkSchedule } from '@/lib/db/schema/schedules';
 import { t } from '@/lib/i18n';
-import { listPersonalEvents } from '@/lib/personal-calendars/personal-events';
+import { listPersonalEvents, type PersonalEvent } from '@/lib/personal-calendars/personal-events';
 import { getProfile } from '@/lib/profile/profile';
-import { listOverrides } from '@/lib/schedules/queries';
-import { getWorkingIntervals } from '@/lib/schedules/working-hours';
-import { containsInterval, mergeIntervals } from '@/lib/time/intervals';
-import { addDays } from '@/lib/time/plain-date';
+import { listOverrides, listSchedules } from '@/lib/schedules/queries';
+import { findOverride, getWorkingIntervals } from '@/lib/schedules/working-hours';
+import { containsInterval, hasOverlap, mergeIntervals } from '@/lib/time/intervals';
+import { listDates, type PlainDate } from '@/lib/time/plain-date';
 import { toWallClock } from '@/lib/time/zoned-time';
 import type { Workspace } from '@/lib/workspace/types';
 
-import type { Slot } from './conflicts';
-import { findOverlappingAppointments } from './queries';
+import { hasConflict, type Slot } from './conflicts';
+import { type AppointmentSummary, findOverlappingAppointments } from './queries';
 
-async function isWithinWorkingHours(db: Db, slot: Slot): Promise<boolean> {
-  const schedule = await findRow(db, workSchedules, slot.schedule_id);
+export interface SlotCheck {
+  /** The date on which the slot starts. */
+  date: PlainDate;
+  /** Blocks a save until the owner overrides it. */
+  conflict: AppointmentSummary | undefined;
+  isTimeOff: boolean;
+  /** The text of each problem that does not block a save. */
+  warnings: string[];
+}
+
+interface CalendarData {
+  appointments: AppointmentSummary[];
+  events: PersonalEvent[];
+  schedules: WorkSchedule[];
+  overrides: ScheduleOverride[];
+  timeZone: string;
+}
+
+function isWithinWorkingHours(slot: Slot, startDate: PlainDate, data: CalendarData): boolean {
+  const schedule = data.schedules.find(({ id }) => id === slot.schedule_id);
   if (!schedule) return false;
-  const { time_zone } = await getProfile(db);
-  const startDate = toWallClock(slot.start_at, time_zone).date;
-  const nextDate = addDays(startDate, 1);
-  const overrides = await listOverrides(db, startDate, nextDate);
-  const intervals = [startDate, nextDate].flatMap((date) =>
-    getWorkingIntervals(schedule, overrides, date, time_zone),
+  const intervals = listDates(startDate, 2).flatMap((date) =>
+    getWorkingIntervals(schedule, data.overrides, date, data.timeZone),
   );
   return mergeIntervals(intervals).some((working) => containsInterval(working, slot));
 }
 
-/** Returns the text of each problem with `slot` that does not block a save. */
+function checkSlot(slot: Slot, data: CalendarData): SlotCheck {
+  const { date } = toWallClock(slot.start_at, data.timeZone);
+  const conflict = data.appointments.find((other) => hasConflict(slot, other));
+  const appointment = data.appointments.find(
+    (other) => other.schedule_id !== slot.schedule_id && hasOverlap(slot, other),
+  );
+  const event = data.events.find((other) => other.isBusy && hasOverlap(slot, other));
+  const override = findOverride(slot.schedule_id, data.overrides, date);
+  const isTimeOff = override?.working_intervals.length === 0;
+  const warnings = compact([
+    appointment && t('appointments.warnings.otherSchedule', { name: appointment.clientName }),
+    event && t('appointments.warnings.personalEvent', { title: event.title }),
+    !isWithinWorkingHours(slot, date, data) &&
+      t(isTimeOff ? 'appointments.warnings.timeOff' : 'appointments.warnings.outsideHours'),
+  ]);
+  return { date, conflict, isTimeOff, warnings };
+}
+
+/** Checks `slots`, which are in chronological order, with a constant number of queries. */
+export async function checkSlots(
+  workspace: Workspace,
+  slots: Slot[],
+  excludedId?: string,
+): Promise<SlotCheck[]> {
+  const [first, last] = [slots.at(0), slots.at(-1)];
+  if (!first || !last) return [];
+  const { db } = workspace.store;
+  const { time_zone: timeZone } = await getProfile(db);
+  const startDate = toWallClock(first.start_at, timeZone).date;
+  const data = {
+    appointments: await findOverlappingAppointments(db, slots, [excludedId]),
+    events: await listPersonalEvents(workspace, { start_at: first.start_at, end_at: last.end_at }),
+    schedules: await listSchedules(db),
+    overrides: await listOverrides(db, startDate, toWallClock(last.end_at, timeZone).date),
+    timeZone,
+  };
+  return slots.map((slot) => checkSlot(slot, data));
+}
+
 export async function listSlotWarnings(
   workspace: Workspace,
   slot: Slot,
   excludedId?: string,
 ): Promise<string[]> {
-  const { db } = workspace.store;
-  const overlapping = await findOverlappingAppointments(db, slot, excludedId);
-  const appointment = overlapping.find((other) => other.schedule_id !== slot.schedule_id);
-  const event = (await listPersonalEvents(workspace, slot)).find(({ isBusy }) => isBusy);
-
-  const warnings: string[] = [];
-  if (appointment) {
-    warnings.push(t('appointments.warnings.otherSchedule', { name: appointment.clientName }));
-  }
-  if (event) warnings.push(t('appointments.warnings.personalEvent', { title: event.title }));
-  if (!(await isWithinWorkingHours(db, slot))) {
-    warnings.push(t('appointments.warnings.outsideHours'));
-  }
-  return warnings;
+  const checks = await checkSlots(workspace, [slot], excludedId);
+  return checks.flatMap((check) => check.warnings);
 }

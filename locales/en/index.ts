@@ -19,6 +19,7 @@ import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import personalCalendars from './personal-calendars.json';
 import rates from './rates.json';
+import recurrence from './recurrence.json';
 import reminders from './reminders.json';
 import reports from './reports.json';
 import schedules from './schedules.json';
@@ -53,6 +54,7 @@ export const en = {
   notifications,
   onboarding,
   rates,
+  recurrence,
   reminders,
   reports,
   personalCalendars,

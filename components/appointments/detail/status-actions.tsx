@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChargeButton } from '@/components/balances/charge-button';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
+import { useCancelAppointment } from '@/hooks/appointments/use-cancel-appointment';
 import { useSetAppointmentStatus } from '@/hooks/appointments/use-set-appointment-status';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { isOpenStatus } from '@/lib/appointments/status';
@@ -11,6 +12,7 @@ import { isOpenStatus } from '@/lib/appointments/status';
 export function StatusActions({ appointment }: { appointment: AppointmentSummary }): ReactElement {
   const { t } = useTranslation();
   const setStatus = useSetAppointmentStatus();
+  const cancelAppointment = useCancelAppointment();
 
   if (!isOpenStatus(appointment.status)) {
     return (
@@ -39,7 +41,7 @@ export function StatusActions({ appointment }: { appointment: AppointmentSummary
           icon="close"
           label={t('common.cancel')}
           accessibilityLabel={t('appointments.cancel')}
-          onPress={() => setStatus(appointment, 'cancelled')}
+          onPress={() => cancelAppointment(appointment)}
         />
       </Row>
     </>

@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { AppointmentStatusBadge } from '@/components/appointments/appointment-status-badge';
+import { SeriesLine } from '@/components/recurrence/series-line';
 import { Card, Divider } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -42,6 +43,7 @@ export function SummaryCard({ appointment }: { appointment: AppointmentSummary }
         <Text color="secondaryText">
           {compact([dateText, durationText, schedule?.name]).join(' · ')}
         </Text>
+        <SeriesLine appointment={appointment} />
       </Column>
       {client && <ContactButtons client={client} appointment={appointment} />}
     </Card>

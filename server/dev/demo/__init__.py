@@ -13,6 +13,7 @@ from dev.demo.clients import create_clients
 from dev.demo.finance import create_finance
 from dev.demo.payments import create_payments
 from dev.demo.reminders import create_reminders
+from dev.demo.series import create_series
 from dev.demo.stock import create_stock
 from dev.demo.studio import create_studio
 from tallyday.sync.writer import open_user_writer
@@ -32,3 +33,4 @@ def create_demo_business(user_id: UUID, time_zone: str, now: datetime) -> None:
         create_stock(business)
         create_payments(business)
         create_reminders(business)
+        create_series(business)

@@ -1,0 +1,74 @@
+import {
+  confirmDialog,
+  getButton,
+  getText,
+  pickDateOrTime,
+  pressButton,
+  saveEditor,
+} from './support/app';
+import { fillAppointment } from './support/appointments';
+import { createClient } from './support/clients';
+import { expect, FIXED_NOW, test } from './support/fixtures';
+import { enableRepeat } from './support/recurrence';
+
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp({ now: FIXED_NOW });
+  await createClient(page, 'Ana');
+  await fillAppointment(page, 'Ana', '14:00');
+});
+
+test('books a weekly series without the date that is taken', async ({ page }) => {
+  await pickDateOrTime(page, 'Date', '2027-01-20');
+  await saveEditor(page);
+  await fillAppointment(page, 'Ana', '14:00');
+
+  await enableRepeat(page, 4);
+  await expect(page.getByRole('checkbox', { name: 'Wed, Jan 20, Overlaps Ana' })).toBeChecked();
+  await pressButton(page, 'Skip 1 unavailable date');
+  await expect(getText(page, 'Uses 3 of the 19 free documents left this month')).toBeVisible();
+  await saveEditor(page);
+
+  await expect(getText(page, '4/20')).toBeVisible();
+  await pressButton(page, /^Ana, 2:00/);
+  await expect(getText(page, '2 more visits, until Feb 3, 2027')).toBeVisible();
+});
+
+test.describe('in a series of three', () => {
+  test.beforeEach(async ({ page }) => {
+    await enableRepeat(page, 3);
+    await saveEditor(page);
+    await pressButton(page, 'Search appointments');
+    await pressButton(page, /^Ana, Jan 20/);
+  });
+
+  test('moves this and following, after going back once', async ({ page }) => {
+    await pressButton(page, 'Edit appointment');
+    await pickDateOrTime(page, 'Time', '15:00');
+    await pressButton(page, 'Save');
+    await confirmDialog(page, 'Go back');
+    await pressButton(page, 'Save');
+    await confirmDialog(page, 'This and following');
+    await pressButton(page, 'Back');
+
+    await expect(getButton(page, /^Ana, Jan 13, 2:00/)).toBeVisible();
+    await expect(getButton(page, /^Ana, Jan (20|27), 3:00/)).toHaveCount(2);
+  });
+
+  test('cancels this and following, with Undo', async ({ page }) => {
+    await pressButton(page, 'Cancel appointment');
+    await confirmDialog(page, 'This and following');
+    await expect(getText(page, 'No later visits in this series')).toBeVisible();
+
+    await pressButton(page, 'Undo');
+    await expect(getText(page, '1 more visit, on Jan 27, 2027')).toBeVisible();
+  });
+
+  test('deletes this and following', async ({ page }) => {
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Delete');
+    await confirmDialog(page, 'This and following');
+    await confirmDialog(page, 'Delete');
+
+    await expect(getButton(page, /^Ana, Jan/)).toHaveText([/Jan 13/]);
+  });
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoDraft } from '@/hooks/attachments/use-photo-draft';
+import { showSnackbar } from '@/hooks/feedback/snackbar-store';
+import { SAVE_CANCELLED } from '@/hooks/forms/use-save-form';
+import { useConfirmFollowingUpdates } from '@/hooks/recurrence/use-confirm-following-updates';
+import type { EditorOutput } from '@/lib/appointments/editor-form';
+import { saveAppointment } from '@/lib/appointments/save-appointment';
+import type { Appointment } from '@/lib/db/schema/appointments';
+import { createSeries } from '@/lib/recurrence/create-series';
+import { saveFollowingUpdates } from '@/lib/recurrence/edit-following';
+
+interface SaveTarget {
+  appointmentId: string | undefined;
+  photos: PhotoDraft;
+  /** Not called for a new series, which has its own confirmation. */
+  onSaved: (appointment: Appointment) => void;
+}
+
+/** Returns the editor's `onSave`, for one appointment, a new series, or an edit within a series. */
+export function useSaveAppointment({
+  appointmentId,
+  photos,
+  onSaved,
+}: SaveTarget): (output: EditorOutput, allowsOverlap: boolean) => Promise<unknown> {
+  const { t } = useTranslation();
+  const confirmFollowingUpdates = useConfirmFollowingUpdates();
+
+  return async ({ recurrence: dates, ...input }, allowsOverlap) => {
+    if (dates) {
+      await photos.saveWithOwner((writer) => createSeries(writer, input, dates, { allowsOverlap }));
+      return showSnackbar({ text: t('recurrence.booked', { count: dates.length }) });
+    }
+    const updates = appointmentId ? await confirmFollowingUpdates(appointmentId, input) : [];
+    if (!updates) return SAVE_CANCELLED;
+    const appointment = await photos.saveWithOwner(async (writer) => {
+      // The following ones move first, so that this one can take a time that they vacate.
+      await saveFollowingUpdates(writer, updates);
+      return saveAppointment(writer, input, { appointmentId, allowsOverlap });
+    });
+    return onSaved(appointment);
+  };
+}
