@@ -12,6 +12,7 @@ from tallyday.health import routes as health_routes
 from tallyday.imports import routes as import_routes
 from tallyday.notifications import routes as notification_routes
 from tallyday.rates import routes as rate_routes
+from tallyday.sync import commands as sync_commands
 from tallyday.sync import routes as sync_routes
 from tallyday.telegram import routes as telegram_routes
 from tallyday.telegram import webhook as telegram_webhook
@@ -29,6 +30,7 @@ BLUEPRINTS = [
     import_routes.blueprint,
     notification_routes.blueprint,
     rate_routes.blueprint,
+    sync_commands.blueprint,
     sync_routes.blueprint,
     telegram_routes.blueprint,
     telegram_webhook.blueprint,

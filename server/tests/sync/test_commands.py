@@ -1,0 +1,10 @@
+from tests.support.factories import build_client, build_upsert
+
+
+def test_device_ahead_of_a_restored_backup_pulls_new_changes(app, owner):
+    device_cursor = owner.pull_page()["cursor"] + 500
+    app.test_cli_runner().invoke(args=["sync", "advance-revisions"])
+
+    owner.push_ops(build_upsert("clients", build_client()))
+
+    assert len(owner.pull_page(device_cursor)["changes"]) == 1
