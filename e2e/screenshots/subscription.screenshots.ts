@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
+import { minutesInMonth } from 'date-fns/constants';
 
 import type { User } from '@/lib/api/types';
+import { addMinutes } from '@/lib/time/instant';
 
-import { getButton, getText, pressButton, triggerSync } from '../support/app';
+import { getButton, getText, openTab, pressButton, triggerSync } from '../support/app';
 import { bookAppointment, fillAppointment } from '../support/appointments';
 import { captureScreen } from '../support/capture-screen';
-import { createClient } from '../support/clients';
+import { createClient, openClientCard } from '../support/clients';
 import { expect, test } from '../support/fixtures';
+import { createProduct, openCatalog, recordPurchase } from '../support/stock';
 import {
   configureBilling,
   failPurchaseVerification,
@@ -51,13 +54,55 @@ test('subscription states', async ({ page, openApp }) => {
   await captureState(page, 'Payment received', 'unverified');
 });
 
+test('plan states', async ({ page, openApp }) => {
+  const plan_expires_at = addMinutes(new Date().toISOString(), minutesInMonth);
+  const subscription = {
+    store: 'play_store',
+    product_id: 'tallyday_pro_monthly',
+    expires_at: plan_expires_at,
+    will_renew: true,
+  } as const;
+  await page.route('**/account', (route) =>
+    route.fulfill({ json: { integrations: { play_store: false } } }),
+  );
+  await openApp();
+  await openSubscription(page);
+  await captureState(page, 'Plans aren’t sold here', 'not-sold');
+  await overridePulledUser(page, { plan: 'paid', plan_expires_at });
+  await captureState(page, 'Complimentary plan', 'granted');
+  await overridePulledUser(page, {
+    plan: 'paid',
+    plan_expires_at,
+    subscription: { ...subscription, status: 'grace_period' },
+  });
+  await captureState(page, 'Your last payment didn’t go through', 'grace-period');
+  await overridePulledUser(page, { subscription: { ...subscription, status: 'on_hold' } });
+  await captureState(page, 'Your plan is on hold', 'on-hold');
+  await overridePulledUser(page, { subscription: { ...subscription, status: 'paused' } });
+  await captureState(page, 'Your plan is paused', 'paused');
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
 test('document limit', async ({ page, context, request, openApp }) => {
   const account = await openApp();
   await context.setOffline(true);
   await createClient(page, 'Ana Torres');
   await bookAppointment(page, 'Ana Torres', '10:00');
+  await createProduct(page, { Name: 'Shampoo', 'Sale price': '20' });
+  await recordPurchase(page, 'Shampoo', { Quantity: '10', 'Unit price': '12' });
   await fillDocumentLimit(request, account);
   await context.setOffline(false);
+  await openCatalog(page, 'Sales & purchases');
+  await expect(getText(page, 'Over limit')).toBeVisible();
+  await captureScreen(page, 'over-limit-document-list');
+  await pressButton(page, /\$120\.00/);
+  await captureScreen(page, 'over-limit-document');
+  await pressButton(page, 'Back');
+  await openClientCard(page, 'Ana Torres');
+  await getText(page, 'Over limit').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'over-limit-appointment-list');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Calendar');
   await getButton(page, /^Ana.*Over limit/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'over-limit-calendar');
   await pressButton(page, /^Ana.*Over limit/);
