@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppointmentStatusBadge } from '@/components/appointments/appointment-status-badge';
+import { OverLimitBadge } from '@/components/subscription/over-limit-notice';
 import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -37,6 +38,7 @@ export function ClientAppointmentRow({
       edgeColor={getAppointmentColor(appointment)}
       trailing={
         <Row wrap gap="sm" justify="flex-end" style={styles.trailing}>
+          <OverLimitBadge rowId={id} />
           <AppointmentStatusBadge status={status} />
           <Text
             tabular
