@@ -34,6 +34,7 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
   const editor = useEditorForm({
     schema: createClientSchema(region),
     defaultValues: buildClientFormValues(client, region),
+    editedRow: { table: clients, id: client.id },
     onSave: (input) => store.write((writer) => writer.saveRow(clients, client.id, input)),
   });
   const { control } = editor.form;

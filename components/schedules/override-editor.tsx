@@ -29,6 +29,7 @@ export function OverrideEditor({ override }: { override: ScheduleOverride | null
   const editor = useEditorForm({
     schema: overrideSchema,
     defaultValues: buildOverrideValues(override, useToday()),
+    editedRow: { table: scheduleOverrides, id: override?.id },
     onSave: (values) => store.write((writer) => saveOverride(writer, values, override?.id)),
   });
   const { field, fieldState } = useController({

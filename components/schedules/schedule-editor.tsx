@@ -37,6 +37,7 @@ export function ScheduleEditor({
   const editor = useEditorForm({
     schema: scheduleSchema,
     defaultValues: buildScheduleFormValues(schedule),
+    editedRow: { table: workSchedules, id: scheduleId },
     onSave: (values) => store.write((writer) => writer.saveRow(workSchedules, scheduleId, values)),
   });
   const { control } = editor.form;

@@ -56,6 +56,7 @@ export function ServiceEditor({ title, serviceId, allServices }: ServiceEditorPr
           color: findUnusedColor(allServices),
           materials: [],
         },
+    editedRow: { table: services, id: serviceId },
     onSave: (input) => store.write((writer) => writer.saveRow(services, serviceId, input)),
   });
   const { control } = editor.form;

@@ -15,7 +15,7 @@ import { useDeleteDocument } from '@/hooks/stock/use-delete-document';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { useWorkspace } from '@/hooks/use-workspace';
-import type { StockDocument } from '@/lib/db/schema/stock';
+import { documents, type StockDocument } from '@/lib/db/schema/stock';
 import {
   ADJUSTMENT_REASONS,
   type AdjustmentFormValues,
@@ -48,6 +48,7 @@ export function AdjustmentEditor(props: AdjustmentEditorProps): ReactElement {
     defaultValues: savedDocument
       ? buildAdjustmentFormValues(savedDocument, locale)
       : { reason: product.hasMovements ? 'count' : 'opening', date, qty: '', unit_cost: '' },
+    editedRow: { table: documents, id: documentId },
     onSave: (input) => store.write((writer) => saveAdjustment(writer, product, input, documentId)),
   });
   const { control } = editor.form;

@@ -15,6 +15,7 @@ import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
+import { products } from '@/lib/db/schema/stock';
 import {
   buildProductFields,
   createProductSchema,
@@ -51,6 +52,7 @@ export function ProductEditor({
     schema: (values: ProductFormValues) => createProductSchema(values, locale),
     defaultValues: { ...fields, openingStock: { reason: 'opening', date, qty: '', unit_cost: '' } },
     hasExternalEdits: photos.isDirty,
+    editedRow: { table: products, id: product?.id },
     onSave: (input) => photos.saveWithOwner((writer) => saveProduct(writer, input, product?.id)),
   });
   const { control } = editor.form;

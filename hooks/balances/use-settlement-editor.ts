@@ -15,7 +15,7 @@ import {
   DIRECTION_SIGNS,
   type SettlementFormValues,
 } from '@/lib/balances/settlement-form';
-import type { Transaction } from '@/lib/db/schema/finance';
+import { type Transaction, transactions } from '@/lib/db/schema/finance';
 import { formatAmountInput } from '@/lib/money/amount-text';
 
 import { useBuildPaymentValues } from './use-build-payment-values';
@@ -76,6 +76,7 @@ export function useSettlementEditor(options: SettlementEditorOptions): Settlemen
   const editor = useEditorForm({
     schema: (values: SettlementFormValues) => createSettlementSchema(values, locale),
     defaultValues: savedSettlement ? buildSavedValues(savedSettlement) : buildNewValues(),
+    editedRow: { table: transactions, id: transactionId },
     onSave: (input) => store.write((writer) => saveSettlement(writer, input, transactionId)),
   });
   const { control } = editor.form;

@@ -4,7 +4,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import { useWorkspace } from '@/hooks/use-workspace';
-import type { Product } from '@/lib/db/schema/stock';
+import { documents, type Product } from '@/lib/db/schema/stock';
 import {
   buildDocumentFields,
   buildDocumentTerms,
@@ -55,6 +55,7 @@ export function useDocumentEditor(
     schema: (values: DocumentFormValues) =>
       createDocumentSchema(values, buildDocumentTerms(values, context, locale), locale),
     defaultValues: { ...fields, payment },
+    editedRow: { table: documents, id: options.documentId },
     onSave: (input) => store.write((writer) => saveDocument(writer, input, options.documentId)),
   });
 }

@@ -41,6 +41,7 @@ export function AccountEditor({ title, account }: AccountEditorProps): ReactElem
     defaultValues: account
       ? buildAccountFormValues(account, locale)
       : { name: '', currency, opening_balance: '', is_debt: false },
+    editedRow: { table: accounts, id: account?.id },
     onSave: (input) => store.write((writer) => saveAccount(writer, input, account?.id)),
   });
   const { control } = editor.form;

@@ -11,6 +11,7 @@ import { usePhotoDraft } from '@/hooks/attachments/use-photo-draft';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useFormatter } from '@/hooks/use-formatter';
+import { transactions } from '@/lib/db/schema/finance';
 import { LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
 import { saveTransaction } from '@/lib/finance/save-transaction';
 import type { TransactionFormValues } from '@/lib/finance/transaction-form';
@@ -40,6 +41,7 @@ export function TransactionEditor({
     schema: (values: TransactionFormValues) => createTransactionSchema(values, formatter),
     defaultValues: props.defaultValues,
     hasExternalEdits: photos.isDirty,
+    editedRow: { table: transactions, id: transactionId },
     async onSave(input) {
       await photos.saveWithOwner((writer) => saveTransaction(writer, input, transactionId));
       if (!transactionId && input.type !== 'transfer') setLastAccountId(input.account_id);
