@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { buildBirthday, splitBirthday } from '@/lib/clients/birthday';
 
-interface BirthdayStorage {
+export interface BirthdayStorage {
   field: ContactField.BIRTHDAY | ContactField.DATES;
   read(details: Pick<ContactDetails, 'birthday' | 'dates'>): string | null;
   write(contact: Contact, birthday: string | null): Promise<void>;

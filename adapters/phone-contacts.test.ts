@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { Contact } from 'expo-contacts';
 import { Platform } from 'react-native';
 
@@ -40,6 +41,29 @@ test.each([
   getAllDetails.mockResolvedValue([{ ...DETAILS, ...fields }]);
 
   expect(await phoneContacts.listContacts()).toMatchObject([{ birthday: '--02-01' }]);
+});
+
+test('a date that expo-contacts rejects loses only that contact’s birthday', async () => {
+  const invalidIndex = 1;
+  const dates = [{ label: 'birthday', date: { month: 2, day: 1 } }];
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(Contact.getCount).mockResolvedValue(3);
+  getAllDetails.mockImplementation(async (fields, { offset, limit }) => {
+    const indexes = range(offset, offset + limit);
+    if (!fields.includes('dates')) return indexes.map(() => DETAILS);
+    if (indexes.includes(invalidIndex)) throw new Error('Invalid date format');
+    return indexes.map(() => ({ ...DETAILS, dates }));
+  });
+
+  const contacts = await phoneContacts.listContacts();
+
+  expect(contacts.map(({ birthday }) => birthday)).toEqual(['--02-01', null, '--02-01']);
+});
+
+test('a failure that is not caused by a date is passed on', async () => {
+  getAllDetails.mockRejectedValue(new Error('Missing permission'));
+
+  await expect(phoneContacts.listContacts()).rejects.toThrow('Missing permission');
 });
 
 test('a corrected number keeps its entry and label', async () => {

@@ -10,7 +10,7 @@ import { joinName, splitName } from '@/lib/contacts/contact-name';
 import { planListEdits } from '@/lib/contacts/contact-patch';
 import type { Contact, ContactPatch, PhoneContacts } from '@/lib/ports/address-book';
 
-import { getBirthdayStorage } from './phone-contact-birthday';
+import { type BirthdayStorage, getBirthdayStorage } from './phone-contact-birthday';
 
 const PAGE_SIZE = 500;
 
@@ -23,11 +23,15 @@ const FIELDS = [
   ContactField.EMAILS,
 ] as const;
 
-async function readPage(offset: number): Promise<Contact[]> {
-  const birthdayStorage = getBirthdayStorage();
-  const page = await NativeContact.getAllDetails([...FIELDS, birthdayStorage.field], {
+async function readContacts(
+  offset: number,
+  limit: number,
+  birthdayStorage?: BirthdayStorage,
+): Promise<Contact[]> {
+  const birthdayFields = birthdayStorage ? [birthdayStorage.field] : [];
+  const page = await NativeContact.getAllDetails([...FIELDS, ...birthdayFields], {
     offset,
-    limit: PAGE_SIZE,
+    limit,
     sortOrder: ContactsSortOrder.GivenName,
   });
   return page.map((details) => ({
@@ -35,8 +39,23 @@ async function readPage(offset: number): Promise<Contact[]> {
     name: joinName(details) || (details.company ?? ''),
     phones: details.phones.flatMap(({ number }) => number ?? []),
     emails: details.emails.flatMap(({ address }) => address ?? []),
-    birthday: birthdayStorage.read(details),
+    birthday: birthdayStorage?.read(details) ?? null,
   }));
+}
+
+/**
+ * Android stores dates as free text, and expo-contacts rejects a whole page for one that is not in
+ * ISO format. Bisection finds that contact, which is then read without its birthday.
+ */
+async function readPage(offset: number, limit: number): Promise<Contact[]> {
+  try {
+    return await readContacts(offset, limit, getBirthdayStorage());
+  } catch {
+    if (limit === 1) return readContacts(offset, limit);
+    const halfLimit = Math.floor(limit / 2);
+    const firstHalf = await readPage(offset, halfLimit);
+    return [...firstHalf, ...(await readPage(offset + halfLimit, limit - halfLimit))];
+  }
 }
 
 /** Edits single entries, because `patch` would replace a whole list. */
@@ -77,7 +96,7 @@ export const phoneContacts: PhoneContacts = {
     const totalCount = await NativeContact.getCount();
     const contacts: Contact[] = [];
     for (let offset = 0; offset < totalCount; offset += PAGE_SIZE) {
-      contacts.push(...(await readPage(offset)));
+      contacts.push(...(await readPage(offset, Math.min(PAGE_SIZE, totalCount - offset))));
       onProgress?.({ doneCount: contacts.length, totalCount });
     }
     return contacts;
