@@ -1,5 +1,5 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact, intersection } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { type Client, clients } from '@/lib/db/schema/clients';
@@ -15,6 +15,16 @@ interface NameGroup<Value> {
 
 function listAddresses({ phones, email }: Identity): string[] {
   return compact([...phones, email?.toLowerCase()]);
+}
+
+/** Whether one can be an edit of the other: the name or an address stayed, or there is none. */
+export function canBeSamePerson(first: Identity, second: Identity): boolean {
+  const [firstAddresses, secondAddresses] = [listAddresses(first), listAddresses(second)];
+  return (
+    normalizeText(first.name) === normalizeText(second.name) ||
+    intersection(firstAddresses, secondAddresses).length > 0 ||
+    firstAddresses.length + secondAddresses.length === 0
+  );
 }
 
 /**

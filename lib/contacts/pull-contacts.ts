@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import { DuplicateIndex } from '@/lib/clients/duplicates';
+import { canBeSamePerson, DuplicateIndex } from '@/lib/clients/duplicates';
 import { findRow } from '@/lib/db/find-row';
 import { clients } from '@/lib/db/schema/clients';
 import type { ContactLink, ContactSource } from '@/lib/db/schema/contacts';
@@ -10,6 +10,21 @@ import type { Writer } from '@/lib/sync/writer';
 
 import { deleteLinksOfDeletedClients, listLinks, updateLink } from './links';
 import { mergeChanges, pickSharedFields, toSharedFields } from './shared-fields';
+
+/**
+ * Android gives an id to another person when it splits a contact or rebuilds its database. Such a
+ * link gets an id that matches no contact, so that it neither reads nor writes that person.
+ */
+async function detachReusedIds(writer: Writer, contacts: Contact[], region: string): Promise<void> {
+  const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
+  for (const link of await listLinks(writer.db, 'phone')) {
+    const [before, after] = [link.contact_snapshot, contactsById.get(link.contact_id)];
+    if (!before || !after || before.name === after.name) continue;
+    if (!canBeSamePerson(toSharedFields(before, region), toSharedFields(after, region))) {
+      await updateLink(writer.db, link, { contact_id: writer.generateId() });
+    }
+  }
+}
 
 /**
  * Pairs links with their contacts. An id can change: Google then names the previous one, and on a
@@ -72,6 +87,7 @@ export async function applyContactChanges(
 ): Promise<void> {
   const { region } = await getProfile(writer.db);
   await deleteLinksOfDeletedClients(writer.db);
+  if (source === 'phone') await detachReusedIds(writer, changes.contacts, region);
   const links = await listLinks(writer.db, source);
   for (const [link, contact] of matchContacts(links, changes, region)) {
     if (!isEqual(contact, link.contact_snapshot)) await applyContact(writer, link, contact, region);

@@ -8,6 +8,8 @@ import type { Contact } from '@/lib/ports/address-book';
 import { stopContactSync, syncContacts } from './sync-contacts';
 import { PUSH_FAILURE, setWriteBack } from './sync-settings';
 
+const STRANGER = { name: 'Ben Okafor', phones: ['202 555 0177'] };
+
 let workspace: TestWorkspace;
 let clientId: string;
 
@@ -69,6 +71,29 @@ describe('from contacts', () => {
     await runSync();
 
     expect(await listClients()).toMatchObject([{ name: 'Ana Diaz' }]);
+  });
+
+  test('another person who gets the contact’s id does not overwrite the client', async () => {
+    const expected = await listClients();
+    editContact(STRANGER);
+
+    await runSync();
+
+    expect(await listClients()).toEqual(expected);
+  });
+
+  test('links follow two contacts whose ids were swapped', async () => {
+    listContacts().push(buildContact({ ...STRANGER, id: 'ben' }));
+    await importNewContacts(workspace, 'phone');
+    editContact({ id: 'ben', birthday: '--02-01' });
+    listContacts().push(buildContact({ ...STRANGER, id: 'ana' }));
+
+    await runSync();
+
+    expect(await listClients()).toMatchObject([
+      { id: clientId, name: 'Ana Torres', birthday: '--02-01' },
+      { name: 'Ben Okafor', birthday: null },
+    ]);
   });
 
   test('the link follows a merged client', async () => {
@@ -172,6 +197,15 @@ describe('with writing turned on', () => {
     await runSync();
 
     expect([await listClients(), listContacts()]).toMatchObject([[{ name: 'Ana Diaz' }], []]);
+  });
+
+  test('an edit is not written to another person who got the contact’s id', async () => {
+    editContact(STRANGER);
+    await editClient({ email: 'ana@example.com' });
+
+    await runSync();
+
+    expect(listContacts()).toEqual([buildContact(STRANGER)]);
   });
 
   describe('when one contact is read-only', () => {
