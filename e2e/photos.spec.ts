@@ -10,10 +10,20 @@ import {
   saveEditor,
   triggerSync,
 } from './support/app';
+import { fillAppointment } from './support/appointments';
 import { createClient } from './support/clients';
-import { expect, test } from './support/fixtures';
-import { addLibraryPhotos, connectDrive, countImageFiles, openClientPhotos } from './support/phone';
+import { expect, FIXED_NOW, test } from './support/fixtures';
+import {
+  addLibraryPhotos,
+  connectDrive,
+  countImageFiles,
+  openClientPhotos,
+  openMoreRow,
+  revokeDriveAccess,
+} from './support/phone';
+import { createService } from './support/services';
 import { pressSignOut } from './support/settings';
+import { openCatalog } from './support/stock';
 
 test('a photo reaches a second device after a dropped response and a rate limit', async ({
   page,
@@ -58,6 +68,52 @@ test('a transaction is saved with its photos', async ({ page, openApp }) => {
     .click();
   await expect(getButton(page, 'Photo 2 of 2, Only on this device')).toBeVisible();
   expect(await countImageFiles(page)).toBe(2);
+});
+
+test('a product is saved with its photos', async ({ page, openApp }) => {
+  await openApp();
+  await openCatalog(page, 'Goods');
+  await pressButton(page, 'New product');
+  await fillField(page, 'Name', 'Shampoo');
+  await fillField(page, 'Sale price', '6.00');
+  await addLibraryPhotos(page, 2);
+
+  await saveEditor(page);
+
+  await pressButton(page, /^Shampoo/);
+  await expect(getButton(page, 'Photo 2 of 2, Only on this device')).toBeVisible();
+});
+
+test('an appointment is saved with its photos', async ({ page, openApp }) => {
+  await openApp({ now: FIXED_NOW });
+  await createService(page);
+  await createClient(page, 'Ana');
+  await fillAppointment(page, 'Ana', '10:00', 'Haircut');
+  await addLibraryPhotos(page, 2);
+
+  await saveEditor(page);
+
+  await pressButton(page, /^Ana, 10:00/);
+  await expect(getButton(page, 'Photo 2 of 2, Only on this device')).toBeVisible();
+});
+
+test('a photo is uploaded once revoked access is granted again', async ({
+  page,
+  baseURL,
+  openApp,
+}) => {
+  const account = await openApp();
+  await connectDrive(page);
+  await revokeDriveAccess(page, openTestDrive(baseURL!, account.id));
+  await createClient(page, 'Ana');
+  await openClientPhotos(page, 'Ana');
+  await addLibraryPhotos(page, 1);
+  await pressButton(page, 'Back');
+  await openMoreRow(page, 'Photo sync');
+
+  await pressButton(page, 'Connect again');
+
+  await expect(getText(page, '1 photo in Google Drive')).toBeVisible();
 });
 
 test('a cancelled editor leaves no file behind', async ({ page, openApp }) => {

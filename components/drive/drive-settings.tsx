@@ -15,7 +15,7 @@ import { WifiOnlySwitch } from './wifi-only-switch';
 
 export function DriveSettings(): ReactElement {
   const { t } = useTranslation();
-  const { disconnect } = useGoogleConnection('drive.file');
+  const { status, disconnect } = useGoogleConnection('drive.file');
   const progressQuery = useUploadProgress();
 
   async function confirmAndDisconnect(): Promise<void> {
@@ -33,7 +33,9 @@ export function DriveSettings(): ReactElement {
       {(progress) => (
         <ScreenContent>
           <DriveProblemBanner />
-          <UploadProgressCard {...progress} />
+          {(status === 'connected' || progress.pendingCount > 0) && (
+            <UploadProgressCard {...progress} />
+          )}
           <WifiOnlySwitch />
           <Text variant="caption" color="secondaryText">
             {t('drive.footnote', { folder: t('drive.folderName') })}

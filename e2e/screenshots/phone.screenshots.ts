@@ -2,6 +2,7 @@ import { openTestDrive } from '@/dev/testing/test-drive';
 
 import { getButton, getText, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+import { createClient } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 import {
   addLibraryPhotos,
@@ -9,6 +10,7 @@ import {
   openClientPhotos,
   openEditorWithCallLog,
   openMoreRow,
+  revokeDriveAccess,
   toggleSwitch,
 } from '../support/phone';
 
@@ -68,6 +70,26 @@ test('calls and the widget', async ({ page, openDemoApp }) => {
   await captureScreen(page, 'calls-editor');
   await addLibraryPhotos(page, 2);
   await captureScreen(page, 'photos-editor');
+});
+
+test('revoked Drive access and an empty call log', async ({ page, baseURL, openApp }) => {
+  const account = await openApp();
+  await createClient(page, 'Ana');
+  await openClientPhotos(page, 'Ana');
+  await addLibraryPhotos(page, 1);
+  await pressButton(page, 'Back');
+  await revokeDriveAccess(page, openTestDrive(baseURL!, account.id));
+  await openMoreRow(page, 'Photo sync');
+  await pressButton(page, 'Connect Google Drive');
+  await expect(getButton(page, 'Connect again')).toBeVisible();
+  await captureScreen(page, 'drive-revoked');
+  await pressButton(page, 'Back');
+
+  await page.evaluate(() => (window.fakePorts.phoneCalls.loggedCalls = []));
+  await openEditorWithCallLog(page);
+  await pressButton(page, 'Pick from recent calls');
+  await expect(getText(page, 'No recent calls')).toBeVisible();
+  await captureScreen(page, 'calls-empty');
 });
 
 test('calls on iOS', async ({ page, openApp }) => {

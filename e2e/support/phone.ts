@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { TestDrive } from '@/dev/testing/test-drive';
+
 import { getButton, openTab, pressButton } from './app';
 
 export async function openMoreRow(page: Page, title: string) {
@@ -31,6 +33,14 @@ export async function connectDrive(page: Page) {
   await pressButton(page, 'Connect Google Drive');
   await expect(getButton(page, 'Disconnect')).toBeVisible();
   await pressButton(page, 'Back');
+}
+
+/** Takes effect at the next upload or download. */
+export async function revokeDriveAccess(page: Page, drive: TestDrive) {
+  await drive.queueFaults('authError');
+  await page.route('**/google/refresh', (route) =>
+    route.fulfill({ status: 403, json: { error: 'google_access_revoked' } }),
+  );
 }
 
 export function countImageFiles(page: Page) {
