@@ -6,6 +6,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { findConflicts } from '@/lib/appointments/conflicts';
 import { type AppointmentInput, isSameSlot } from '@/lib/appointments/save-appointment';
+import { isOpenStatus } from '@/lib/appointments/status';
 import { findRow } from '@/lib/db/find-row';
 import { appointments } from '@/lib/db/schema/appointments';
 import { type FollowingUpdate, planFollowingUpdates } from '@/lib/recurrence/edit-following';
@@ -45,7 +46,7 @@ export function useConfirmFollowingUpdates(): (
 
   return async (appointmentId, input) => {
     const previous = await findRow(db, appointments, appointmentId);
-    if (!previous) return [];
+    if (!previous || !isOpenStatus(previous.status)) return [];
     const following = await listFollowingAppointments(db, previous);
     const updates = planFollowingUpdates({ previous, input, following, timeZone });
     const scope = await requestScope('edit', updates.length);

@@ -8,6 +8,7 @@ import { type Service, services } from '@/lib/db/schema/services';
 import { isAnyOf } from '@/lib/db/sql';
 import { t } from '@/lib/i18n';
 import { addMinutes, type Interval } from '@/lib/time/instant';
+import { getBoundingInterval } from '@/lib/time/intervals';
 
 import { isOpenStatus } from './status';
 
@@ -92,8 +93,10 @@ export async function findOverlappingAppointments(
   intervals: Interval[],
   excludedIds: (string | undefined)[] = [],
 ): Promise<AppointmentSummary[]> {
-  if (intervals.length === 0) return [];
-  const filter = or(...intervals.map(matchInterval));
+  const bounds = getBoundingInterval(intervals);
+  if (!bounds) return [];
+  // Without the bounds, SQLite scans the whole table for more than a few intervals.
+  const filter = and(matchInterval(bounds), or(...intervals.map(matchInterval)));
   const summaries = await listAppointmentSummaries(db, { filter });
   return summaries.filter(({ id, status }) => isOpenStatus(status) && !excludedIds.includes(id));
 }

@@ -6,7 +6,12 @@ import { listPersonalEvents, type PersonalEvent } from '@/lib/personal-calendars
 import { getProfile } from '@/lib/profile/profile';
 import { listOverrides, listSchedules } from '@/lib/schedules/queries';
 import { findOverride, getWorkingIntervals } from '@/lib/schedules/working-hours';
-import { containsInterval, hasOverlap, mergeIntervals } from '@/lib/time/intervals';
+import {
+  containsInterval,
+  getBoundingInterval,
+  hasOverlap,
+  mergeIntervals,
+} from '@/lib/time/intervals';
 import { listDates, type PlainDate } from '@/lib/time/plain-date';
 import { toWallClock } from '@/lib/time/zoned-time';
 import type { Workspace } from '@/lib/workspace/types';
@@ -59,22 +64,22 @@ function checkSlot(slot: Slot, data: CalendarData): SlotCheck {
   return { date, conflict, isTimeOff, warnings };
 }
 
-/** Checks `slots`, which are in chronological order, with a constant number of queries. */
+/** Checks `slots` with a constant number of queries. */
 export async function checkSlots(
   workspace: Workspace,
   slots: Slot[],
   excludedId?: string,
 ): Promise<SlotCheck[]> {
-  const [first, last] = [slots.at(0), slots.at(-1)];
-  if (!first || !last) return [];
+  const bounds = getBoundingInterval(slots);
+  if (!bounds) return [];
   const { db } = workspace.store;
   const { time_zone: timeZone } = await getProfile(db);
-  const startDate = toWallClock(first.start_at, timeZone).date;
+  const startDate = toWallClock(bounds.start_at, timeZone).date;
   const data = {
     appointments: await findOverlappingAppointments(db, slots, [excludedId]),
-    events: await listPersonalEvents(workspace, { start_at: first.start_at, end_at: last.end_at }),
+    events: await listPersonalEvents(workspace, bounds),
     schedules: await listSchedules(db),
-    overrides: await listOverrides(db, startDate, toWallClock(last.end_at, timeZone).date),
+    overrides: await listOverrides(db, startDate, toWallClock(bounds.end_at, timeZone).date),
     timeZone,
   };
   return slots.map((slot) => checkSlot(slot, data));

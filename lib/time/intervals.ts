@@ -20,3 +20,10 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
   }
   return merged;
 }
+
+/** Returns the shortest interval that contains all of `intervals`, or null when there are none. */
+export function getBoundingInterval(intervals: Interval[]): Interval | null {
+  const merged = mergeIntervals(intervals);
+  const [first, last] = [merged.at(0), merged.at(-1)];
+  return first && last ? { start_at: first.start_at, end_at: last.end_at } : null;
+}
