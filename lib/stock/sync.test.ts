@@ -4,9 +4,11 @@ import { openTestDevice, type TestDevice } from '@/dev/testing/test-device';
 import { startTestServer, type TestServer } from '@/dev/testing/test-server';
 import { listOpenBalances } from '@/lib/balances/balances';
 import { checkOutAppointment } from '@/lib/balances/checkout';
+import { removePayment } from '@/lib/balances/payments';
 import { appointments } from '@/lib/db/schema/appointments';
-import { accounts } from '@/lib/db/schema/finance';
+import { accounts, transactions } from '@/lib/db/schema/finance';
 import { products } from '@/lib/db/schema/stock';
+import { labelTransaction } from '@/lib/finance/label-transaction';
 
 import { getProduct } from './products';
 
@@ -72,5 +74,56 @@ describe('a checkout and a later offline edit of the note', () => {
 
   test('keep the charge and the payment', async () => {
     expect(await listOpenBalances(tablet.store.db)).toMatchObject([{ balance_minor: 500 }]);
+  });
+});
+
+describe('payments of one appointment', () => {
+  let appointmentId: string;
+
+  function runCheckout({ store }: TestDevice, tip_minor = 0) {
+    const { buildPayment } = createTrades(store, productId, accountId);
+    const checkout = { materials: [], payment: buildPayment(2500 + tip_minor, { tip_minor }) };
+    return store.write((writer) =>
+      checkOutAppointment(writer, appointmentId, checkout, '2027-02-01'),
+    );
+  }
+
+  async function listPayments({ store }: TestDevice) {
+    const rows = await store.db.select().from(transactions).orderBy(transactions.amount_minor);
+    return rows.filter((row) => row.type !== 'expense');
+  }
+
+  beforeEach(async () => {
+    appointmentId = (await insertRow(phone.store, appointments, buildAppointment())).id;
+    await syncBothDevices();
+  });
+
+  test('two offline checkouts leave one payment and one tip', async () => {
+    await runCheckout(phone, 500);
+    await runCheckout(tablet, 500);
+
+    await syncBothDevices();
+
+    const expected = [{ amount_minor: 500 }, { amount_minor: 2500 }];
+    expect(await Promise.all([phone, tablet].map(listPayments))).toMatchObject([
+      expected,
+      expected,
+    ]);
+  });
+
+  test('a payment kept as credit survives a second checkout and an offline edit', async () => {
+    await runCheckout(phone);
+    await syncBothDevices();
+    const [payment] = await listPayments(tablet);
+    await phone.store.write((writer) =>
+      removePayment(writer, { appointment_id: appointmentId }, true),
+    );
+    await runCheckout(phone);
+    await phone.syncEngine.runSync();
+    await tablet.store.write((writer) => labelTransaction(writer, payment!.id, 'place', null));
+
+    await syncBothDevices();
+
+    expect(await listOpenBalances(phone.store.db)).toMatchObject([{ balance_minor: -2500 }]);
   });
 });

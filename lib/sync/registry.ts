@@ -65,6 +65,7 @@ export const TABLE_CONFIGS: TableConfig[] = [
   { table: typedRates },
   {
     table: transactions,
+    explicitColumns: ['document_id', 'appointment_id'],
     localOnlyColumns: ['normalized_note'],
     refreshDerivedRows: chainRefreshes(refreshTransactionRows, refreshPaymentEntries),
   },

@@ -13,6 +13,7 @@ from tallyday.models.clients import Client
 from tallyday.sync.attachment_deletion import delete_orphaned_attachments
 from tallyday.sync.client_deletion import delete_or_archive_clients
 from tallyday.sync.client_merges import merge_client
+from tallyday.sync.duplicate_payments import delete_duplicate_payments
 from tallyday.sync.ops import OpRejectedError, Upsert, parse_op
 from tallyday.sync.schemas import PushResponse, RejectedOp, SyncOp
 from tallyday.sync.upserts import apply_upserts
@@ -49,6 +50,7 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
         if Appointment in deleted_ids:
             delete_booking_requests(writer, deleted_ids[Appointment])
         rejections += apply_upserts_and_merges(writer, upserts, merge_target_ids)
+        delete_duplicate_payments(writer, upserts)
         if deleted_client_ids:
             delete_or_archive_clients(writer, deleted_client_ids)
         delete_orphaned_attachments(
