@@ -8,6 +8,7 @@ import { useSuggestedAmount } from '@/hooks/balances/use-suggested-amount';
 import { useFormatter } from '@/hooks/use-formatter';
 import {
   getAmountDue,
+  getExcessAmount,
   getPaidAmount,
   getTipAmount,
   type PaymentForm,
@@ -43,8 +44,9 @@ export function PaymentFields({ terms, clientId, date }: PaymentFieldsProps): Re
   if (!clientId) return <AmountAndAccountFields {...conversion} isAmountFixed />;
 
   const priorBalanceMinor = terms.priorBalanceMinor ?? 0;
-  const excessMinor = (paidMinor ?? 0) - totalMinor;
-  const balanceMinor = priorBalanceMinor - excessMinor + getTipAmount(values, excessMinor);
+  const unpaidMinor = totalMinor - (paidMinor ?? 0);
+  const excessMinor = getExcessAmount(paidMinor ?? 0, terms);
+  const balanceMinor = priorBalanceMinor + unpaidMinor + getTipAmount(values, excessMinor);
   const creditText = formatMoney(totalMinor - dueMinor, currency);
   return (
     <>
@@ -71,7 +73,7 @@ export function PaymentFields({ terms, clientId, date }: PaymentFieldsProps): Re
         clientId={clientId}
         balanceMinor={balanceMinor}
         currency={currency}
-        isPaidInFull={totalMinor > 0 && excessMinor >= 0 && balanceMinor <= 0}
+        isPaidInFull={totalMinor > 0 && unpaidMinor <= 0 && balanceMinor <= 0}
       />
     </>
   );

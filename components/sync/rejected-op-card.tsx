@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useRemoveRefusedPayment } from '@/hooks/balances/use-remove-refused-payment';
 import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -21,17 +22,19 @@ export function RejectedOpCard({ op }: { op: SyncOp }): ReactElement {
   const navigation = useNavigation();
   const { store, syncEngine } = useWorkspace();
   const runAction = useRunAction();
+  const removeRefusedPayment = useRemoveRefusedPayment();
   const name = describeOp(op, useFormatter());
   const reason = op.error ?? 'invalid';
 
   async function discardOp(): Promise<void> {
+    const title = t('sync.discard.title', { name });
     const isConfirmed = await requestConfirmation({
-      title: t('sync.discard.title', { name }),
+      title,
       message: t('sync.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed || !(await removeRefusedPayment(op, title))) return;
     await syncEngine.discardRejectedOp(op.id);
     // The status card shows a failed sync.
     syncEngine.runSync().catch(noop);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { requestAnswer, requestConfirmation } from '@/hooks/feedback/confirmation-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { listLinkedTransactions, type PaymentLink } from '@/lib/balances/payments';
+import { isTip, listLinkedTransactions, type PaymentLink } from '@/lib/balances/payments';
 
 interface RemovalRequest {
   link: PaymentLink;
@@ -35,17 +35,20 @@ export function useConfirmChargeRemoval(): (request: RemovalRequest) => Promise<
   return async ({ link, title, deletionMessage }) => {
     const linkedRows = await listLinkedTransactions(store.db, link);
     const settlements = linkedRows.filter((row) => row.type === 'settlement');
-    if (!settlements[0]) {
+    // A charge that credit covered can have a tip and no settlement.
+    const kind = settlements.length > 0 ? 'payment' : 'tip';
+    const paidRows = kind === 'payment' ? settlements : linkedRows.filter(isTip);
+    if (!paidRows[0]) {
       const isConfirmed = !deletionMessage || (await confirmDeletion(title, deletionMessage));
       return isConfirmed ? { hasSettlement: false, keepsAsCredit: false } : null;
     }
-    const paidMinor = sumBy(settlements, (row) => row.amount_minor);
-    const amount = formatMoney(paidMinor, settlements[0].currency);
+    const paidMinor = sumBy(paidRows, (row) => row.amount_minor);
+    const amount = formatMoney(paidMinor, paidRows[0].currency);
     const answer = await requestAnswer({
       title,
-      message: t('balances.removal.message', { amount }),
-      confirmLabel: t('balances.removal.delete'),
-      alternativeLabel: t('balances.removal.keep'),
+      message: t(`balances.removal.${kind}.message`, { amount }),
+      confirmLabel: t(`balances.removal.${kind}.delete`),
+      alternativeLabel: t(`balances.removal.${kind}.keep`),
       isDestructive: true,
     });
     if (answer === 'cancel') return null;

@@ -5,8 +5,10 @@ import { postingTimeZones } from '@/lib/db/schema/balances';
 import { clients } from '@/lib/db/schema/clients';
 import { transactionSplits } from '@/lib/db/schema/finance';
 import { profiles } from '@/lib/db/schema/profiles';
+import { labelTransaction } from '@/lib/finance/label-transaction';
 
 import { listOpenBalances, matchClientsWithDebt } from './balances';
+import { listLinkedTransactions } from './payments';
 import { saveSettlement } from './save-settlement';
 import { getSettlementsReport } from './settlements-report';
 import { getClientStatement } from './statement';
@@ -112,6 +114,17 @@ describe('income', () => {
     expect(await fixture.store.db.select().from(transactionSplits)).toMatchObject([
       { kind: 'income', category_id: 'product_sales', amount_minor: 2000 },
     ]);
+  });
+
+  test('a paid sale stays paid when its payment moves to another category', async () => {
+    const { store, client } = fixture;
+    const sale = await fixture.saveSale('1', 2000, { client_id: client.id });
+    const [payment] = await listLinkedTransactions(store.db, { document_id: sale.id });
+    await store.write((writer) => labelTransaction(writer, payment!.id, 'category', 'retail'));
+
+    const { splits } = await settleAmount(5000);
+
+    expect(splits).toMatchObject([{ category_id: 'services', amount_minor: 5000 }]);
   });
 
   test('a settlement beyond the unpaid sales puts the rest under services', async () => {

@@ -9,8 +9,8 @@ import { findBalance } from './balances';
 import type { CheckoutInput, FeeInput } from './checkout';
 import type { PaymentContext } from './payment-context';
 import {
+  buildBalanceTerms,
   createPaymentSchema,
-  getUnpaidAmount,
   type PaymentForm,
   type PaymentTerms,
 } from './payment-form';
@@ -25,9 +25,9 @@ export function buildAppointmentTerms(
   { balancesByClient, linkedPayment }: PaymentContext,
 ): PaymentTerms {
   const { client_id, currency } = appointment;
-  const unpaidMinor = getUnpaidAmount(getAppointmentCharge(appointment), linkedPayment);
-  const priorBalanceMinor = findBalance(balancesByClient, client_id, currency) - unpaidMinor;
-  return { currency, totalMinor, priorBalanceMinor };
+  const balanceMinor = findBalance(balancesByClient, client_id, currency);
+  const chargeMinor = getAppointmentCharge(appointment);
+  return { currency, totalMinor, ...buildBalanceTerms(balanceMinor, chargeMinor, linkedPayment) };
 }
 
 export function createCheckoutSchema(

@@ -1,4 +1,5 @@
 import {
+  buildBalanceTerms,
   createPaymentSchema,
   getAmountDue,
   type PaymentFormValues,
@@ -49,6 +50,35 @@ test.each([
 ] as const)('$amount with $excess chosen has a tip of $expected', ({ expected, ...values }) => {
   expect(parsePayment(values).data?.tip_minor).toBe(expected);
 });
+
+describe('with 30.00 of credit', () => {
+  const terms = { ...TERMS, priorBalanceMinor: -3000 };
+
+  test('an amount above the 50.00 due needs the choice of tip or credit', () => {
+    expect(parsePayment({ amount: '60' }, terms).error?.issues).toMatchObject([
+      { path: ['excess'] },
+    ]);
+  });
+
+  test('the tip is the amount above the 50.00 due', () => {
+    expect(parsePayment({ amount: '60', excess: 'tip' }, terms).data?.tip_minor).toBe(1000);
+  });
+});
+
+test.each([-20_000, 0, 5000])(
+  'a saved tip is unchanged by a later balance of %d',
+  (balanceMinor) => {
+    const savedPayment = {
+      amount_minor: 6000,
+      tip_minor: 1000,
+      account_id: 'cash',
+      account_amount_minor: 6000,
+    };
+    const terms = { ...TERMS, ...buildBalanceTerms(balanceMinor, 8000, savedPayment) };
+
+    expect(parsePayment({ amount: '60', excess: 'tip' }, terms).data).toEqual(savedPayment);
+  },
+);
 
 test('an account in another currency needs its own amount', () => {
   const { error } = parsePayment({ account_currency: 'JPY' });

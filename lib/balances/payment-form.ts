@@ -10,7 +10,7 @@ import type { Payment } from './payments';
 export interface PaymentFormValues {
   timing: 'now' | 'later';
   amount: string;
-  /** What an amount above the total is. */
+  /** What the part above the amount due is. */
   excess: 'tip' | 'credit' | null;
   account_id: string;
   account_currency: string;
@@ -28,6 +28,8 @@ export interface PaymentTerms {
   totalMinor: number;
   /** The client's balance without this charge and payment. Null without a client. */
   priorBalanceMinor: number | null;
+  /** The credit that a saved payment with a tip used, so that a later balance cannot resize the tip. */
+  savedCreditMinor?: number;
 }
 
 interface PaymentDefaults {
@@ -48,6 +50,27 @@ export function getUnpaidAmount(chargeMinor: number, payment: Payment | null): n
   return payment ? chargeMinor - payment.amount_minor + payment.tip_minor : chargeMinor;
 }
 
+/** Returns the terms that follow from `balanceMinor`, which includes the saved charge and payment. */
+export function buildBalanceTerms(
+  balanceMinor: number,
+  savedChargeMinor: number,
+  savedPayment: Payment | null,
+): Pick<PaymentTerms, 'priorBalanceMinor' | 'savedCreditMinor'> {
+  const unpaidMinor = getUnpaidAmount(savedChargeMinor, savedPayment);
+  return {
+    priorBalanceMinor: balanceMinor - unpaidMinor,
+    savedCreditMinor: savedPayment?.tip_minor ? unpaidMinor : undefined,
+  };
+}
+
+/** Returns the part of `paidMinor` above the amount due. */
+export function getExcessAmount(paidMinor: number, terms: PaymentTerms): number {
+  const { savedCreditMinor } = terms;
+  const priorBalanceMinor =
+    savedCreditMinor === undefined ? terms.priorBalanceMinor : -savedCreditMinor;
+  return Math.max(0, paidMinor - getAmountDue({ ...terms, priorBalanceMinor }));
+}
+
 /** Without a client nobody can owe, so the total is paid. Returns null for invalid text. */
 export function getPaidAmount(
   values: PaymentFormValues,
@@ -60,12 +83,12 @@ export function getPaidAmount(
 }
 
 export function getTipAmount(values: PaymentFormValues, excessMinor: number): number {
-  return values.excess === 'tip' ? Math.max(0, excessMinor) : 0;
+  return values.excess === 'tip' ? excessMinor : 0;
 }
 
-function getSavedExcess(payment: Payment, totalMinor: number): PaymentFormValues['excess'] {
+function getSavedExcess(payment: Payment, terms: PaymentTerms): PaymentFormValues['excess'] {
   if (payment.tip_minor > 0) return 'tip';
-  return payment.amount_minor > totalMinor ? 'credit' : null;
+  return getExcessAmount(payment.amount_minor, terms) > 0 ? 'credit' : null;
 }
 
 export function buildPaymentFormValues(defaults: PaymentDefaults): PaymentFormValues {
@@ -75,7 +98,7 @@ export function buildPaymentFormValues(defaults: PaymentDefaults): PaymentFormVa
   return {
     timing: savedPayment === null ? 'later' : 'now',
     amount: formatAmountInput(amountMinor, terms.currency, locale),
-    excess: savedPayment ? getSavedExcess(savedPayment, terms.totalMinor) : null,
+    excess: savedPayment ? getSavedExcess(savedPayment, terms) : null,
     account_id: account?.id ?? '',
     account_currency,
     account_amount:
@@ -94,7 +117,7 @@ export function createPaymentSchema(
   const paidMinor = getPaidAmount(values, terms, locale);
   if (paidMinor === 0) return z.custom<PaymentFormValues>().transform(() => null);
 
-  const excessMinor = (paidMinor ?? 0) - terms.totalMinor;
+  const excessMinor = getExcessAmount(paidMinor ?? 0, terms);
   const unusedField = z.string().transform(() => null);
   return z
     .object({
@@ -104,7 +127,7 @@ export function createPaymentSchema(
       excess: z
         .enum(['tip', 'credit'])
         .nullable()
-        .refine((excess) => excess || excessMinor <= 0, t('balances.payment.excess.required')),
+        .refine((excess) => excess || excessMinor === 0, t('balances.payment.excess.required')),
       account_id: z.string().min(1, t('balances.payment.accountRequired')),
       account_currency: z.string(),
       account_amount:

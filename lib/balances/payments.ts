@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { type Category, type Transaction, transactions } from '@/lib/db/schema/finance';
+import type { SyncOp } from '@/lib/db/schema/sync';
 import { findDefaultCategoryId } from '@/lib/finance/default-categories';
 import { saveTransaction } from '@/lib/finance/save-transaction';
 import { allocateAmount } from '@/lib/money/arithmetic';
@@ -34,6 +35,12 @@ type PostedAmounts = Pick<Transaction, 'amount_minor' | 'account_id' | 'account_
 /** A client's payment is a settlement, so linked income that names a client is a tip. */
 export function isTip(transaction: Transaction): boolean {
   return transaction.type === 'income' && transaction.client_id !== null;
+}
+
+/** The document limit refuses a sale, purchase or appointment, but never its transactions. */
+export function findRefusedChargeLink({ error, table, row_id }: SyncOp): PaymentLink | null {
+  if (error !== 'over_limit') return null;
+  return table === 'documents' ? { document_id: row_id } : { appointment_id: row_id };
 }
 
 export function listLinkedTransactions(db: Db, link: PaymentLink): Promise<Transaction[]> {

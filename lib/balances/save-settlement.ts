@@ -19,7 +19,7 @@ export interface SettlementInput extends Pick<
   client_id: string;
 }
 
-/** Returns the client's sales less their payments in `salesCategoryId`. */
+/** Returns the client's sales less what was paid with a sale or under `salesCategoryId`. */
 async function getUnpaidSalesAmount(
   db: Db,
   { client_id, currency }: SettlementInput,
@@ -30,14 +30,15 @@ async function getUnpaidSalesAmount(
       kind: ledgerEntries.kind,
       amountMinor: ledgerEntries.amount_minor,
       splits: transactions.splits,
+      documentId: transactions.document_id,
     })
     .from(ledgerEntries)
     .leftJoin(transactions, eq(transactions.id, ledgerEntries.source_id))
     .where(and(eq(ledgerEntries.client_id, client_id), eq(ledgerEntries.currency, currency)));
   const sales = entries.filter((entry) => entry.kind === 'sale');
-  const salesSplits = entries
-    .flatMap((entry) => entry.splits ?? [])
-    .filter((split) => split.category_id === salesCategoryId);
+  const salesSplits = entries.flatMap(({ splits, documentId }) =>
+    (splits ?? []).filter((split) => documentId !== null || split.category_id === salesCategoryId),
+  );
   return (
     sumBy(sales, (sale) => sale.amountMinor) - sumBy(salesSplits, (split) => split.amount_minor)
   );

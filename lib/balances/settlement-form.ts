@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { dateField } from '@/lib/finance/date-field';
 import { noteField } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
 
@@ -32,7 +33,7 @@ export function createSettlementSchema(
       direction: z.enum(['payment', 'refund']),
       client_id: z.string(),
       currency: z.string(),
-      date: z.string(),
+      date: dateField,
       note: noteField,
       payment: createPaymentSchema(values.payment, buildSettlementTerms(values.currency), locale),
     })

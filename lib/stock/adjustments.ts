@@ -6,6 +6,7 @@ import {
   type Product,
   type StockDocument,
 } from '@/lib/db/schema/stock';
+import { dateField } from '@/lib/finance/date-field';
 import { t } from '@/lib/i18n';
 import { MAX_AMOUNT_MINOR, toMinorUnits } from '@/lib/money/currency';
 import type { Writer } from '@/lib/sync/writer';
@@ -51,7 +52,7 @@ export function createAdjustmentSchema(
   return z
     .object({
       reason: z.enum(ADJUSTMENT_REASONS),
-      date: z.string(),
+      date: dateField,
       qty: createQuantityField(locale, reason === 'count' ? 'nonNegative' : 'positive'),
       unit_cost:
         reason === 'opening'

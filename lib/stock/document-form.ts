@@ -4,14 +4,15 @@ import { z } from 'zod';
 import { findBalance } from '@/lib/balances/balances';
 import { loadPaymentContext, type PaymentContext } from '@/lib/balances/payment-context';
 import {
+  buildBalanceTerms,
   createPaymentSchema,
-  getUnpaidAmount,
   type PaymentForm,
   type PaymentTerms,
 } from '@/lib/balances/payment-form';
 import type { Db } from '@/lib/db/database';
 import { findRow } from '@/lib/db/find-row';
 import { documents, type StockDocument } from '@/lib/db/schema/stock';
+import { dateField } from '@/lib/finance/date-field';
 import { createTextField, MAX_SHORT_TEXT_LENGTH } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
 import { MAX_AMOUNT_MINOR } from '@/lib/money/currency';
@@ -64,11 +65,10 @@ export function buildDocumentTerms(
   const totalMinor = sumTypedTotals(lines, currency, locale);
   if (!client_id) return { currency, totalMinor, priorBalanceMinor: null };
   const isOnBalance = savedDocument?.client_id === client_id && savedDocument.currency === currency;
-  const unpaidMinor = isOnBalance
-    ? getUnpaidAmount(sumLineTotals(savedDocument.lines), linkedPayment)
-    : 0;
-  const priorBalanceMinor = findBalance(balancesByClient, client_id, currency) - unpaidMinor;
-  return { currency, totalMinor, priorBalanceMinor };
+  const balanceMinor = findBalance(balancesByClient, client_id, currency);
+  if (!isOnBalance) return { currency, totalMinor, priorBalanceMinor: balanceMinor };
+  const chargeMinor = sumLineTotals(savedDocument.lines);
+  return { currency, totalMinor, ...buildBalanceTerms(balanceMinor, chargeMinor, linkedPayment) };
 }
 
 /** Returns the stock that a sale can take, which includes what `savedSale` took before its edit. */
@@ -90,7 +90,7 @@ export function createDocumentSchema(
     client_id: z.string().nullable(),
     supplier_name: createTextField(MAX_SHORT_TEXT_LENGTH),
     appointment_id: z.string().nullable(),
-    date: z.string(),
+    date: dateField,
     currency: z.string(),
     lines: z
       .array(createLineSchema(values.currency, locale))

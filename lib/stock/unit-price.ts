@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 import { z } from 'zod';
 
 import { t } from '@/lib/i18n';
@@ -37,10 +37,13 @@ export function createUnitPriceField(
   });
 }
 
+/** Keeps enough decimals for price × quantity to round back to the total. */
 function toMajorPrice({ totalMinor, qtyMilli, currency }: UnitPrice): Big {
+  const qty = new Big(fromMilli(qtyMilli));
+  const extraDigits = Math.max(EXTRA_PRICE_DIGITS, qty.toFixed(0).length);
   return toMajorUnits(totalMinor, currency)
-    .div(fromMilli(qtyMilli))
-    .round(getMinorUnitDigits(currency) + EXTRA_PRICE_DIGITS);
+    .div(qty)
+    .round(getMinorUnitDigits(currency) + extraDigits);
 }
 
 export function formatUnitPriceInput(unitPrice: UnitPrice, locale: string): string {
