@@ -10,13 +10,6 @@ interface RowTimeProps {
   isDate?: boolean;
 }
 
-interface RowTimeProps {
-  text: string;
-  caption?: string;
-  /** Fits a date with its year, so that the rows of different years line up. */
-  wide?: boolean;
-}
-
 /** The leading column of an agenda row. */
 export function RowTime({ text, caption, isDate }: RowTimeProps): ReactElement {
   return (

@@ -110,7 +110,7 @@ test('document limit', async ({ page, context, request, openApp }) => {
   await pressButton(page, 'Back');
   await fillAppointment(page, 'Ana Torres', '14:00');
   await pressButton(page, 'Save');
-  await captureState(page, 'All 20 free documents are used', 'limit');
+  await captureState(page, 'This goes over your 20 free documents', 'limit');
   await pressButton(page, 'Subscribe');
   await captureState(page, 'Back to your draft', 'active');
 });

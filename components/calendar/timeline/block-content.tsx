@@ -43,7 +43,7 @@ interface BlockContentProps {
   interval: Interval;
   description?: string;
   note?: string;
-  /** A mark before the title, shown at every size. */
+  /** A mark before the title. A narrow block shows it below the time when it has the height. */
   leading?: ReactNode;
   trailing: ReactNode;
 }
@@ -67,10 +67,11 @@ export function BlockContent({
 
   if (width < MIN_WIDTHS.details) {
     const isTall = height >= MIN_HEIGHTS.time;
+    const hasThirdLine = height >= MIN_HEIGHTS.details;
     return (
       <View style={[styles.narrow, isTall && styles.narrowTall]}>
         <Row>
-          {leading}
+          {!hasThirdLine && leading}
           <BlockText variant="tabLabel" color="text">
             {title.split(' ')[0]}
           </BlockText>
@@ -78,6 +79,7 @@ export function BlockContent({
         {isTall && width >= MIN_WIDTHS.time && (
           <BlockText variant="tabLabel">{startText}</BlockText>
         )}
+        {hasThirdLine && leading}
       </View>
     );
   }
