@@ -30,7 +30,7 @@ test('the checklist follows each completed step, and disappears after the last',
   await openStep(page, 3, 'Set up reminders');
   await page.getByRole('switch', { name: 'SMS' }).click();
   await pressButton(page, 'Back');
-  await openStep(page, 4, 'Turn on your booking link');
+  await openStep(page, 4, 'Get your booking link');
   await page.getByRole('switch', { name: 'Let clients book online' }).click();
   await pressButton(page, 'Back');
 
