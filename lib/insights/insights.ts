@@ -5,7 +5,7 @@ import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
 import { profiles } from '@/lib/db/schema/profiles';
-import { exchangeRates } from '@/lib/db/schema/rates';
+import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 import { services } from '@/lib/db/schema/services';
 import { documents } from '@/lib/db/schema/stock';
@@ -25,9 +25,9 @@ import { countVisitors, type VisitorFigure } from './visitors';
 import { getWorkload, type Workload } from './workload';
 
 export const INSIGHT_TABLES = [
+  ...RATE_TABLES,
   ...STOCK_TABLES,
   clients,
-  exchangeRates,
   profiles,
   scheduleOverrides,
   services,
