@@ -51,7 +51,8 @@ MOBILE_HEADER_PATTERN = re.compile("mob|cell|handy|movil|portable|whatsapp|мо�
 
 # Columns about an address, such as Google's "Phone 1 - Label", and other people's numbers.
 IGNORED_HEADER_PATTERN = re.compile(
-    "(label|type|emaildisplayname|consent|optin)$|phonetic|assistant|marketing|fax|pager"
+    "(label|type|emaildisplayname|consent|optin)$|phonetic|marketing|fax|pager"
+    "|assistant|doctor|emergency|nextofkin|referr|spouse"
 )
 
 

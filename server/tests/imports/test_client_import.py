@@ -92,6 +92,13 @@ def test_mobile_number_comes_first_in_any_column_order(owner):
     assert client["phones"] == ["+12025550101", "+12025550102"]
 
 
+@pytest.mark.parametrize("header", ["Emergency contact", "Emergency phone", "Spouse mobile"])
+def test_phone_of_another_person_is_not_the_clients(owner, header):
+    [client] = read_clients(owner, f"Name,{header},Phone\nAna,2025550199,2025550101")
+
+    assert client["phones"] == ["+12025550101"]
+
+
 def test_phone_with_a_remark_is_kept_in_both_fields(owner):
     [client] = read_clients(owner, "Name,Phone\nAna,202 555 0101 (mother)")
 
