@@ -30,6 +30,8 @@ CREATE TABLE `appointments` (
 	`reminder_status` text DEFAULT 'none' NOT NULL,
 	`telegram_chat_id` text,
 	`confirmation` text,
+	`previous_starts` text DEFAULT '[]' NOT NULL,
+	`known_overlap_ids` text DEFAULT '[]' NOT NULL,
 	`note` text DEFAULT '' NOT NULL,
 	`materials` text DEFAULT '[]' NOT NULL,
 	`fee_minor` integer DEFAULT 0 NOT NULL

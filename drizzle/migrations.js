@@ -10,4 +10,4 @@ import m0000 from './0000_initial_schema.sql';
     }
   }
   
-// Schema hash: 338e65a5e2a2
+// Schema hash: a645c89b7cb3

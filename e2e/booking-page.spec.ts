@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import type { TestAccount } from '@/dev/testing/test-server';
+
 import { getField, pressButton } from './support/app';
 import {
   chooseServices,
@@ -11,12 +13,16 @@ import {
   takeSlotBeforeNextRequest,
 } from './support/booking';
 import { expect, test } from './support/fixtures';
+import { pushRows } from './support/push-rows';
 
 // The business is in New York, so these tests also show that the visitor's zone has no effect.
 test.use({ timezoneId: 'Asia/Tokyo', viewport: { width: 320, height: 720 } });
 
+let account: TestAccount;
+
 test.beforeEach(async ({ page, request, createAccount }) => {
-  await page.goto(await enableBooking(request, await createAccount()));
+  account = await createAccount();
+  await page.goto(await enableBooking(request, account));
 });
 
 async function expectHeading(page: Page, name: string) {
@@ -48,6 +54,41 @@ test('no step has an axe violation or overflows 320 px', async ({ page }) => {
   await expectAccessibleStep(page, 'Cancel this booking?');
   await pressButton(page, 'Yes, cancel it');
   await expectAccessibleStep(page, 'Booking cancelled');
+});
+
+test('no closed page has an axe violation or overflows 320 px', async ({ page, request }) => {
+  await pushRows(request, account, { booking_settings: [{ id: account.id, service_ids: [] }] });
+  await page.reload();
+  await expectAccessibleStep(page, 'No slots available');
+  await pushRows(request, account, { booking_settings: [{ id: account.id, enabled: false }] });
+  await page.reload();
+  await expectAccessibleStep(page, 'Online booking is off');
+  await page.goto('/book/unknown');
+  await expectAccessibleStep(page, 'This link doesn’t work');
+});
+
+test('the empty time picker has no axe violation', async ({ page, request }) => {
+  const settings = { id: account.id, max_advance_days: 1, notice_period_min: 3 * 24 * 60 };
+  await pushRows(request, account, { booking_settings: [settings] });
+  await chooseServices(page, 'Haircut');
+
+  await expectAccessibleStep(page, 'No slots available');
+});
+
+test('no failure state has an axe violation or overflows 320 px', async ({ page }) => {
+  await page.route('**/slots?*', (route) => route.abort(), { times: 1 });
+  await chooseServices(page, 'Haircut');
+  await expectAccessibleStep(page, 'Free times didn’t load');
+  await pressButton(page, 'Try again');
+  await chooseTime(page);
+  await page.route('**/requests', (route) => route.abort(), { times: 1 });
+  await sendRequest(page);
+  await expect(page.getByText('That didn’t go through')).toBeVisible();
+  await expectAccessibleStep(page, 'Your details');
+  await takeSlotBeforeNextRequest(page);
+  await pressButton(page, 'Send request');
+  await expect(page.getByText('that time was just taken')).toBeVisible();
+  await expectAccessibleStep(page, 'free time');
 });
 
 test('a visitor books with the keyboard alone', async ({ page }) => {

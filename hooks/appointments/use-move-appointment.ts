@@ -4,6 +4,7 @@ import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { listOverlappedBookingIds } from '@/lib/appointments/conflicts';
 import { listSlotWarnings } from '@/lib/appointments/slot-warnings';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { addMinutes, getDurationMin, type Instant, type Interval } from '@/lib/time/instant';
@@ -22,7 +23,10 @@ export function useMoveAppointment(): (
   const confirmOverlap = useConfirmOverlap();
 
   const writeInterval = (id: string, { start_at, end_at }: Interval): Promise<unknown> =>
-    workspace.store.write((writer) => writer.updateRow(appointments, id, { start_at, end_at }));
+    workspace.store.write(async (writer) => {
+      const known_overlap_ids = await listOverlappedBookingIds(writer.db, { start_at, end_at }, id);
+      return writer.updateRow(appointments, id, { start_at, end_at, known_overlap_ids });
+    });
 
   async function moveAppointment(appointment: Appointment, start_at: Instant): Promise<void> {
     const { id, schedule_id } = appointment;

@@ -4,6 +4,7 @@ import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-rem
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { listOverlappedBookingIds } from '@/lib/appointments/conflicts';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { isOpenStatus } from '@/lib/appointments/status';
 import { removePayment } from '@/lib/balances/payments';
@@ -38,7 +39,8 @@ export function useSetAppointmentStatus(): SetStatus {
 
     const isChanged = await runAction(() =>
       store.write(async (writer) => {
-        await writer.updateRow(appointments, id, { status, fee_minor: 0 });
+        const known_overlap_ids = await listOverlappedBookingIds(writer.db, appointment, id);
+        await writer.updateRow(appointments, id, { status, fee_minor: 0, known_overlap_ids });
         await removePayment(writer, link, removal.keepsAsCredit);
       }),
     );

@@ -30,3 +30,13 @@ export async function findConflict(
   const [conflict] = await findConflicts(db, [slot], [excludedId]);
   return conflict;
 }
+
+/** Returns the `known_overlap_ids` of an appointment that the owner puts in `interval`. */
+export async function listOverlappedBookingIds(
+  db: Db,
+  interval: Interval,
+  excludedId?: string,
+): Promise<string[]> {
+  const overlapping = await findOverlappingAppointments(db, [interval], [excludedId]);
+  return overlapping.filter(({ source }) => source === 'online').map(({ id }) => id);
+}

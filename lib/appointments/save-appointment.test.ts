@@ -30,6 +30,14 @@ test('saves an overlap that the owner allows', async () => {
   expect(await saveValues(BOOKED_INTERVAL, { allowsOverlap: true })).toMatchObject(BOOKED_INTERVAL);
 });
 
+test('records the online bookings that an allowed overlap covers', async () => {
+  const booking = await insertAppointment(store, { ...BOOKED_INTERVAL, source: 'online' });
+
+  const saved = await saveValues(BOOKED_INTERVAL, { allowsOverlap: true });
+
+  expect(saved.known_overlap_ids).toEqual([booking.id]);
+});
+
 test('an appointment does not overlap its own previous time', async () => {
   const interval = buildInterval('2027-02-01T10:15');
 

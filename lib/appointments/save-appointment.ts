@@ -8,7 +8,7 @@ import { t } from '@/lib/i18n';
 import { checkDocumentLimit } from '@/lib/subscription/document-usage';
 import type { Writer } from '@/lib/sync/writer';
 
-import { findConflict, type Slot } from './conflicts';
+import { findConflict, listOverlappedBookingIds, type Slot } from './conflicts';
 import { isOpenStatus } from './status';
 
 export type AppointmentInput = Slot &
@@ -50,9 +50,11 @@ export async function saveAppointment(
   if (previous && previous.client_id !== input.client_id) {
     await reassignAppointmentPayment(writer, previous.id, input.client_id);
   }
+  const known_overlap_ids = await listOverlappedBookingIds(writer.db, input, appointmentId);
+  const values = { ...input, known_overlap_ids };
   if (previous?.start_at === input.start_at && previous.end_at === input.end_at) {
     // An unwritten time is not pushed, so this edit cannot undo a client's reschedule.
-    return writer.updateRow(appointments, previous.id, omit(input, ['start_at', 'end_at']));
+    return writer.updateRow(appointments, previous.id, omit(values, ['start_at', 'end_at']));
   }
-  return writer.saveRow(appointments, appointmentId, input);
+  return writer.saveRow(appointments, appointmentId, values);
 }

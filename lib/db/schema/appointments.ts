@@ -30,6 +30,13 @@ export const appointments = sqliteTable(
     /** A chat that the client linked on the booking page, for this booking only. */
     telegram_chat_id: text(),
     confirmation: text({ mode: 'json' }).$type<NonNullable<ApiRow['confirmation']>>(),
+    /**
+     * `start_at` before each cancellation or move by the client. Only the server appends to it; a
+     * push repeats it to show which of those changes this device has pulled.
+     */
+    previous_starts: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** Online bookings that the owner chose to overlap. The server raises no alert for them. */
+    known_overlap_ids: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     note: text().notNull().default(''),
     /** Taken from stock while the status is completed. */
     materials: text({ mode: 'json' }).$type<UsedMaterial[]>().notNull().default([]),

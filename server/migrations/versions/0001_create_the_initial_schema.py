@@ -101,6 +101,8 @@ def upgrade() -> None:
         sa.Column("reminder_status", sa.Text(), nullable=False),
         sa.Column("telegram_chat_id", sa.Text(), nullable=True),
         sa.Column("confirmation", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("previous_starts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("known_overlap_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("materials", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("fee_minor", sa.BigInteger(), nullable=False),

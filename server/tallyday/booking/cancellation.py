@@ -1,4 +1,4 @@
-"""Cancellation by the client."""
+"""Cancellation by the client, and the rules that it shares with rescheduling."""
 
 from uuid import UUID
 
@@ -22,6 +22,13 @@ def is_changeable(business: Business, appointment: Row) -> bool:
     return appointment["status"] in OPEN_STATUSES and get_current_time() <= deadline
 
 
+def store_client_change(writer: UserWriter, appointment: Row, changes: Row) -> Row:
+    """Also extend `previous_starts`, so that a device's offline edit cannot undo `changes`."""
+    previous_starts = [*appointment["previous_starts"], appointment["start_at"]]
+    values = changes | {"previous_starts": previous_starts}
+    return writer.update_row(Appointment, appointment["id"], values)
+
+
 def cancel_as_client(writer: UserWriter, appointment_id: UUID) -> None:
     """Cancel the appointment and notify the owner. A repeated call changes nothing."""
     appointment = writer.load_rows(Appointment, [appointment_id]).get(appointment_id)
@@ -29,5 +36,5 @@ def cancel_as_client(writer: UserWriter, appointment_id: UUID) -> None:
         return
     if not is_changeable(load_business(writer.user.id), appointment):
         raise ChangeNotAllowedError("status is closed, or start_at is inside notice_period_min")
-    appointment = writer.update_row(Appointment, appointment_id, {"status": "cancelled"})
+    appointment = store_client_change(writer, appointment, {"status": "cancelled"})
     notify_owner(writer, "client_cancelled", appointment)

@@ -17,7 +17,6 @@ from tallyday.booking.self_service import (
     create_telegram_url,
     load_booking,
 )
-from tallyday.context import get_settings
 from tallyday.errors import ApiError
 from tallyday.extensions import limiter
 from tallyday.messaging import formatting
@@ -60,10 +59,7 @@ def show_booking_page(slug: str) -> tuple[str, int]:
 
 @blueprint.get("/manage/<token>")
 def show_status(token: str) -> str:
-    has_telegram = get_settings().has_telegram
-    return render_template(
-        "booking/status.html", booking=load_booking(token), has_telegram=has_telegram
-    )
+    return render_template("booking/status.html", booking=load_booking(token))
 
 
 @blueprint.get("/manage/<token>/appointment.ics")

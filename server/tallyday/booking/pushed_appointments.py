@@ -16,6 +16,7 @@ from tallyday.notifications.service import notify_owner
 from tallyday.sync.rows.appointments import MAX_APPOINTMENT_DURATION
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter
+from tallyday.telegram.invites import revoke_booking_invites
 
 SLOT_COLUMNS = ("start_at", "end_at", "schedule_id")
 
@@ -25,8 +26,12 @@ def handle_pushed_appointments(
 ) -> None:
     """Run after `rows` are stored. `previous_rows` lacks the appointments that are new."""
     for row in rows:
-        if row["id"] in previous_rows:
-            announce_outcome(writer, previous_rows[row["id"]], row)
+        if previous := previous_rows.get(row["id"]):
+            if previous["client_id"] != row["client_id"]:
+                # The previous client must receive no message or link meant for the new one.
+                delete_booking_requests(writer, [row["id"]])
+                revoke_booking_invites(writer.user.id, row["id"])
+            announce_outcome(writer, previous, row)
     now = get_current_time()
     placed_rows = [
         row
@@ -38,7 +43,7 @@ def handle_pushed_appointments(
 
 
 def delete_booking_requests(writer: UserWriter, appointment_ids: Collection[UUID]) -> None:
-    """Delete the visitor's phone and email together with the appointment."""
+    """Delete the phone and email that the visitors typed."""
     writer.delete_rows(BookingRequest, writer.load_rows(BookingRequest, appointment_ids).keys())
 
 
@@ -50,17 +55,17 @@ def takes_new_slot(previous: Row | None, row: Row) -> bool:
     return any(previous[column] != row[column] for column in SLOT_COLUMNS)
 
 
-def has_collision(first: Row, second: Row, block_other_schedules: bool) -> bool:
+def has_collision(online_row: Row, placed_row: Row, block_other_schedules: bool) -> bool:
     return bool(
-        first["start_at"] < second["end_at"]
-        and second["start_at"] < first["end_at"]
-        and first["id"] != second["id"]
-        and (block_other_schedules or first["schedule_id"] == second["schedule_id"])
+        online_row["start_at"] < placed_row["end_at"]
+        and placed_row["start_at"] < online_row["end_at"]
+        and online_row["id"] not in (placed_row["id"], *placed_row["known_overlap_ids"])
+        and (block_other_schedules or online_row["schedule_id"] == placed_row["schedule_id"])
     )
 
 
 def report_collisions(writer: UserWriter, placed_rows: list[Row]) -> None:
-    """Notify the owner once for each online booking that any of `placed_rows` overlaps."""
+    """Notify the owner once for each online booking that `placed_rows` overlap unintentionally."""
     statement = select(Appointment.__table__).where(
         Appointment.user_id == writer.user.id,
         Appointment.start_at

@@ -12,15 +12,21 @@ from sqlalchemy import select
 from tallyday.booking.availability import check_slot, list_free_slots
 from tallyday.booking.business import Business, load_business
 from tallyday.booking.busy_times import OPEN_STATUSES
-from tallyday.booking.cancellation import ChangeNotAllowedError, cancel_as_client, is_changeable
+from tallyday.booking.cancellation import (
+    ChangeNotAllowedError,
+    cancel_as_client,
+    is_changeable,
+    store_client_change,
+)
 from tallyday.booking.links import build_self_service_url
 from tallyday.booking.schemas import BookingResponse, DateRange, SlotsResponse
 from tallyday.clock import get_current_time
+from tallyday.context import get_settings
 from tallyday.errors import ApiError
 from tallyday.extensions import db
 from tallyday.models.appointments import Appointment
 from tallyday.models.booking import SelfServiceLink
-from tallyday.models.clients import Client
+from tallyday.models.messaging import ReminderSettings
 from tallyday.notifications.service import notify_owner
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
@@ -63,6 +69,12 @@ class Booking:
         is_offered_schedule: bool = self.appointment["schedule_id"] == settings.schedule_id
         return self.can_cancel and settings.enabled and is_offered_schedule
 
+    @property
+    def offers_telegram_reminders(self) -> bool:
+        user_id = self.business.user.id
+        reminder_settings = db.session.get_one(ReminderSettings, (user_id, user_id))
+        return get_settings().has_telegram and reminder_settings.telegram_enabled
+
 
 def load_link(token: str) -> SelfServiceLink:
     statement = select(SelfServiceLink).filter_by(token=token)
@@ -74,15 +86,12 @@ def load_link(token: str) -> SelfServiceLink:
 
 def load_booking(token: str) -> Booking:
     link = load_link(token)
+    # Matching client_id revokes the link when the appointment gets another client.
     statement = select(Appointment.__table__).filter_by(
-        user_id=link.user_id, id=link.appointment_id
+        user_id=link.user_id, id=link.appointment_id, client_id=link.client_id
     )
     appointment = db.session.execute(statement).mappings().one_or_none()
     if appointment is None:
-        raise UnknownLinkError
-    # Giving the appointment to another client revokes the link. Merging deletes the first client.
-    has_other_client = appointment["client_id"] != link.client_id
-    if has_other_client and db.session.get(Client, (link.user_id, link.client_id)):
         raise UnknownLinkError
     return Booking(token, load_business(link.user_id), dict(appointment))
 
@@ -111,7 +120,8 @@ def reschedule_booking(token: str, start_at: datetime) -> BookingResponse:
     """Move the appointment, keeping its duration and price. A repeated call changes nothing."""
     with lock_booking(token) as (writer, booking):
         appointment = booking.appointment
-        if start_at != appointment["start_at"]:
+        is_repeated_call = booking.is_upcoming and start_at == appointment["start_at"]
+        if not is_repeated_call:
             check_reschedulable(booking)
             check_slot(booking.business, start_at, booking.duration, appointment["id"])
             changes = {
@@ -120,7 +130,7 @@ def reschedule_booking(token: str, start_at: datetime) -> BookingResponse:
                 "status": booking.business.initial_status,
                 "source": "online",
             }
-            appointment = writer.update_row(Appointment, appointment["id"], changes)
+            appointment = store_client_change(writer, appointment, changes)
             notify_owner(writer, "client_rescheduled", appointment, booking.appointment["start_at"])
         return BookingResponse(status=appointment["status"], self_service_url=booking.url)
 

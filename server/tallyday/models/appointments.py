@@ -24,6 +24,8 @@ class Appointment(SyncedModel):
     reminder_status: Mapped[str]
     telegram_chat_id: Mapped[str | None]
     confirmation: Mapped[JsonObject | None]
+    previous_starts: Mapped[JsonList]
+    known_overlap_ids: Mapped[JsonList]
     note: Mapped[str]
     materials: Mapped[JsonList]
     fee_minor: Mapped[int]

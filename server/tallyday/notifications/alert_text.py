@@ -20,7 +20,7 @@ TITLES = {
 
 NEXT_STEPS = {
     "message_failed": "Open Tallyday to see why and send it by hand.",
-    "booking_requested": "Open Tallyday to accept or decline.",
+    "booking_requested": "Open Tallyday to approve or decline.",
     "booking_overlap": "Open Tallyday to move one of them.",
 }
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
+from tallyday.booking.appointment_merge import get_preserved_values
 from tallyday.booking.pushed_appointments import handle_pushed_appointments
 from tallyday.errors import describe_validation_error
 from tallyday.models.appointments import Appointment
@@ -46,6 +47,8 @@ def merge_row(current_row: Row | None, upsert: Upsert) -> Row:
     if current_row is not None:
         values["created_at"] = current_row["created_at"]
     try:
+        if current_row is not None and upsert.table.model is Appointment:
+            values |= get_preserved_values(current_row, upsert.values)
         return upsert.table.validate_row(values)
     except ValidationError as error:
         raise OpRejectedError("invalid", describe_validation_error(error)) from error

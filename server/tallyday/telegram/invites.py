@@ -4,7 +4,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from tallyday.clock import get_current_time
 from tallyday.context import get_settings
@@ -37,3 +37,8 @@ def create_invite_url(
     invite.expires_at = now + INVITE_LIFETIME
     db.session.add(invite)
     return f"https://t.me/{settings.telegram_bot_username}?start={invite.token}"
+
+
+def revoke_booking_invites(user_id: UUID, appointment_id: UUID) -> None:
+    statement = delete(TelegramInvite).filter_by(user_id=user_id, appointment_id=appointment_id)
+    db.session.execute(statement)

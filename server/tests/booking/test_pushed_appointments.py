@@ -1,7 +1,9 @@
 import pytest
 
 from tallyday.models.appointments import Appointment
+from tests.support.booking import build_instant
 from tests.support.factories import build_client, build_delete, build_edit
+from tests.support.reminders import deliver_messages
 
 
 def set_status(page, status):
@@ -62,3 +64,42 @@ def test_adjacent_booking_is_no_collision(page):
     page.add_appointment()
 
     assert page.list_notification_kinds() == ["booking_requested"]
+
+
+def test_known_overlap_is_no_collision(page):
+    page.book_slot("10:15")
+
+    page.add_appointment(known_overlap_ids=[page.get_appointment()["id"]])
+
+    assert page.list_notification_kinds() == ["booking_requested"]
+
+
+def test_known_overlap_does_not_hide_another_collision(page):
+    page.book_slot("10:15")
+    known_id = page.get_appointment()["id"]
+    page.book_slot("09:45")
+
+    page.add_appointment(known_overlap_ids=[known_id])
+
+    assert page.list_notification_kinds().count("booking_overlap") == 1
+
+
+def test_typed_email_gets_no_answer_meant_for_another_client(page):
+    page.book_slot(email="ana@example.com")
+    other_client = page.add_row("clients", build_client(name="Ben"))
+    changes = {"client_id": other_client["id"], "status": "booked"}
+
+    page.owner.push_ops(build_edit("appointments", page.get_appointment(), **changes))
+
+    assert page.owner.pull_rows("messages") == []
+
+
+def test_queued_answer_is_dropped_after_move(page):
+    page.book_slot(email="ana@example.com")
+    set_status(page, "booked")
+    interval = {"start_at": build_instant("12:00"), "end_at": build_instant("12:30")}
+    page.update_row(Appointment, page.get_appointment()["id"], **interval)
+
+    deliver_messages()
+
+    assert page.owner.pull_rows("messages") == []

@@ -73,6 +73,9 @@ class BookingPage:
         assert response.status_code == 201, response.json
         return urlsplit(response.json["self_service_url"]).path
 
+    def reschedule_booking(self, path, time):
+        return self.visitor.post(f"{path}/reschedule", json={"start_at": build_instant(time)})
+
     def get_link_path(self, appointment):
         response = self.owner.http_client.post(f"/booking/appointments/{appointment['id']}/link")
         return urlsplit(response.json["url"]).path

@@ -14,6 +14,12 @@ def get_chat_id(business, client):
     return business.get_value("clients", client, "telegram_chat_id")
 
 
+def create_booking_token(business, appointment):
+    with open_user_writer(UUID(business.owner.id)) as writer:
+        url = create_invite_url(writer, appointment_id=UUID(appointment["id"]))
+    return url.partition("?start=")[2]
+
+
 @pytest.mark.parametrize("headers", [{}, {SECRET_HEADER: "wrong"}])
 def test_update_without_the_secret_is_refused(http_client, headers):
     response = http_client.post("/telegram/webhook", json={"update_id": 1}, headers=headers)
@@ -136,6 +142,16 @@ def test_owner_unlinks_their_own_chat(business):
     assert not business.owner.pull_page()["user"]["telegram_bot_linked"]
 
 
+def test_booking_invite_ends_when_the_appointment_gets_another_client(business):
+    appointment = business.book_appointment(business.add_client())
+    token = create_booking_token(business, appointment)
+    business.edit_row("appointments", appointment, client_id=business.add_client()["id"])
+
+    CLIENT_CHAT.send_text(f"/start {token}")
+
+    assert business.get_value("appointments", appointment, "telegram_chat_id") is None
+
+
 class TestBookingLink:
     @pytest.fixture
     def client(self, business):
@@ -144,9 +160,7 @@ class TestBookingLink:
     @pytest.fixture(autouse=True)
     def booking(self, business, client):
         appointment = business.book_appointment(client)
-        with open_user_writer(UUID(business.owner.id)) as writer:
-            url = create_invite_url(writer, appointment_id=UUID(appointment["id"]))
-        CLIENT_CHAT.send_text(f"/start {url.partition('?start=')[2]}")
+        CLIENT_CHAT.send_text(f"/start {create_booking_token(business, appointment)}")
         return appointment
 
     def test_link_covers_that_booking_only(self, business, client, booking):

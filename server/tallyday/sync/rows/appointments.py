@@ -38,6 +38,14 @@ class AppointmentRow(SyncedRow):
         default=None, description="A chat linked to this booking only"
     )
     confirmation: Confirmation | None = None
+    previous_starts: list[EmbeddedInstant] = Field(
+        default=[],
+        description="start_at before each cancellation or move by the client. "
+        "A device pushes it unchanged, to show which of them it has pulled",
+    )
+    known_overlap_ids: list[UUID] = Field(
+        default=[], max_length=500, description="Online bookings that the owner chose to overlap"
+    )
     note: LongText = ""
     materials: list[UsedMaterial] = Field(
         default=[], max_length=500, description="Taken from stock while completed"

@@ -25,7 +25,7 @@
       {% endif %}
       <div>
         <h1><bdi>{{ title }}</bdi></h1>
-        {% if business %}
+        {% if business and (business.profile.business_address or business.settings.enabled) %}
         <p class="secondary"><bdi>{{ business.profile.business_address or "Book online, no account needed" }}</bdi></p>
         {% endif %}
       </div>

@@ -25,12 +25,14 @@
 
   {% if booking.is_upcoming %}
   <a class="button primary" href="{{ url_for('.download_calendar_file', token=booking.token) }}">{{ icon("calendar") }} Add to calendar</a>
+  {% if booking.offers_telegram_reminders %}
   {% if booking.appointment.telegram_chat_id %}
   <p class="notice success with-icon">{{ icon("check") }} Telegram reminders are on</p>
-  {% elif has_telegram %}
+  {% else %}
   <form method="post" action="{{ url_for('.open_telegram', token=booking.token) }}" target="_blank">
     <button class="button">{{ icon("send") }} Get reminders in Telegram</button>
   </form>
+  {% endif %}
   {% endif %}
 
   <h2 class="group-label">Change of plans</h2>
@@ -42,7 +44,8 @@
     <a class="button destructive" href="{{ url_for('.show_cancel_page', token=booking.token) }}">Cancel booking</a>
   </div>
   <p class="caption">
-    You can make changes here until
+    {% if not booking.can_reschedule %}To choose another time, please get in touch directly.{% endif %}
+    You can {{ "make changes" if booking.can_reschedule else "cancel" }} here until
     {{ formatting.format_date_time(booking.appointment.start_at - business.notice_period, business.profile) }}.
   </p>
   {% else %}
