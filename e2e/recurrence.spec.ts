@@ -63,6 +63,14 @@ test.describe('in a series of three', () => {
     await expect(getText(page, '1 more visit, on Jan 27, 2027')).toBeVisible();
   });
 
+  test('cancels only this one', async ({ page }) => {
+    await pressButton(page, 'Cancel appointment');
+    await confirmDialog(page, 'Only this one');
+    await pressButton(page, 'Back');
+
+    await expect(getButton(page, /^Ana, .*Cancelled$/)).toHaveText([/Jan 20/]);
+  });
+
   test('deletes this and following', async ({ page }) => {
     await pressButton(page, 'More actions');
     await pressButton(page, 'Delete');

@@ -74,8 +74,8 @@ export function AppointmentEditor({
     <EditorScreen title={title} editor={editor}>
       <ClientSection isNew={!appointmentId} />
       {timeSection}
-      <AppointmentDetailFields />
       {!appointmentId && <RecurrenceSection isSaving={editor.isSaving} onBookAnyway={bookAnyway} />}
+      <AppointmentDetailFields />
       <PhotosSection collection={photos} />
     </EditorScreen>
   );

@@ -12,11 +12,11 @@ export async function requestScope(
   const answer = await requestAnswer({
     title: t(`recurrence.scope.${action}.title`),
     message: t(`recurrence.scope.${action}.message`, { count: followingCount }),
-    confirmLabel: t('recurrence.scope.single'),
-    alternativeLabel: t('recurrence.scope.following'),
+    confirmLabel: t('recurrence.scope.following'),
+    alternativeLabel: t('recurrence.scope.single'),
     cancelLabel: t('recurrence.scope.back'),
     isDestructive: action !== 'edit',
   });
   if (answer === 'cancel') return null;
-  return answer === 'alternative' ? 'following' : 'single';
+  return answer === 'confirm' ? 'following' : 'single';
 }
