@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import { noop } from 'es-toolkit';
 
 import type { DatabaseFiles, SqliteConnection } from '@/lib/ports/sqlite';
 
@@ -23,9 +24,23 @@ function wrapConnection(connection: SqliteConnection): Database {
   };
   const unlockedDb = drizzle(runStatement);
 
+  async function runTransaction<Result>(callback: (db: Db) => Promise<Result>): Promise<Result> {
+    await connection.runStatement('begin', []);
+    try {
+      const result = await callback(unlockedDb);
+      await connection.runStatement('commit', []);
+      return result;
+    } catch (error) {
+      // After SQLITE_FULL, SQLite may already have rolled back. Drizzle's `transaction` would then
+      // throw the failure of its own rollback in place of `error`.
+      await connection.runStatement('rollback', []).catch(noop);
+      throw error;
+    }
+  }
+
   return {
     db: drizzle((...statement) => mutex.runExclusive(() => runStatement(...statement))),
-    runTransaction: (callback) => mutex.runExclusive(() => unlockedDb.transaction(callback)),
+    runTransaction: (callback) => mutex.runExclusive(() => runTransaction(callback)),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }
