@@ -2,6 +2,7 @@
 
 from typing import Any
 
+import redis
 from apiflask import APIFlask, HTTPError
 from flask import current_app
 from pydantic import BaseModel, ValidationError
@@ -63,7 +64,14 @@ def render_database_outage(error: OperationalError) -> ErrorResult:
     return {"error": "unavailable", "detail": "PostgreSQL is unavailable"}, 503
 
 
+def render_redis_outage(error: redis.RedisError) -> ErrorResult:
+    """A rate-limited route is refused while its counters cannot be read."""
+    current_app.logger.error("Redis is unavailable", exc_info=error)
+    return {"error": "unavailable", "detail": "Redis is unavailable"}, 503
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(OperationalError, render_database_outage)
+    app.register_error_handler(redis.RedisError, render_redis_outage)
     app.register_error_handler(ApiError, render_api_error)
     app.error_processor(render_http_error)
