@@ -3,6 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Db } from '@/lib/db/database';
 import { type SyncOp, syncOps, syncState } from '@/lib/db/schema/sync';
 
+import { enqueueDeletes } from './op-queue';
 import { findTableConfig } from './registry';
 import type { Store } from './store';
 import type { Writer } from './writer';
@@ -39,6 +40,8 @@ export function discardRejectedOp(store: Store, opId: number): Promise<void> {
     } else {
       await db.delete(table).where(isRow);
     }
+    // The server refused the row but stored its attachments, which a delete removes.
+    if (op.error === 'over_limit') await enqueueDeletes(db, table, [op.row_id], op.created_at);
     await db.update(syncState).set({ cursor: 0 });
     changes.addRows(table, [op.row_id]);
     changes.addTable(syncOps);
