@@ -55,6 +55,15 @@ test('books an overlap that the owner allows', async () => {
   expect(await store.db.$count(appointments)).toBe(3);
 });
 
+test('records the online bookings that an allowed overlap covers', async () => {
+  const store = await openTestStore();
+  const booking = await insertAppointment(store, { ...INPUT, source: 'online' });
+
+  const appointment = await bookSeries(store, DATES, { allowsOverlap: true });
+
+  expect(appointment.known_overlap_ids).toEqual([booking.id]);
+});
+
 test('books 104 dates', async () => {
   const store = await openTestStore();
 

@@ -1,6 +1,6 @@
 import { compact, invariant } from 'es-toolkit';
 
-import { findConflicts, type Slot } from '@/lib/appointments/conflicts';
+import { findConflicts, listOverlappedBookingIds, type Slot } from '@/lib/appointments/conflicts';
 import type { AppointmentInput } from '@/lib/appointments/save-appointment';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
@@ -35,7 +35,11 @@ export async function createSeries(
   if (conflicts.length > 0) {
     throw new UserFacingError(t('recurrence.errors.overlap', { count: conflicts.length }));
   }
-  const [firstAppointment] = await writer.insertRows(appointments, rows);
+  const newRows = [];
+  for (const row of rows) {
+    newRows.push({ ...row, known_overlap_ids: await listOverlappedBookingIds(writer.db, row) });
+  }
+  const [firstAppointment] = await writer.insertRows(appointments, newRows);
   invariant(firstAppointment, 'dates must not be empty');
   return firstAppointment;
 }

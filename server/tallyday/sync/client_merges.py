@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from tallyday.extensions import db
+from tallyday.models.appointments import Appointment
 from tallyday.models.attachments import Attachment
 from tallyday.models.booking import SelfServiceLink
 from tallyday.models.clients import Client, ClientMerge
@@ -42,6 +43,7 @@ def merge_client(writer: UserWriter, source_id: UUID, target_id: UUID) -> None:
     db.session.execute(earlier_merges.values(target_id=target_id))
     db.session.add(ClientMerge(user_id=user_id, source_id=source_id, target_id=target_id))
     move_synced_rows(writer, source_id, target_id)
+    move_confirmations(writer, source_id, target_id)
     move_shared_links(user_id, source_id, target_id)
     move_reminder_state(writer, source_id, target_id)
     writer.delete_rows(Client, [source_id])
@@ -80,6 +82,18 @@ def move_synced_rows(writer: UserWriter, source_id: UUID, target_id: UUID) -> No
     for model, column in CLIENT_COLUMNS_BY_MODEL.items():
         statement = select(model.id).filter_by(user_id=writer.user.id, **{column: source_id})
         rewrite_rows(writer, model, db.session.scalars(statement).all(), {column: target_id})
+
+
+def move_confirmations(writer: UserWriter, source_id: UUID, target_id: UUID) -> None:
+    """Run after the appointments have moved. A confirmation holds only for its own client_id."""
+    statement = select(Appointment.id, Appointment.confirmation).where(
+        Appointment.user_id == writer.user.id,
+        Appointment.client_id == target_id,
+        Appointment.confirmation["client_id"].as_string() == str(source_id),
+    )
+    for row in db.session.execute(statement).all():
+        confirmation = row.confirmation | {"client_id": target_id}
+        rewrite_rows(writer, Appointment, [row.id], {"confirmation": confirmation})
 
 
 def move_shared_links(user_id: UUID, source_id: UUID, target_id: UUID) -> None:

@@ -4,6 +4,7 @@ from uuid import UUID
 import pytest
 
 from dev.telegram_chat import TelegramChat
+from tallyday.models.appointments import Appointment
 from tallyday.sync.writer import open_user_writer
 from tallyday.telegram.invites import create_invite_url
 from tests.support.factories import (
@@ -195,3 +196,15 @@ def test_malformed_merged_into_id_is_rejected(business, source):
     [rejection] = business.owner.push_ops(build_merge(source, {"id": "not-a-uuid"}))
 
     assert "merged_into_id" in rejection["detail"]
+
+
+def test_confirmation_moves_to_the_target(business, source, target):
+    appointment = business.book_appointment(source)
+    confirmation = {"client_id": source["id"], "start_at": appointment["start_at"]}
+    with open_user_writer(UUID(business.owner.id)) as writer:
+        writer.update_row(Appointment, UUID(appointment["id"]), {"confirmation": confirmation})
+
+    business.owner.push_ops(build_merge(source, target))
+
+    expected = confirmation | {"client_id": target["id"]}
+    assert business.get_value("appointments", appointment, "confirmation") == expected
