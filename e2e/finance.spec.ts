@@ -117,6 +117,24 @@ test('offline, an amount stays unconverted until the owner types a rate', async 
   await expect(getText(page, /Not converted/)).toBeHidden();
 });
 
+test('Enter a rate converts an amount from an earlier date', async ({ page, openApp }) => {
+  await openApp();
+  await startTransaction(page, 'Income', '10');
+  await pickDateOrTime(page, 'Date', '2020-06-10');
+  await saveEditor(page);
+  await openReport(page, 'By category');
+  await selectOption(page, 'Period', 'All time');
+  await selectCurrency(page, /^Currency:/, 'UAH');
+
+  await pressButton(page, 'Enter a rate');
+  await pressButton(page, /^UAH per USD/);
+  await fillField(page, 'UAH per USD', '40');
+  await pressButton(page, 'Save rate');
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, /^No category, UAH\s400.00/)).toBeVisible();
+});
+
 test('deleting a transaction removes it from the list', async ({ page, openApp }) => {
   await openApp();
   await startTransaction(page, 'Expense', '20');

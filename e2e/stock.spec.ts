@@ -10,9 +10,16 @@ import {
   selectOption,
 } from './support/app';
 import { createClient, pickClient } from './support/clients';
-import { openReport } from './support/finance';
+import { openReport, openSetting } from './support/finance';
 import { expect, test } from './support/fixtures';
-import { addLine, createProduct, getFigure, openCatalog, recordPurchase } from './support/stock';
+import {
+  addLine,
+  createProduct,
+  getFigure,
+  openCatalog,
+  recordPurchase,
+  refuseDocumentsAsOverLimit,
+} from './support/stock';
 
 const SHAMPOO = { Name: 'Shampoo', 'Sale price': '20.00', 'Opening stock': '10', 'Unit cost': '8' };
 
@@ -126,4 +133,20 @@ test('part of a debt is settled into an account in euros', async ({ page, openDe
   await saveEditor(page);
 
   await expect(getFigure(page, 'Balance · owes you: $30.00')).toBeVisible();
+});
+
+test('discarding an over-limit purchase deletes its expense', async ({ page, openApp }) => {
+  await openApp();
+  await createProduct(page, { Name: 'Shampoo' });
+  await refuseDocumentsAsOverLimit(page);
+  await recordPurchase(page, 'Shampoo', { Quantity: '10', 'Unit price': '2.00' });
+  await openTab(page, 'Calendar');
+  await pressButton(page, 'Sync: Needs attention');
+
+  await pressButton(page, 'Discard');
+  await confirmDialog(page, 'Discard');
+
+  await pressButton(page, 'Back');
+  await openSetting(page, 'Accounts and currency');
+  await expect(getButton(page, 'Cash, USD, $0.00')).toBeVisible();
 });

@@ -41,6 +41,10 @@ test('finance of a new account', async ({ page, openApp }) => {
   await pressButton(page, 'Enter a rate');
   await pressButton(page, /^KZT per USD/);
   await captureScreen(page, 'rates-editor');
+  await fillField(page, 'KZT per USD', '512.5');
+  await pressButton(page, 'Save rate');
+  await pressButton(page, /^1 USD = 512.5 KZT/);
+  await captureScreen(page, 'rates-typed');
 });
 
 test('finance of the demo business', async ({ page, openDemoApp }) => {

@@ -47,3 +47,14 @@ export async function recordPurchase(
   await addLine(page, productName, fields);
   await saveEditor(page);
 }
+
+/** Answers every push as a server that accepts all ops except those of documents. */
+export async function refuseDocumentsAsOverLimit(page: Page) {
+  await page.route('**/sync/push', (route) => {
+    const ops: { id: number; table: string }[] = route.request().postDataJSON().ops;
+    const rejected_ops = ops
+      .filter((op) => op.table === 'documents')
+      .map((op) => ({ op_id: op.id, error: 'over_limit' }));
+    return route.fulfill({ json: { rejected_ops, server_time: new Date().toISOString() } });
+  });
+}
