@@ -49,7 +49,7 @@ export function useSetAppointmentStatus(): SetStatus {
     showSnackbar({
       text: t(`appointments.statusChanged.${status}`),
       // Undo could not restore the payment, whose removal the owner has just confirmed.
-      action: removal.hasSettlement ? undefined : undoAction,
+      action: removal.hasClientPayment ? undefined : undoAction,
     });
     return true;
   };

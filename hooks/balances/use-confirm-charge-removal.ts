@@ -14,7 +14,7 @@ interface RemovalRequest {
 }
 
 interface Removal {
-  hasSettlement: boolean;
+  hasClientPayment: boolean;
   keepsAsCredit: boolean;
 }
 
@@ -40,7 +40,7 @@ export function useConfirmChargeRemoval(): (request: RemovalRequest) => Promise<
     const paidRows = kind === 'payment' ? settlements : linkedRows.filter(isTip);
     if (!paidRows[0]) {
       const isConfirmed = !deletionMessage || (await confirmDeletion(title, deletionMessage));
-      return isConfirmed ? { hasSettlement: false, keepsAsCredit: false } : null;
+      return isConfirmed ? { hasClientPayment: false, keepsAsCredit: false } : null;
     }
     const paidMinor = sumBy(paidRows, (row) => row.amount_minor);
     const amount = formatMoney(paidMinor, paidRows[0].currency);
@@ -52,6 +52,6 @@ export function useConfirmChargeRemoval(): (request: RemovalRequest) => Promise<
       isDestructive: true,
     });
     if (answer === 'cancel') return null;
-    return { hasSettlement: true, keepsAsCredit: answer === 'alternative' };
+    return { hasClientPayment: true, keepsAsCredit: answer === 'alternative' };
   };
 }
