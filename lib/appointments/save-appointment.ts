@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 
-import { reassignAppointmentPayment } from '@/lib/balances/checkout';
+import { checkCurrencyChange, reassignAppointmentPayment } from '@/lib/balances/checkout';
 import { findRow } from '@/lib/db/find-row';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
@@ -47,6 +47,7 @@ export async function saveAppointment(
       throw new UserFacingError(t('appointments.overlapError', { name: conflict.clientName }));
     }
   }
+  if (previous && previous.currency !== input.currency) await checkCurrencyChange(writer, previous);
   if (previous && previous.client_id !== input.client_id) {
     await reassignAppointmentPayment(writer, previous.id, input.client_id);
   }

@@ -99,6 +99,20 @@ test('the payment follows the appointment to another client', async () => {
   expect(await listOpenBalances(fixture.store.db)).toEqual([]);
 });
 
+test('a paid appointment cannot change currency', async () => {
+  await runCheckout(fixture.buildPayment(9000));
+  const input = {
+    ...buildAppointment({ client_id: fixture.client.id, currency: 'EUR' }),
+    note: '',
+  };
+
+  const write = fixture.store.write((writer) =>
+    saveAppointment(writer, input, { appointmentId: appointment.id }),
+  );
+
+  await expect(write).rejects.toThrow('This was paid in USD.');
+});
+
 describe('undoing a checkout', () => {
   beforeEach(async () => {
     await runCheckout(fixture.buildPayment(10_000, { tip_minor: 1000 }));

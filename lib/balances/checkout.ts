@@ -1,6 +1,8 @@
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { transactions } from '@/lib/db/schema/finance';
 import type { UsedMaterial } from '@/lib/db/schema/stock';
+import { UserFacingError } from '@/lib/errors/user-facing-error';
+import { t } from '@/lib/i18n';
 import type { Writer } from '@/lib/sync/writer';
 import type { PlainDate } from '@/lib/time/plain-date';
 
@@ -81,4 +83,14 @@ export async function reassignAppointmentPayment(
   for (const { id } of await listLinkedTransactions(writer.db, { appointment_id: appointmentId })) {
     await writer.updateRow(transactions, id, { client_id: clientId });
   }
+}
+
+/** Throws if the appointment has a payment, which would become credit beside a new debt. */
+export async function checkCurrencyChange(
+  writer: Writer,
+  { id, currency }: Appointment,
+): Promise<void> {
+  const linkedRows = await listLinkedTransactions(writer.db, { appointment_id: id });
+  if (linkedRows.length > 0)
+    throw new UserFacingError(t('balances.checkout.currencyFixed', { currency }));
 }
