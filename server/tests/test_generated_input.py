@@ -10,7 +10,7 @@ from schemathesis import GenerationMode
 from dev.demo import create_demo_business
 from tallyday.clock import get_current_time
 from tests.support.booking import BookingPage
-from tests.support.factories import build_op, format_time_from_now
+from tests.support.factories import build_client, build_op, format_time_from_now
 from tests.support.openapi import OPERATIONS
 
 EXAMPLES_PER_OPERATION = 30
@@ -34,11 +34,15 @@ def page(app, owner):
 @pytest.fixture
 def path_values(page):
     """Values of path parameters that match stored rows, so a request gets past the lookup."""
+    client = page.add_row("clients", build_client())
     appointment = page.add_appointment(
-        start_at=format_time_from_now(days=3), end_at=format_time_from_now(days=3, minutes=30)
+        client_id=client["id"],
+        start_at=format_time_from_now(days=3),
+        end_at=format_time_from_now(days=3, minutes=30),
     )
     return {
         "appointment_id": appointment["id"],
+        "client_id": client["id"],
         "slug": page.path.removeprefix("/book/"),
         "token": page.get_link_path(appointment).removeprefix("/manage/"),
     }

@@ -12,13 +12,14 @@ from tallyday.sync.writer import UserWriter, match_any_id
 
 def delete_duplicate_payments(writer: UserWriter, upserts: Collection[Upsert]) -> None:
     """Of a charge's transactions of one type, keep the one with the latest `updated_at`."""
-    rows = [upsert.values for upsert in upserts if upsert.table.model is Transaction]
-    client_ids = {row["client_id"] for row in rows if row.get("client_id")}
+    row_ids = {upsert.row_id for upsert in upserts if upsert.table.model is Transaction}
+    if not row_ids:
+        return
+    # `upsert.values` is unvalidated, and can name a client that has been merged.
+    rows = writer.load_rows(Transaction, row_ids).values()
+    client_ids = {row["client_id"] for row in rows if row["client_id"]}
     charge_ids = {
-        row[column]
-        for row in rows
-        for column in ("appointment_id", "document_id")
-        if row.get(column)
+        row[column] for row in rows for column in ("appointment_id", "document_id") if row[column]
     }
     if not client_ids or not charge_ids:
         return
