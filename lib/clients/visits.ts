@@ -75,7 +75,7 @@ async function updateLastVisits(db: Db, clientFilter: SQL | undefined): Promise<
     .from(appointments)
     // The unary plus keeps SQLite from choosing an index on status over the client's.
     .where(and(eq(appointments.client_id, clients.id), sql`+${appointments.status} = 'completed'`))
-    .orderBy(desc(appointments.start_at))
+    .orderBy(desc(appointments.start_at), appointments.id)
     .limit(1);
   await db.run(sql`
     update ${clients} set (last_visit_id, last_visit_at) = ${lastVisit} where ${clientFilter}
