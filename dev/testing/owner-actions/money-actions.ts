@@ -5,6 +5,7 @@ import { saveSettlement } from '@/lib/balances/save-settlement';
 import { clients } from '@/lib/db/schema/clients';
 import { accounts, categories, places, projects, transactions } from '@/lib/db/schema/finance';
 import { type AdjustmentReason, documents, products } from '@/lib/db/schema/stock';
+import { saveTypedRate } from '@/lib/rates/typed-rates';
 import { saveAdjustment } from '@/lib/stock/adjustments';
 import { deleteDocument, type TradeKind } from '@/lib/stock/save-document';
 
@@ -80,10 +81,12 @@ export const MONEY_ACTIONS: OwnerActions = {
       account_amount_minor: context.amountMinor * 2,
       date: context.date,
       currency: 'EUR',
-      usd_rate: '0.5',
+      usd_rate: context.rowIndex % 2 ? '0.5' : null,
       splits: [split],
     });
   },
+  typeRate: ({ store, date, qty }) =>
+    store.write((writer) => saveTypedRate(writer, { currency: 'EUR', date, usd_rate: qty })),
   async addTransfer(context) {
     const source = await pickRow(context, accounts);
     await addTransaction(context.store, {
