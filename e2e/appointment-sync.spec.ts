@@ -52,10 +52,11 @@ test('an open editor asks before it reverts a move made elsewhere', async ({
   await openReschedule(secondDevice);
   await pickDateOrTime(secondDevice, 'Time', '15:00');
   await saveEditor(secondDevice);
-  await pressButton(secondDevice, 'Back');
-  await waitForSync(secondDevice);
-  await triggerSync(page);
-  await expect(getText(page, /3:00\sPM · 30 min/)).toBeVisible();
+  await expect(getText(secondDevice, /^3:00 – 3:30/)).toBeVisible();
+  await expect(async () => {
+    await triggerSync(page);
+    await expect(getText(page, /3:00\sPM · 30 min/)).toBeVisible({ timeout: 2_000 });
+  }).toPass({ timeout: 45_000 });
   await pressButton(page, 'Save');
 
   await expect(getText(page, 'Changed while you were editing')).toBeVisible();
