@@ -49,6 +49,35 @@ test('acceptance 10: an online request appears as pending, with a push to the ow
     .toContain('You’re booked');
 });
 
+test('an offline approval does not undo the client’s cancellation', async ({
+  page,
+  context,
+  request,
+  openApp,
+}) => {
+  const account = await openApp();
+  const visitorPage = await context.newPage();
+  await visitorPage.goto(await enableBooking(request, account));
+  await chooseServices(visitorPage, 'Haircut');
+  await chooseTime(visitorPage);
+  await fillField(visitorPage, 'Email (optional)', 'mia@example.com');
+  await sendRequest(visitorPage);
+  await expect(visitorPage.getByText('Request sent')).toBeVisible();
+  await page.bringToFront();
+  await triggerSync(page);
+  await pressButton(page, '1 booking request');
+  await pressButton(page, /Haircut/);
+
+  await page.route('**/sync/**', (route) => route.abort());
+  await request.post(`${visitorPage.url()}/cancel`);
+  await pressButton(page, 'Approve Mia Wong');
+  await expect(getText(page, /^Booked$/)).toBeVisible();
+  await page.unroute('**/sync/**');
+  await triggerSync(page);
+
+  await expect(getText(page, /^Cancelled$/)).toBeVisible();
+});
+
 test('the owner turns booking on and shares a named link with a logo', async ({
   page,
   request,
