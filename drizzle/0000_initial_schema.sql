@@ -169,7 +169,8 @@ CREATE TABLE `account_movements` (
 CREATE INDEX `account_movements_transaction` ON `account_movements` (`transaction_id`);--> statement-breakpoint
 CREATE TABLE `account_totals` (
 	`account_id` text PRIMARY KEY NOT NULL,
-	`total_minor` integer NOT NULL
+	`total_minor` integer NOT NULL,
+	`movement_count` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `accounts` (

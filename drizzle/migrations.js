@@ -10,4 +10,4 @@ import m0000 from './0000_initial_schema.sql';
     }
   }
   
-// Schema hash: a645c89b7cb3
+// Schema hash: ae22de666bad

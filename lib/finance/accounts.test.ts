@@ -72,6 +72,14 @@ test('refuses to change the currency of an account that has transactions', async
   );
 });
 
+test('an account whose only transaction is deleted has no history, as on a new device', async () => {
+  const store = await openFinanceStore();
+
+  await deleteRow(store, transactions, (await addTransaction(store)).id);
+
+  expect((await listAccounts(store.db)).filter((account) => account.hasHistory)).toEqual([]);
+});
+
 test('does not default to the last account once it is archived', () => {
   const allAccounts = [
     { id: 'old', archived: true },

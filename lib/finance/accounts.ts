@@ -1,4 +1,4 @@
-import { eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
 import { type Account, accounts, accountTotals } from '@/lib/db/schema/finance';
@@ -11,7 +11,7 @@ export type AccountInput = Pick<Account, 'name' | 'currency' | 'opening_balance_
 
 export interface AccountWithBalance extends Account {
   balanceMinor: number;
-  /** Whether a transaction has ever used the account, which fixes its currency. */
+  /** Whether a transaction uses the account, which fixes its currency. */
   hasHistory: boolean;
 }
 
@@ -27,7 +27,7 @@ export function listAccounts(db: Db): Promise<AccountWithBalance[]> {
     .select({
       ...getTableColumns(accounts),
       balanceMinor: sql<number>`${accounts.opening_balance_minor} + ${movedMinor}`,
-      hasHistory: isNotNull(accountTotals.account_id).mapWith(Boolean),
+      hasHistory: sql`coalesce(${accountTotals.movement_count}, 0) > 0`.mapWith(Boolean),
     })
     .from(accounts)
     .leftJoin(accountTotals, eq(accountTotals.account_id, accounts.id))

@@ -29,10 +29,13 @@ async function refreshSplits(db: Db, ids: string[]): Promise<void> {
 
 async function addMovementsToTotals(db: Db, ids: string[], sign: '+' | '-'): Promise<void> {
   await db.run(sql`
-    insert into ${accountTotals} (account_id, total_minor)
-    select account_id, ${sql.raw(sign)}sum(amount_minor) from ${accountMovements}
+    insert into ${accountTotals} (account_id, total_minor, movement_count)
+    select account_id, ${sql.raw(sign)}sum(amount_minor), ${sql.raw(sign)}count(*)
+    from ${accountMovements}
     where ${isAnyOf(accountMovements.transaction_id, ids)} group by account_id
-    on conflict (account_id) do update set total_minor = total_minor + excluded.total_minor
+    on conflict (account_id) do update set
+      total_minor = total_minor + excluded.total_minor,
+      movement_count = movement_count + excluded.movement_count
   `);
 }
 

@@ -126,6 +126,7 @@ export const accountMovements = sqliteTable(
 export const accountTotals = sqliteTable('account_totals', {
   account_id: text().primaryKey(),
   total_minor: integer().notNull(),
+  movement_count: integer().notNull().default(0),
 });
 
 export type Account = typeof accounts.$inferSelect;
