@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { Money } from '@/lib/finance/split-totals';
+import type { Money } from '@/lib/money/money';
 
 interface UnconvertedBannerProps {
   amounts: Money[];

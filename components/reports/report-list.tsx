@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ScreenContent } from '@/components/ui/screen';
 import { GroupLabel } from '@/components/ui/section';
-import type { Money } from '@/lib/finance/split-totals';
+import type { Money } from '@/lib/money/money';
 
 import { REPORT_ICONS, type ReportName } from './report-names';
 

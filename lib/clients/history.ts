@@ -2,6 +2,7 @@ import { and, eq, gte, lt } from 'drizzle-orm';
 
 import { type AppointmentSummary, listAppointmentSummaries } from '@/lib/appointments/queries';
 import type { Db } from '@/lib/db/database';
+import { hasRow } from '@/lib/db/has-row';
 import { appointments } from '@/lib/db/schema/appointments';
 import { transactions } from '@/lib/db/schema/finance';
 import { documents } from '@/lib/db/schema/stock';
@@ -37,7 +38,7 @@ export async function listClientAppointments(
 /** The server refuses to delete a client with a row in the same tables. */
 export async function hasClientHistory(db: Db, clientId: string): Promise<boolean> {
   for (const table of [appointments, documents, transactions]) {
-    if ((await db.$count(table, eq(table.client_id, clientId))) > 0) return true;
+    if (await hasRow(db, table, eq(table.client_id, clientId))) return true;
   }
   return false;
 }

@@ -11,6 +11,7 @@ import {
 } from '@/lib/db/schema/finance';
 import { RATE_TABLES } from '@/lib/db/schema/rates';
 import { allocateAmount } from '@/lib/money/arithmetic';
+import { type Money, sumByCurrency } from '@/lib/money/money';
 import { type Converter, loadConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
 import type { Dimension } from '@/lib/trees/queries';
@@ -26,11 +27,6 @@ export interface TotalsFilter {
   period: Period;
   scope?: TransactionScope;
   accountId?: string;
-}
-
-export interface Money {
-  amountMinor: number;
-  currency: string;
 }
 
 interface KindTotals {
@@ -69,10 +65,8 @@ function addAmount({ amountsByKey }: KindTotals, key: string, amountMinor: numbe
   amountsByKey.set(key, (amountsByKey.get(key) ?? 0) + amountMinor);
 }
 
-function addUnconvertedAmount({ unconvertedAmounts }: KindTotals, money: Money): void {
-  const total = unconvertedAmounts.find(({ currency }) => currency === money.currency);
-  if (total) total.amountMinor += money.amountMinor;
-  else unconvertedAmounts.push(money);
+function addUnconvertedAmount(totals: KindTotals, money: Money): void {
+  totals.unconvertedAmounts = sumByCurrency([...totals.unconvertedAmounts, money]);
 }
 
 /** `rows` must be ordered by transaction and split index. */

@@ -1,10 +1,11 @@
 import { sumBy, union } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
+import type { Money } from '@/lib/money/money';
 import type { PlainDate } from '@/lib/time/plain-date';
 
 import type { Period } from './period';
-import { type Money, sumSplits, type TotalsFilter } from './split-totals';
+import { sumSplits, type TotalsFilter } from './split-totals';
 
 interface DayTotals {
   date: PlainDate;

@@ -1,11 +1,9 @@
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { parseISO } from 'date-fns/parseISO';
-
 import { ALL_TIME, type Period } from '@/lib/finance/period';
 import {
   addDays,
   addMonths,
   countDaysBetween,
+  countMonthsBetween,
   getMonthStart,
   type PlainDate,
 } from '@/lib/time/plain-date';
@@ -21,7 +19,7 @@ function subtractPeriod(date: PlainDate, { startDate, endDate }: Period): PlainD
   const nextStartDate = addDays(endDate, 1);
   const isWholeMonths = [startDate, nextStartDate].every((bound) => bound === getMonthStart(bound));
   return isWholeMonths
-    ? addMonths(date, differenceInCalendarMonths(parseISO(startDate), parseISO(nextStartDate)))
+    ? addMonths(date, -countMonthsBetween(startDate, nextStartDate))
     : addDays(date, -countDaysBetween(startDate, nextStartDate));
 }
 

@@ -1,5 +1,5 @@
 import { min } from 'drizzle-orm';
-import { compact, groupBy, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
@@ -10,7 +10,7 @@ import { scheduleOverrides, workSchedules } from '@/lib/db/schema/schedules';
 import { services } from '@/lib/db/schema/services';
 import { documents } from '@/lib/db/schema/stock';
 import type { Period } from '@/lib/finance/period';
-import type { Money } from '@/lib/finance/split-totals';
+import { type Money, sumByCurrency } from '@/lib/money/money';
 import { getProfile } from '@/lib/profile/profile';
 import { STOCK_TABLES } from '@/lib/stock/products';
 import type { PlainDate } from '@/lib/time/plain-date';
@@ -74,13 +74,6 @@ async function getPeriodFigures(
     serviceProfits: rows,
     unconvertedAmounts: [...revenue.unconvertedAmounts, ...unconvertedCosts],
   };
-}
-
-function sumByCurrency(amounts: Money[]): Money[] {
-  return Object.entries(groupBy(amounts, (money) => money.currency)).map(([currency, group]) => ({
-    currency,
-    amountMinor: sumBy(group, (money) => money.amountMinor),
-  }));
 }
 
 /** Returns null while the business has no appointment and no document. */

@@ -2,7 +2,7 @@ import { and, between, inArray, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { ledgerEntries } from '@/lib/db/schema/balances';
-import type { Money } from '@/lib/finance/split-totals';
+import type { Money } from '@/lib/money/money';
 import { getSalesProfitReport } from '@/lib/stock/sales-report';
 import type { PlainDate } from '@/lib/time/plain-date';
 

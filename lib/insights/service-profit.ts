@@ -1,8 +1,8 @@
 import { groupBy, keyBy, orderBy, sumBy } from 'es-toolkit';
 
 import { type Service, services } from '@/lib/db/schema/services';
-import type { Money } from '@/lib/finance/split-totals';
 import { allocateAmount, divideRounded } from '@/lib/money/arithmetic';
+import type { Money } from '@/lib/money/money';
 import { getDurationMin } from '@/lib/time/instant';
 import { toWallClock } from '@/lib/time/zoned-time';
 

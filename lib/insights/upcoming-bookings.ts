@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit';
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import type { Profile } from '@/lib/db/schema/profiles';
-import type { Money } from '@/lib/finance/split-totals';
+import type { Money } from '@/lib/money/money';
 import { loadConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
 

@@ -2,7 +2,7 @@ import { count, eq, sql } from 'drizzle-orm';
 
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { products, stockMovements } from '@/lib/db/schema/stock';
-import type { Money } from '@/lib/finance/split-totals';
+import type { Money } from '@/lib/money/money';
 
 import { matchFigure } from './appointment-filters';
 import type { PeriodContext } from './context';

@@ -1,13 +1,13 @@
-import { eq, gt, type SQL, sql } from 'drizzle-orm';
+import { eq, gt } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
+import { hasRow } from '@/lib/db/has-row';
 import { bookingSettings } from '@/lib/db/schema/booking';
 import { clients } from '@/lib/db/schema/clients';
 import { messages, reminderSettings } from '@/lib/db/schema/messaging';
 import type { Profile } from '@/lib/db/schema/profiles';
 import { workSchedules } from '@/lib/db/schema/schedules';
 import { services } from '@/lib/db/schema/services';
-import type { SyncedTable } from '@/lib/db/synced-columns';
 import { listSchedules } from '@/lib/schedules/queries';
 import { countDaysBetween, type PlainDate } from '@/lib/time/plain-date';
 import { toWallClock } from '@/lib/time/zoned-time';
@@ -32,15 +32,6 @@ export function isNewAccount(
 ): boolean {
   const { date } = toWallClock(created_at, time_zone);
   return countDaysBetween(date, today) <= MAX_NEW_ACCOUNT_AGE_DAYS;
-}
-
-async function hasRow(db: Db, table: SyncedTable, filter?: SQL): Promise<boolean> {
-  const rows = await db
-    .select({ found: sql`1` })
-    .from(table)
-    .where(filter)
-    .limit(1);
-  return rows.length > 0;
 }
 
 /** The server creates one schedule and the settings rows, so those count once they are updated. */

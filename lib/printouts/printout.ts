@@ -1,4 +1,4 @@
-import type { Money } from '@/lib/finance/split-totals';
+import type { Money } from '@/lib/money/money';
 import type { PlainDate } from '@/lib/time/plain-date';
 
 /** Cells keep their type, so that a PDF can format what a CSV file leaves as a number or date. */

@@ -1,6 +1,6 @@
 import { type CsvCell, formatCsv, toAmountCell } from '@/lib/export/csv';
-import type { Money } from '@/lib/finance/split-totals';
 import { t } from '@/lib/i18n';
+import type { Money } from '@/lib/money/money';
 import { fromMilli } from '@/lib/stock/quantity';
 
 import type { Printout, PrintoutCell, PrintoutTable } from './printout';

@@ -1,7 +1,7 @@
 import type { RollForward } from '@/lib/balances/roll-forward';
 import type { SettlementsReport } from '@/lib/balances/settlements-report';
-import type { Money } from '@/lib/finance/split-totals';
 import { t } from '@/lib/i18n';
+import type { Money } from '@/lib/money/money';
 import type { BreakdownReport } from '@/lib/reports/breakdown-report';
 import {
   getSettlementTitle,

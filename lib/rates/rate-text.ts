@@ -1,10 +1,10 @@
 import Big from 'big.js';
 import { z } from 'zod';
 
-import type { Money } from '@/lib/finance/split-totals';
 import { t } from '@/lib/i18n';
 import { toMajorUnits } from '@/lib/money/currency';
 import { formatDecimalInput, parseDecimal } from '@/lib/money/decimal-text';
+import type { Money } from '@/lib/money/money';
 
 const MAX_RATE_DIGIT_COUNT = 20;
 const DISPLAYED_DIGIT_COUNT = 6;

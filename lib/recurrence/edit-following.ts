@@ -1,5 +1,3 @@
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { parseISO } from 'date-fns/parseISO';
 import { isEqual, maxBy, pick } from 'es-toolkit';
 
 import { type AppointmentInput, saveAppointment } from '@/lib/appointments/save-appointment';
@@ -7,7 +5,13 @@ import { getDayOfMonth } from '@/lib/calendar/periods';
 import type { Appointment } from '@/lib/db/schema/appointments';
 import type { Writer } from '@/lib/sync/writer';
 import { addMinutes, getDurationMin, type Instant } from '@/lib/time/instant';
-import { addDays, addMonths, countDaysBetween, type PlainDate } from '@/lib/time/plain-date';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  countMonthsBetween,
+  type PlainDate,
+} from '@/lib/time/plain-date';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
 /** The fields of a group depend on each other, so a change to one copies them all. */
@@ -29,10 +33,6 @@ interface SeriesEdit {
 export interface FollowingUpdate {
   appointmentId: string;
   input: AppointmentInput;
-}
-
-function countMonthsBetween(startDate: PlainDate, endDate: PlainDate): number {
-  return differenceInCalendarMonths(parseISO(endDate), parseISO(startDate));
 }
 
 /** Whether `dates` share one day of the month, which is the last day in a shorter month. */

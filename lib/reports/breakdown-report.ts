@@ -2,13 +2,9 @@ import { compact, mapValues, orderBy, sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import type { CategoryKind } from '@/lib/db/schema/finance';
-import {
-  type Money,
-  sumSplits,
-  type TotalsFilter,
-  UNASSIGNED_KEY,
-} from '@/lib/finance/split-totals';
+import { sumSplits, type TotalsFilter, UNASSIGNED_KEY } from '@/lib/finance/split-totals';
 import { t } from '@/lib/i18n';
+import type { Money } from '@/lib/money/money';
 import { type Dimension, DIMENSION_TABLES } from '@/lib/trees/queries';
 import { buildTree, listSubtreeIds, type TreeItem } from '@/lib/trees/tree';
 

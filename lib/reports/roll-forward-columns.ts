@@ -2,8 +2,8 @@ import { uniq, without } from 'es-toolkit';
 
 import { type RollForward, sumRollForwards } from '@/lib/balances/roll-forward';
 import type { SettlementRow } from '@/lib/balances/settlements-report';
-import type { Money } from '@/lib/finance/split-totals';
 import { t } from '@/lib/i18n';
+import type { Money } from '@/lib/money/money';
 import type { TurnoverRow } from '@/lib/stock/turnover-report';
 
 export type RollForwardName = 'turnover' | 'settlements';

@@ -1,6 +1,7 @@
 import { and, eq, gte, lte } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
+import { hasRow } from '@/lib/db/has-row';
 import { appointments } from '@/lib/db/schema/appointments';
 import {
   type ScheduleOverride,
@@ -28,11 +29,6 @@ export function listOverrides(
     .where(and(gte(end_date, startDate), endDate ? lte(start_date, endDate) : undefined));
 }
 
-export async function hasScheduleHistory(db: Db, scheduleId: string): Promise<boolean> {
-  const rows = await db
-    .select({ id: appointments.id })
-    .from(appointments)
-    .where(eq(appointments.schedule_id, scheduleId))
-    .limit(1);
-  return rows.length > 0;
+export function hasScheduleHistory(db: Db, scheduleId: string): Promise<boolean> {
+  return hasRow(db, appointments, eq(appointments.schedule_id, scheduleId));
 }

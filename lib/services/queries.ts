@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
+import { hasRow } from '@/lib/db/has-row';
 import { appointmentServices } from '@/lib/db/schema/appointments';
 import { type Service, services } from '@/lib/db/schema/services';
 import { normalizeText } from '@/lib/text/normalize-text';
@@ -11,11 +12,6 @@ export async function listServices(db: Db): Promise<Service[]> {
   return sortBy(await db.select().from(services), [(service) => normalizeText(service.name)]);
 }
 
-export async function hasServiceHistory(db: Db, serviceId: string): Promise<boolean> {
-  const rows = await db
-    .select()
-    .from(appointmentServices)
-    .where(eq(appointmentServices.service_id, serviceId))
-    .limit(1);
-  return rows.length > 0;
+export function hasServiceHistory(db: Db, serviceId: string): Promise<boolean> {
+  return hasRow(db, appointmentServices, eq(appointmentServices.service_id, serviceId));
 }

@@ -5,6 +5,7 @@ import type { Db } from '@/lib/db/database';
 import { type Product, products, stockMovements } from '@/lib/db/schema/stock';
 import { isAnyOf } from '@/lib/db/sql';
 import type { Period } from '@/lib/finance/period';
+import { type Money, sumByCurrency } from '@/lib/money/money';
 import { loadConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
 
@@ -19,7 +20,7 @@ export interface SalesReport<Row> {
   rows: Row[];
   totals: SalesAmounts;
   /** The revenue that `rows` and `totals` exclude, with its cost, because a rate is missing. */
-  unconvertedAmounts: { currency: string; amountMinor: number }[];
+  unconvertedAmounts: Money[];
 }
 
 export type DailySalesRow = SalesAmounts & { date: PlainDate };
@@ -92,12 +93,12 @@ async function listSalesGroups(
     if (revenueMinor === null || costMinor === null) unconvertedGroups.push(group);
     else rows.push({ ...group, revenueMinor, costMinor, profitMinor: revenueMinor - costMinor });
   }
-  const unconvertedAmounts = Object.entries(
-    groupBy(unconvertedGroups, (group) => group.currency),
-  ).map(([currency, groups]) => ({
-    currency,
-    amountMinor: sumBy(groups, (group) => group.revenueMinor),
-  }));
+  const unconvertedAmounts = sumByCurrency(
+    unconvertedGroups.map(({ currency, revenueMinor }) => ({
+      currency,
+      amountMinor: revenueMinor,
+    })),
+  );
   return { rows, totals: sumAmounts(rows), unconvertedAmounts };
 }
 

@@ -1,6 +1,7 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit';
@@ -24,6 +25,11 @@ export function addMonths(date: PlainDate, monthCount: number): PlainDate {
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: PlainDate, endDate: PlainDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** Counts calendar months, whatever the days. Negative when `endDate` is in an earlier month. */
+export function countMonthsBetween(startDate: PlainDate, endDate: PlainDate): number {
+  return differenceInCalendarMonths(parseISO(endDate), parseISO(startDate));
 }
 
 /** 0 is Sunday. */

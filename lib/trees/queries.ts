@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
+import { hasRow } from '@/lib/db/has-row';
 import {
   categories,
   type CategoryKind,
@@ -39,10 +40,5 @@ export async function loadTree(db: Db, treeName: TreeName): Promise<TreeItem[]> 
 export async function hasNodeHistory(db: Db, treeName: TreeName, nodeId: string): Promise<boolean> {
   const item = flattenTree(await loadTree(db, treeName)).find(({ id }) => id === nodeId);
   const column = transactionSplits[`${getDimension(treeName)}_id`];
-  const splits = await db
-    .select({ nodeId: column })
-    .from(transactionSplits)
-    .where(isAnyOf(column, item ? listSubtreeIds(item) : []))
-    .limit(1);
-  return splits.length > 0;
+  return hasRow(db, transactionSplits, isAnyOf(column, item ? listSubtreeIds(item) : []));
 }
