@@ -69,6 +69,16 @@ test.each([
   expect(await listDueNames()).toEqual(expected);
 });
 
+test.each([
+  ['2027-02-28', []],
+  ['2027-01-21', ['Ana']],
+])('with an appointment on %s that awaits checkout, the list is %j', async (date, expected) => {
+  const client_id = await insertClientWithVisits('Ana', EVERY_20_DAYS);
+  await insertVisit(store, date, { client_id, status: 'booked' });
+
+  expect(await listDueNames()).toEqual(expected);
+});
+
 test('an archived client is not due', async () => {
   const clientId = await insertClientWithVisits('Ana', EVERY_20_DAYS);
   await updateRow(store, clients, clientId, { archived: true });

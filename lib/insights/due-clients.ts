@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, gte, notInArray, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, gte, lt, notInArray, sql } from 'drizzle-orm';
 import { median, sortBy, zip } from 'es-toolkit';
 
 import { IS_OPEN } from '@/lib/appointments/queries';
@@ -6,8 +6,9 @@ import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { ledgerEntries } from '@/lib/db/schema/balances';
 import { type Client, clients } from '@/lib/db/schema/clients';
+import type { Instant } from '@/lib/time/instant';
 import { countDaysBetween, type PlainDate } from '@/lib/time/plain-date';
-import { toInstant } from '@/lib/time/zoned-time';
+import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
 import { IS_VISIT_ENTRY } from './visitors';
 
@@ -28,16 +29,31 @@ function getMedianIntervalDays(sortedDates: PlainDate[]): number {
   return median(datePairs.map(([date, nextDate]) => countDaysBetween(date, nextDate)));
 }
 
-/** Lists the most recently due first. Several appointments on one date are one visit. */
+/** Maps client ids to the latest start before `end` of their appointments that are still booked. */
+async function loadLastBookedStarts(db: Db, end: Instant): Promise<Map<string, Instant>> {
+  const { client_id, start_at, status } = appointments;
+  const rows = await db
+    .select({ client_id, start_at })
+    .from(appointments)
+    .where(and(eq(status, 'booked'), lt(start_at, end)))
+    .orderBy(start_at);
+  return new Map(rows.map((row) => [row.client_id, row.start_at]));
+}
+
+/**
+ * Lists the most recently due first. Several appointments on one date are one visit. A past
+ * appointment that is still booked delays a client as a visit would, since it probably took place.
+ */
 export async function listDueClients(
   db: Db,
   today: PlainDate,
   timeZone: string,
 ): Promise<DueClient[]> {
+  const todayStart = toInstant(today, '00:00', timeZone);
   const bookedClientIds = db
     .select({ id: appointments.client_id })
     .from(appointments)
-    .where(and(IS_OPEN, gte(appointments.start_at, toInstant(today, '00:00', timeZone))));
+    .where(and(IS_OPEN, gte(appointments.start_at, todayStart)));
   const candidates = await db
     .select({
       id: clients.id,
@@ -49,6 +65,14 @@ export async function listDueClients(
     .where(and(eq(clients.archived, false), notInArray(clients.id, bookedClientIds)))
     .groupBy(clients.id)
     .having(gte(countDistinct(ledgerEntries.date), MIN_VISIT_COUNT));
+  const lastBookedStarts = await loadLastBookedStarts(db, todayStart);
+
+  function hasRecentBooking(client: DueClient): boolean {
+    const start = lastBookedStarts.get(client.id);
+    if (!start) return false;
+    const daysSinceVisit = countDaysBetween(toWallClock(start, timeZone).date, today);
+    return getOverdueDays({ ...client, daysSinceVisit }) < 0;
+  }
 
   const dueClients = candidates
     .map(({ visitDates, ...client }) => {
@@ -59,6 +83,6 @@ export async function listDueClients(
         medianIntervalDays: getMedianIntervalDays(sortedDates),
       };
     })
-    .filter((client) => getOverdueDays(client) >= 0);
+    .filter((client) => getOverdueDays(client) >= 0 && !hasRecentBooking(client));
   return sortBy(dueClients, [getOverdueDays, 'name']);
 }
