@@ -8,7 +8,7 @@ import type { EditorOutput } from '@/lib/appointments/editor-form';
 import { saveAppointment } from '@/lib/appointments/save-appointment';
 import type { Appointment } from '@/lib/db/schema/appointments';
 import { createSeries } from '@/lib/recurrence/create-series';
-import { saveFollowingUpdates } from '@/lib/recurrence/edit-following';
+import { editFollowing } from '@/lib/recurrence/edit-following';
 
 interface SaveTarget {
   appointmentId: string | undefined;
@@ -31,11 +31,11 @@ export function useSaveAppointment({
       await photos.saveWithOwner((writer) => createSeries(writer, input, dates, { allowsOverlap }));
       return showSnackbar({ text: t('recurrence.booked', { count: dates.length }) });
     }
-    const updates = appointmentId ? await confirmFollowingUpdates(appointmentId, input) : [];
-    if (!updates) return SAVE_CANCELLED;
+    const scope = appointmentId ? await confirmFollowingUpdates(appointmentId, input) : 'single';
+    if (!scope) return SAVE_CANCELLED;
     const appointment = await photos.saveWithOwner(async (writer) => {
       // The following ones move first, so that this one can take a time that they vacate.
-      await saveFollowingUpdates(writer, updates);
+      if (appointmentId && scope === 'following') await editFollowing(writer, appointmentId, input);
       return saveAppointment(writer, input, { appointmentId, allowsOverlap });
     });
     return onSaved(appointment);

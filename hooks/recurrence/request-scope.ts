@@ -1,7 +1,7 @@
 import { requestAnswer } from '@/hooks/feedback/confirmation-store';
 import { t } from '@/lib/i18n';
 
-type SeriesScope = 'single' | 'following';
+export type SeriesScope = 'single' | 'following';
 
 /** Asks only when `followingCount` is positive. Resolves to null when the owner goes back. */
 export async function requestScope(

@@ -1,8 +1,12 @@
 import { isEqual, maxBy, pick } from 'es-toolkit';
 
 import { type AppointmentInput, saveAppointment } from '@/lib/appointments/save-appointment';
+import { isOpenStatus } from '@/lib/appointments/status';
 import { getDayOfMonth } from '@/lib/calendar/periods';
-import type { Appointment } from '@/lib/db/schema/appointments';
+import type { Db } from '@/lib/db/database';
+import { findRow } from '@/lib/db/find-row';
+import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import { getProfile } from '@/lib/profile/profile';
 import type { Writer } from '@/lib/sync/writer';
 import { addMinutes, getDurationMin, type Instant } from '@/lib/time/instant';
 import {
@@ -13,6 +17,8 @@ import {
   type PlainDate,
 } from '@/lib/time/plain-date';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
+
+import { listFollowingAppointments } from './queries';
 
 /** The fields of a group depend on each other, so a change to one copies them all. */
 const FIELD_GROUPS = [
@@ -61,13 +67,19 @@ function createStartMover(edit: SeriesEdit): (start: Instant) => Instant {
 }
 
 /** Applies only what the edit changed to each following appointment, and omits unaffected ones. */
-export function planFollowingUpdates(edit: SeriesEdit): FollowingUpdate[] {
-  const { previous, input, following } = edit;
+export async function planFollowingUpdates(
+  db: Db,
+  previous: Appointment,
+  input: AppointmentInput,
+): Promise<FollowingUpdate[]> {
+  if (!isOpenStatus(previous.status)) return [];
+  const following = await listFollowingAppointments(db, previous);
+  const { time_zone: timeZone } = await getProfile(db);
   const changedFields = FIELD_GROUPS.filter((fields) =>
     fields.some((field) => !isEqual(previous[field], input[field])),
   ).flat();
   const isDurationChanged = getDurationMin(previous) !== getDurationMin(input);
-  const moveStart = createStartMover(edit);
+  const moveStart = createStartMover({ previous, input, following, timeZone });
 
   return following.flatMap((row) => {
     const stored = pick(row, [...FIELD_GROUPS.flat(), 'start_at', 'end_at']);
@@ -78,11 +90,18 @@ export function planFollowingUpdates(edit: SeriesEdit): FollowingUpdate[] {
   });
 }
 
-/** The caller has confirmed any overlap. */
-export async function saveFollowingUpdates(
+/**
+ * Plans the updates inside the write, because a pull can change the series while the owner answers
+ * a dialog. Call it before saving `editedInput`. The caller has confirmed any overlap.
+ */
+export async function editFollowing(
   writer: Writer,
-  updates: FollowingUpdate[],
+  editedId: string,
+  editedInput: AppointmentInput,
 ): Promise<void> {
+  const previous = await findRow(writer.db, appointments, editedId);
+  if (!previous) return;
+  const updates = await planFollowingUpdates(writer.db, previous, editedInput);
   for (const { appointmentId, input } of updates) {
     await saveAppointment(writer, input, { appointmentId, allowsOverlap: true });
   }
