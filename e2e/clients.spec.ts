@@ -1,4 +1,11 @@
-import { confirmDialog, fillField, getField, getText, pressButton } from './support/app';
+import {
+  confirmDialog,
+  fillField,
+  getField,
+  getText,
+  pressButton,
+  saveEditor,
+} from './support/app';
 import { bookAppointment } from './support/appointments';
 import { createClient, openClientCard, runClientAction } from './support/clients';
 import { expect, test } from './support/fixtures';
@@ -60,4 +67,21 @@ test('a missing address is explained and the text is kept', async ({ page }) => 
 
   await expect(getText(page, 'Add an email address for Zoë Keller')).toBeVisible();
   await expect(getField(page, 'Message')).toHaveValue('See you soon');
+});
+
+test('Call offers each number of a client who has several', async ({ page }) => {
+  await pressButton(page, 'New client');
+  await fillField(page, 'Name', 'Ben Ito');
+  await fillField(page, 'Phone', '202 555 0102');
+  await pressButton(page, 'Add another phone');
+  await fillField(page, 'Phone 2', '202 555 0103');
+  await saveEditor(page);
+  await openClientCard(page, 'Ben Ito');
+
+  await pressButton(page, 'Call');
+  await page.getByRole('dialog').getByText('(202) 555-0103').click();
+
+  await expect
+    .poll(() => page.evaluate(() => window.fakePorts.systemActions.openedUrls))
+    .toEqual(['tel:+12025550103']);
 });
