@@ -41,11 +41,20 @@ export function toWallClock(instant: Instant, timeZone: string): WallClock {
   return { date: wallText.slice(0, 10), time: wallText.slice(11, 16) };
 }
 
+/** Returns a cached offset lookup. Pass it only UTC midnights, so that it keeps one entry a day. */
+const getMidnightOffsetLookup = memoize((timeZone: string) =>
+  memoize((midnightMs: number) => getUtcOffsetMs(midnightMs, timeZone)),
+);
+
 /** A wall time in a DST gap moves forward by the gap; a repeated one is its first occurrence. */
 export function toInstant(date: PlainDate, time: WallTime, timeZone: string): Instant {
-  const wallTimeMs = Date.parse(date) + toMinuteOfDay(time) * millisecondsInMinute;
-  const earlierOffsetMs = getUtcOffsetMs(wallTimeMs - millisecondsInDay, timeZone);
-  const laterOffsetMs = getUtcOffsetMs(wallTimeMs + millisecondsInDay, timeZone);
+  const midnightMs = Date.parse(date);
+  const wallTimeMs = midnightMs + toMinuteOfDay(time) * millisecondsInMinute;
+  const getMidnightOffsetMs = getMidnightOffsetLookup(timeZone);
+  const earlierOffsetMs = getMidnightOffsetMs(midnightMs - millisecondsInDay);
+  const laterOffsetMs = getMidnightOffsetMs(midnightMs + 2 * millisecondsInDay);
+  if (earlierOffsetMs === laterOffsetMs) return new Date(wallTimeMs - laterOffsetMs).toISOString();
+
   const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
     (offsetMs) => getUtcOffsetMs(wallTimeMs - offsetMs, timeZone) === offsetMs,
   );
