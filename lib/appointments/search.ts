@@ -1,7 +1,8 @@
 import { and, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
 import { buildQueryTerms } from '@/lib/clients/search-index';
+import { countRowsUpTo } from '@/lib/db/count-rows';
 import type { Db } from '@/lib/db/database';
 import {
   appointmentNoteTokens,
@@ -18,6 +19,8 @@ import type { Instant } from '@/lib/time/instant';
 
 import { type AppointmentSummary, IS_OPEN, listAppointmentSummaries } from './queries';
 
+const MAX_TOKEN_COUNT = 2_000;
+
 export const SEARCH_FILTERS = ['all', 'upcoming', 'awaitingOutcome'] as const;
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
 
@@ -26,6 +29,13 @@ export interface AppointmentSearch {
   filter: SearchFilter;
   now: Instant;
   limit: number;
+}
+
+interface SearchTerm {
+  condition: SQL | undefined;
+  serviceCount: number;
+  /** The matching client and note tokens, each counted up to MAX_TOKEN_COUNT. */
+  tokenCount: number;
 }
 
 function matchFilter(filter: SearchFilter, now: Instant): SQL | undefined {
@@ -40,14 +50,16 @@ function matchFilter(filter: SearchFilter, now: Instant): SQL | undefined {
 }
 
 /** Matches a word that starts with `term` in the client's name or phone, a service or the note. */
-function matchTerm(db: Db, term: string, services: Service[]): SQL | undefined {
+async function buildSearchTerm(db: Db, term: string, services: Service[]): Promise<SearchTerm> {
+  const isClientToken = matchPrefix(clientSearchTokens.token, term);
+  const isNoteToken = matchPrefix(appointmentNoteTokens.token, term);
   const serviceIds = services
     .filter(({ name }) => splitWords(name).some((word) => word.startsWith(term)))
     .map((service) => service.id);
   const clientIds = db
     .select({ id: clientSearchTokens.client_id })
     .from(clientSearchTokens)
-    .where(matchPrefix(clientSearchTokens.token, term));
+    .where(isClientToken);
   const idsByService = db
     .select({ id: appointmentServices.appointment_id })
     .from(appointmentServices)
@@ -55,12 +67,16 @@ function matchTerm(db: Db, term: string, services: Service[]): SQL | undefined {
   const idsByNote = db
     .select({ id: appointmentNoteTokens.appointment_id })
     .from(appointmentNoteTokens)
-    .where(matchPrefix(appointmentNoteTokens.token, term));
-  return or(
+    .where(isNoteToken);
+  const condition = or(
     inArray(appointments.client_id, clientIds),
     inArray(appointments.id, idsByService),
     inArray(appointments.id, idsByNote),
   );
+  const tokenCount =
+    (await countRowsUpTo(db, clientSearchTokens, isClientToken, MAX_TOKEN_COUNT)) +
+    (await countRowsUpTo(db, appointmentNoteTokens, isNoteToken, MAX_TOKEN_COUNT));
+  return { condition, serviceCount: serviceIds.length, tokenCount };
 }
 
 /** Every word of the query must match. Upcoming results are earliest first, others latest first. */
@@ -70,9 +86,11 @@ export async function searchAppointments(
 ): Promise<AppointmentSummary[]> {
   const { region } = await getProfile(db);
   const services = await listServices(db);
-  const termFilters = uniq(buildQueryTerms(query, region)).map((term) =>
-    matchTerm(db, term, services),
+  const terms = await Promise.all(
+    uniq(buildQueryTerms(query, region)).map((term) => buildSearchTerm(db, term, services)),
   );
+  // SQLite reads the rows of the first term and tests the others on them, so the rarest goes first.
+  const termFilters = sortBy(terms, ['serviceCount', 'tokenCount']).map((term) => term.condition);
   return listAppointmentSummaries(db, {
     filter: and(matchFilter(filter, now), ...termFilters),
     order: filter === 'upcoming' ? 'asc' : 'desc',

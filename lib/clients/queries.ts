@@ -1,6 +1,7 @@
-import { and, count, desc, eq, exists, inArray, lte, ne, type SQL } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { and, desc, eq, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { difference, uniqBy } from 'es-toolkit';
 
+import { countRowsUpTo } from '@/lib/db/count-rows';
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { type Client, clients, clientSearchTokens } from '@/lib/db/schema/clients';
@@ -11,6 +12,7 @@ import { ACTIVE_CLIENTS_FILTER, type ClientFilter } from './filters';
 import { buildQueryTerms } from './search-index';
 
 const COMMON_PREFIX_TOKEN_COUNT = 2_000;
+const MAX_SORTED_CLIENT_COUNT = 500;
 const RECENT_CLIENT_COUNT = 5;
 const RECENT_APPOINTMENT_COUNT = 50;
 
@@ -29,33 +31,57 @@ export interface ClientSearch {
   sortOrder?: ClientSortOrder;
 }
 
+const { token, client_id } = clientSearchTokens;
+
+async function listRarePrefixes(db: Db, prefixes: string[]): Promise<string[]> {
+  const rarePrefixes: string[] = [];
+  for (const prefix of prefixes) {
+    const hasPrefix = matchPrefix(token, prefix);
+    const tokenCount = await countRowsUpTo(
+      db,
+      clientSearchTokens,
+      hasPrefix,
+      COMMON_PREFIX_TOKEN_COUNT,
+    );
+    if (tokenCount < COMMON_PREFIX_TOKEN_COUNT) rarePrefixes.push(prefix);
+  }
+  return rarePrefixes;
+}
+
 /**
- * A rare prefix is fastest as a list of its clients. A common one, such as an area code, is
+ * Rare prefixes are fastest as a list of their clients. A common one, such as an area code, is
  * fastest as a test of each client in sort order, because the page fills early.
  */
-async function matchTokenPrefix(db: Db, prefix: string): Promise<SQL> {
-  const { token, client_id } = clientSearchTokens;
-  const hasPrefix = matchPrefix(token, prefix);
-  const sample = db.select({ token }).from(clientSearchTokens).where(hasPrefix);
-  const [tokens] = await db
-    .select({ count: count() })
-    .from(sample.limit(COMMON_PREFIX_TOKEN_COUNT).as('sample'));
+async function matchSearch(db: Db, search: ClientSearch): Promise<SQL | undefined> {
+  const { condition } = search.filter ?? ACTIVE_CLIENTS_FILTER;
+  const prefixes = buildQueryTerms(search.query, search.region);
+  const rarePrefixes = await listRarePrefixes(db, prefixes);
+  const selectClientIds = (prefix: string, clientFilter?: SQL): SQL =>
+    db
+      .select({ client_id })
+      .from(clientSearchTokens)
+      .where(and(clientFilter, matchPrefix(token, prefix)))
+      .getSQL();
 
-  const clientIds = db.select({ client_id }).from(clientSearchTokens);
-  return tokens?.count === COMMON_PREFIX_TOKEN_COUNT
-    ? exists(clientIds.where(and(eq(client_id, clients.id), hasPrefix)))
-    : inArray(clients.id, clientIds.where(hasPrefix));
+  const commonFilters = difference(prefixes, rarePrefixes).map(
+    (prefix) => sql`exists (${selectClientIds(prefix, eq(client_id, clients.id))})`,
+  );
+  if (rarePrefixes.length === 0) return and(condition, ...commonFilters);
+
+  const idLists = rarePrefixes.map((prefix) => selectClientIds(prefix));
+  const candidateIds = sql`(${sql.join(idLists, sql` intersect `)})`;
+  const hasFewCandidates = (await db.$count(candidateIds)) <= MAX_SORTED_CLIENT_COUNT;
+  // With the unary plus, SQLite reads and sorts the candidates instead of scanning the sort index.
+  const clientFilter = condition && hasFewCandidates ? sql`+(${condition})` : condition;
+  return and(inArray(clients.id, candidateIds), clientFilter, ...commonFilters);
 }
 
 export async function searchClients(db: Db, search: ClientSearch): Promise<Client[]> {
-  const { filter = ACTIVE_CLIENTS_FILTER, sortOrder = 'name' } = search;
-  const terms = buildQueryTerms(search.query, search.region);
-  const termFilters = await Promise.all(terms.map((term) => matchTokenPrefix(db, term)));
   return db
     .select()
     .from(clients)
-    .where(and(filter.condition, ...termFilters))
-    .orderBy(...SORT_ORDERS[sortOrder])
+    .where(await matchSearch(db, search))
+    .orderBy(...SORT_ORDERS[search.sortOrder ?? 'name'], clients.id)
     .limit(search.limit);
 }
 
