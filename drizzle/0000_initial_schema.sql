@@ -81,6 +81,7 @@ CREATE TABLE `ledger_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `ledger_entries_client` ON `ledger_entries` (`client_id`,`date`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `ledger_entries_visits` ON `ledger_entries` (`client_id`,`kind`,`date`) WHERE kind = 'appointment';--> statement-breakpoint
 CREATE INDEX `ledger_entries_date` ON `ledger_entries` (`date`,`client_id`,`currency`,`kind`,`amount_minor`);--> statement-breakpoint
 CREATE TABLE `posting_time_zones` (
 	`time_zone` text PRIMARY KEY NOT NULL

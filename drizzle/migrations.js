@@ -10,4 +10,4 @@ import m0000 from './0000_initial_schema.sql';
     }
   }
   
-// Schema hash: ae22de666bad
+// Schema hash: b4bb8e0c92cb

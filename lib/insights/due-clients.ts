@@ -1,5 +1,5 @@
-import { and, countDistinct, eq, gte, lt, notInArray, sql } from 'drizzle-orm';
-import { median, sortBy, zip } from 'es-toolkit';
+import { and, eq, gte, lt, notInArray, sql } from 'drizzle-orm';
+import { median, sortBy, zipWith } from 'es-toolkit';
 
 import { IS_OPEN } from '@/lib/appointments/queries';
 import type { Db } from '@/lib/db/database';
@@ -24,9 +24,10 @@ function getOverdueDays({ daysSinceVisit, medianIntervalDays }: DueClient): numb
   return daysSinceVisit - DUE_INTERVAL_FACTOR * medianIntervalDays;
 }
 
-function getMedianIntervalDays(sortedDates: PlainDate[]): number {
-  const datePairs = zip(sortedDates.slice(0, -1), sortedDates.slice(1));
-  return median(datePairs.map(([date, nextDate]) => countDaysBetween(date, nextDate)));
+function summarizeVisits(visitAgesDays: number[]): Omit<DueClient, 'id' | 'name'> {
+  const ages = [...visitAgesDays].sort((first, second) => first - second);
+  const intervals = zipWith(ages.slice(1), ages.slice(0, -1), (older, newer) => older - newer);
+  return { daysSinceVisit: ages[0] ?? 0, medianIntervalDays: median(intervals) };
 }
 
 /** Maps client ids to the latest start before `end` of their appointments that are still booked. */
@@ -54,17 +55,31 @@ export async function listDueClients(
     .select({ id: appointments.client_id })
     .from(appointments)
     .where(and(IS_OPEN, gte(appointments.start_at, todayStart)));
-  const candidates = await db
+  const { client_id, date } = ledgerEntries;
+  const ageDays = sql`cast(julianday(${today}) - julianday(${date}) as integer)`;
+  const visits = db
     .select({
-      id: clients.id,
-      name: clients.name,
-      visitDates: sql<string>`group_concat(distinct ${ledgerEntries.date})`,
+      client_id,
+      agesDays: sql`json_group_array(distinct ${ageDays})`
+        .mapWith((json: string): number[] => JSON.parse(json))
+        .as('ages_days'),
     })
-    .from(clients)
-    .innerJoin(ledgerEntries, and(eq(ledgerEntries.client_id, clients.id), IS_VISIT_ENTRY))
-    .where(and(eq(clients.archived, false), notInArray(clients.id, bookedClientIds)))
-    .groupBy(clients.id)
-    .having(gte(countDistinct(ledgerEntries.date), MIN_VISIT_COUNT));
+    .from(ledgerEntries)
+    .where(IS_VISIT_ENTRY)
+    .groupBy(client_id)
+    .as('visits');
+  const candidates = await db
+    .select({ id: clients.id, name: clients.name, visitAgesDays: visits.agesDays })
+    .from(visits)
+    // A cross join makes `visits` the outer loop, so SQLite reads its index once, in order.
+    .crossJoin(clients)
+    .where(
+      and(
+        eq(clients.id, visits.client_id),
+        eq(clients.archived, false),
+        notInArray(clients.id, bookedClientIds),
+      ),
+    );
   const lastBookedStarts = await loadLastBookedStarts(db, todayStart);
 
   function hasRecentBooking(client: DueClient): boolean {
@@ -75,14 +90,8 @@ export async function listDueClients(
   }
 
   const dueClients = candidates
-    .map(({ visitDates, ...client }) => {
-      const sortedDates = visitDates.split(',').sort();
-      return {
-        ...client,
-        daysSinceVisit: countDaysBetween(sortedDates.at(-1) ?? today, today),
-        medianIntervalDays: getMedianIntervalDays(sortedDates),
-      };
-    })
+    .filter(({ visitAgesDays }) => visitAgesDays.length >= MIN_VISIT_COUNT)
+    .map(({ id, name, visitAgesDays }) => ({ id, name, ...summarizeVisits(visitAgesDays) }))
     .filter((client) => getOverdueDays(client) >= 0 && !hasRecentBooking(client));
   return sortBy(dueClients, [getOverdueDays, 'name']);
 }

@@ -19,6 +19,10 @@ export const ledgerEntries = sqliteTable(
   },
   (table) => [
     index('ledger_entries_client').on(table.client_id, table.date, table.occurred_at),
+    // Covers the visit history of due and returning clients.
+    index('ledger_entries_visits')
+      .on(table.client_id, table.kind, table.date)
+      .where(sql`kind = 'appointment'`),
     // Covers the settlements report.
     index('ledger_entries_date').on(
       table.date,
