@@ -5,7 +5,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { SPACING } from '@/constants/theme';
 import { useGutter } from '@/hooks/use-gutter';
 
-/** Scrolling content that clears the calendar's floating controls. */
+/** Scrolling content that clears the calendar's floating button. */
 export function CalendarScrollView({ children }: { children: ReactNode }): ReactElement {
   const style = {
     gap: SPACING.md,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
@@ -19,7 +19,7 @@ interface PeriodControlsProps {
   onToday: () => void;
 }
 
-/** Previous, next, any date and today, floating within reach of the thumb. */
+/** Previous, next, any date and today, in a bar below the calendar, within reach of the thumb. */
 export function PeriodControls({
   view,
   date,
@@ -77,14 +77,10 @@ export function PeriodControls({
 
 const useStyles = createStyles(({ colors }) => ({
   controls: {
-    position: 'absolute',
-    left: SPACING.lg,
-    bottom: SPACING.lg + SPACING.xs,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.full,
-    borderWidth: 1,
-    borderColor: colors.border,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
   },
 }));

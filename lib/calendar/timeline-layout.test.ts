@@ -117,5 +117,5 @@ test.each([
 ])('%s', async (_name, now, expected) => {
   const columns = await loadColumns({});
 
-  expect(columns[0].axis.toWallTime(getInitialOffset(columns, now))).toBe(expected);
+  expect(columns[0].axis.toWallTime(getInitialOffset(columns, now, 160))).toBe(expected);
 });

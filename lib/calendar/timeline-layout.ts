@@ -112,10 +112,10 @@ export function findCurrentColumn(
   return columns.find(({ day }) => day.start_at <= now && now < day.end_at);
 }
 
-/** Returns the offset that a timeline opens at: shortly before now, or else before work starts. */
-export function getInitialOffset(columns: TimelineColumn[], now: Instant): number {
+/** Returns the offset that a timeline opens at: `leadMin` before now, or else before work starts. */
+export function getInitialOffset(columns: TimelineColumn[], now: Instant, leadMin: number): number {
   const currentColumn = findCurrentColumn(columns, now);
-  if (currentColumn) return Math.max(0, currentColumn.axis.toOffset(now) - 160);
+  if (currentColumn) return Math.max(0, currentColumn.axis.toOffset(now) - leadMin);
   const starts = columns.flatMap(({ day, axis }) =>
     [...day.workingIntervals, ...day.appointments].map(({ start_at }) => axis.toOffset(start_at)),
   );

@@ -81,7 +81,7 @@ export function DragPreview({
           frame,
           {
             borderLeftColor: color,
-            backgroundColor: getTint(color, 0.24),
+            backgroundColor: getTint(color, 0.16),
             boxShadow: FLOATING_SHADOW,
           },
           horizontalStyle,

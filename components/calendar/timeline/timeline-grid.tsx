@@ -13,11 +13,16 @@ import { DayColumn } from './day-column';
 import { DragPreview } from './drag-preview';
 import { HourLabels } from './hour-labels';
 
+/** The minutes shown above the now line. A short window shows fewer, which keeps the line in view. */
+const LEAD_MIN = { regular: 160, short: 60 };
+const REGULAR_MIN_HEIGHT = 700;
+
 export function TimelineGrid({ columns }: { columns: TimelineColumn[] }): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const hasScrolled = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const columnWidth = (useWindowDimensions().width - LABEL_GUTTER_WIDTH) / columns.length;
+  const { width, height } = useWindowDimensions();
+  const columnWidth = (width - LABEL_GUTTER_WIDTH) / columns.length;
   const edgeScroll = useEdgeScroll(scrollRef, viewportHeight);
   const { draggedAppointment, dropTarget, createGesture } = useBlockDrag(
     columns,
@@ -28,7 +33,8 @@ export function TimelineGrid({ columns }: { columns: TimelineColumn[] }): ReactE
   function scrollToInitialOffset(): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    const offsetMin = getInitialOffset(columns, getCurrentInstant());
+    const leadMin = height < REGULAR_MIN_HEIGHT ? LEAD_MIN.short : LEAD_MIN.regular;
+    const offsetMin = getInitialOffset(columns, getCurrentInstant(), leadMin);
     scrollRef.current?.scrollTo({ y: offsetMin * MINUTE_HEIGHT, animated: false });
   }
 
