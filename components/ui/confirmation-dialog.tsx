@@ -16,6 +16,24 @@ export function ConfirmationDialog(): ReactElement | null {
   const confirmation = useConfirmationStore((state) => state.confirmation);
   if (!confirmation) return null;
 
+  const { alternativeLabel } = confirmation;
+  const cancelButton = (
+    <Button
+      fill={!alternativeLabel}
+      variant="outlined"
+      label={confirmation.cancelLabel ?? t('common.cancel')}
+      onPress={() => resolveConfirmation('cancel')}
+    />
+  );
+  const confirmButton = (
+    <Button
+      fill={!alternativeLabel}
+      variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+      label={confirmation.confirmLabel}
+      onPress={() => resolveConfirmation('confirm')}
+    />
+  );
+
   return (
     <Portal>
       <Modal
@@ -31,27 +49,22 @@ export function ConfirmationDialog(): ReactElement | null {
           <Text color="secondaryText" style={styles.message}>
             {confirmation.message}
           </Text>
-          {confirmation.alternativeLabel ? (
-            <Button
-              variant="tonal"
-              label={confirmation.alternativeLabel}
-              onPress={() => resolveConfirmation('alternative')}
-            />
-          ) : null}
-          <Row gap="sm" align="stretch">
-            <Button
-              fill
-              variant="outlined"
-              label={confirmation.cancelLabel ?? t('common.cancel')}
-              onPress={() => resolveConfirmation('cancel')}
-            />
-            <Button
-              fill
-              variant={confirmation.isDestructive ? 'destructive' : 'primary'}
-              label={confirmation.confirmLabel}
-              onPress={() => resolveConfirmation('confirm')}
-            />
-          </Row>
+          {alternativeLabel ? (
+            <>
+              <Button
+                variant="tonal"
+                label={alternativeLabel}
+                onPress={() => resolveConfirmation('alternative')}
+              />
+              {confirmButton}
+              {cancelButton}
+            </>
+          ) : (
+            <Row gap="sm" align="stretch">
+              {cancelButton}
+              {confirmButton}
+            </Row>
+          )}
         </Column>
       </Modal>
     </Portal>

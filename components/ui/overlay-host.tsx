@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -9,12 +9,13 @@ import { RADIUS, SIZES } from '@/constants/theme';
 import { dismissSnackbar, useSnackbarStore } from '@/hooks/feedback/snackbar-store';
 
 import { ConfirmationDialog } from './confirmation-dialog';
+import { FooterHeightContext } from './screen-footer';
 
 const SNACKBAR_DURATION_MS = 6_000;
-/** Clears the tab bar, or one row of footer buttons. */
-const SNACKBAR_BOTTOM_OFFSET = 68;
+/** Clears the tab bar. */
+const SNACKBAR_MIN_OFFSET = 68;
 
-function SnackbarHost(): ReactElement | null {
+function SnackbarHost({ footerHeight }: { footerHeight: number }): ReactElement | null {
   const { message, messageId } = useSnackbarStore();
   if (!message) return null;
   return (
@@ -25,7 +26,10 @@ function SnackbarHost(): ReactElement | null {
         duration={SNACKBAR_DURATION_MS}
         action={message.action}
         onDismiss={dismissSnackbar}
-        wrapperStyle={styles.snackbarWrapper}
+        wrapperStyle={[
+          styles.snackbarWrapper,
+          { bottom: Math.max(footerHeight, SNACKBAR_MIN_OFFSET) },
+        ]}
         style={styles.snackbar}
       >
         {message.text}
@@ -40,22 +44,19 @@ function SnackbarHost(): ReactElement | null {
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <GestureHandlerRootView>
       <Portal.Host>
-        {children}
+        <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
         {isFocused && <ConfirmationDialog />}
       </Portal.Host>
-      {isFocused && <SnackbarHost />}
+      {isFocused && <SnackbarHost footerHeight={footerHeight} />}
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbarWrapper: {
-    bottom: SNACKBAR_BOTTOM_OFFSET,
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
-  },
+  snackbarWrapper: { maxWidth: SIZES.contentMaxWidth, alignSelf: 'center' },
   snackbar: { borderRadius: RADIUS.control },
 });

@@ -9,6 +9,7 @@ import { useGutter } from '@/hooks/use-gutter';
 import { createStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
+import { ScreenFooter } from './screen-footer';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -32,7 +33,6 @@ export function Screen({ kind = 'pushed', toolbar, footer, ...props }: ScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutterStyle = { paddingHorizontal: useGutter() };
-  const footerInset = { paddingBottom: Math.max(insets.bottom, SPACING.md) };
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap="sm" style={[styles.header, gutterStyle]}>
@@ -64,11 +64,7 @@ export function Screen({ kind = 'pushed', toolbar, footer, ...props }: ScreenPro
         </Column>
       ) : null}
       <Column fill>{props.children}</Column>
-      {footer ? (
-        <Column gap="sm" style={[styles.footer, gutterStyle, footerInset]}>
-          {footer}
-        </Column>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>
   );
 }
@@ -96,10 +92,4 @@ const useStyles = createStyles(({ colors }) => ({
   backButton: { marginLeft: -6, marginRight: -2 },
   toolbar: { paddingBottom: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.lg },
-  footer: {
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -43,7 +43,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_DISTANCE);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const insetStyle = { marginTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom };
+  const insetStyle = { marginTop: insets.top + SPACING.md, paddingBottom: insets.bottom };
 
   useEffect(() => offset.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [offset]);
   useEffect(() => {
