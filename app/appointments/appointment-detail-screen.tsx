@@ -57,7 +57,7 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
       }
     >
       <ScreenContent>
-        <OverLimitNotice rowId={appointment.id} />
+        <OverLimitNotice isAppointment rowId={appointment.id} />
         <SummaryCard appointment={appointment} />
         <ServicesSection appointment={appointment} />
         <AppointmentCharges appointment={appointment} />

@@ -19,7 +19,10 @@ export function OverLimitBadge({ rowId }: OverLimitProps): ReactElement | null {
 }
 
 /** For the document's own screen. Renders nothing unless the server refused the document. */
-export function OverLimitNotice({ rowId }: OverLimitProps): ReactElement | null {
+export function OverLimitNotice({
+  rowId,
+  isAppointment,
+}: OverLimitProps & { isAppointment?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useIsOverLimit(rowId)) return null;
@@ -27,7 +30,7 @@ export function OverLimitNotice({ rowId }: OverLimitProps): ReactElement | null 
     <Banner
       icon="cloud-off-outline"
       title={t('sync.rejections.over_limit.label')}
-      message={t('sync.rejections.over_limit.message')}
+      message={t(`sync.rejections.over_limit.${isAppointment ? 'appointmentMessage' : 'message'}`)}
       action={{
         label: t('subscription.seePlans'),
         onPress: () => navigation.navigate('Subscription'),
