@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Text, type TextProps } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 
 import { getMarkOpacity } from './mark-opacity';
@@ -14,7 +14,13 @@ const DIAMETER = 208;
 const OUTER_RADIUS = DIAMETER / 2;
 const THICKNESS = 20;
 const PAD_ANGLE = 0.02;
-const MAX_LARGE_HEADLINE_LENGTH = 9;
+/** The character counts that fit on one line inside the ring. */
+const MAX_HEADLINE_LENGTHS = { amount: 9, section: 13 };
+
+function getHeadlineVariant(headline: string): TextProps['variant'] {
+  if (headline.length <= MAX_HEADLINE_LENGTHS.amount) return 'amount';
+  return headline.length <= MAX_HEADLINE_LENGTHS.section ? 'section' : 'badge';
+}
 
 interface DonutChartProps {
   slices: { value: number; color: string }[];
@@ -68,11 +74,7 @@ export function DonutChart({
           <Text variant="caption" color="secondaryText" align="center" numberOfLines={2}>
             {text.title}
           </Text>
-          <Text
-            variant={text.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'section' : 'amount'}
-            align="center"
-            tabular
-          >
+          <Text variant={getHeadlineVariant(text.headline)} align="center" tabular>
             {text.headline}
           </Text>
           <Text variant="caption" color="secondaryText" align="center">

@@ -52,12 +52,14 @@ export function BreakdownLine({ row, color, ...props }: BreakdownLineProps): Rea
         <Text variant={variant} numberOfLines={2} style={styles.name}>
           {row.name}
         </Text>
-        <Text variant="caption" color="secondaryText" tabular numberOfLines={1}>
-          {shareText}
-        </Text>
-        <Text variant={variant} align="right" tabular style={styles.amount}>
-          {amountText}
-        </Text>
+        <Row gap="sm" style={styles.figures}>
+          <Text variant="caption" color="secondaryText" tabular numberOfLines={1}>
+            {shareText}
+          </Text>
+          <Text variant={variant} align="right" tabular style={styles.amount}>
+            {amountText}
+          </Text>
+        </Row>
       </Touchable>
     </Row>
   );
@@ -75,9 +77,14 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minHeight: SIZES.button,
     flexDirection: 'row',
+    // Long figures move to a second line.
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   name: { flex: 1, minWidth: '25%' },
-  amount: { minWidth: '28%', maxWidth: '55%', flexShrink: 0 },
+  figures: { maxWidth: '100%', marginLeft: 'auto' },
+  amount: { minWidth: 84 },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { type ColorName, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -42,6 +43,8 @@ export interface ButtonProps {
 export function Button({ variant = 'primary', ...props }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, background, border } = VARIANT_COLORS[variant];
+  // In a narrow window, the icon would make the label of a button that shares its row wrap.
+  const icon = useIsNarrowWindow() && props.fill ? undefined : props.icon;
   return (
     <Touchable
       accessibilityLabel={props.accessibilityLabel ?? props.label}
@@ -58,7 +61,7 @@ export function Button({ variant = 'primary', ...props }: ButtonProps): ReactEle
       ]}
     >
       {props.loading && <ActivityIndicator aria-hidden size={16} color={colors[content]} />}
-      {props.icon && !props.loading && <Icon name={props.icon} size={18} color={content} />}
+      {icon && !props.loading && <Icon name={icon} size={18} color={content} />}
       <Text variant="control" color={content} align="center">
         {props.label}
       </Text>

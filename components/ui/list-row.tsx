@@ -3,11 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACING } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import { useCardStyles } from './card';
 import { Column } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** A longer amount goes below the subtitle, because beside it the digits would wrap. */
+const MAX_AMOUNT_LENGTHS = { regular: 17, narrow: 13 };
 
 export interface ListRowProps {
   title: string;
@@ -26,9 +30,26 @@ export interface ListRowProps {
   accessibilityLabel?: string;
 }
 
+function Amount({ align, ...props }: ListRowProps & { align?: 'right' }): ReactElement {
+  return (
+    <Column style={[styles.lines, align && styles.amount]}>
+      <Text variant="rowTitle" color={props.amountColor} align={align} tabular>
+        {props.amount}
+      </Text>
+      {props.amountCaption ? (
+        <Text variant="caption" color="secondaryText" align={align}>
+          {props.amountCaption}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, amount, amountCaption, edgeColor, onPress } = props;
   const cardStyles = useCardStyles();
+  const maxAmountLength = MAX_AMOUNT_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
+  const isAmountBelow = (amount?.length ?? 0) > maxAmountLength;
   const style = [!props.plain && cardStyles.card, styles.row];
   const content = (
     <>
@@ -43,20 +64,10 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {isAmountBelow && <Amount {...props} />}
       </Column>
       {props.trailing}
-      {amount ? (
-        <Column style={[styles.lines, styles.amount]}>
-          <Text variant="rowTitle" color={props.amountColor} align="right" tabular>
-            {amount}
-          </Text>
-          {amountCaption ? (
-            <Text variant="caption" color="secondaryText" align="right">
-              {amountCaption}
-            </Text>
-          ) : null}
-        </Column>
-      ) : null}
+      {amount && !isAmountBelow ? <Amount {...props} align="right" /> : null}
     </>
   );
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+
 import { Field, type FieldProps, useFieldStyles } from './field';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -28,6 +30,8 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const styles = useFieldStyles();
+  // In a narrow window, the icon would make the value of a half-width field wrap.
+  const isNarrow = useIsNarrowWindow();
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -43,7 +47,9 @@ export function PickerField({
           Boolean(fieldProps.error) && styles.invalidBox,
         ]}
       >
-        {icon && <Icon name={icon} size={18} color={hasWarning ? 'warning' : 'secondaryText'} />}
+        {icon && !isNarrow && (
+          <Icon name={icon} size={18} color={hasWarning ? 'warning' : 'secondaryText'} />
+        )}
         <Text
           variant="input"
           color={valueText ? 'text' : 'secondaryText'}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { SegmentedButtons } from 'react-native-paper';
 
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 /** Labels up to this length get equal widths; a longer one gets a proportionally wider segment. */
@@ -28,6 +29,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const hasLongLabel = options.some(({ label }) => label.length > EQUAL_WIDTH_LABEL_LENGTH);
+  const usesSmallLabels = useIsNarrowWindow() && hasLongLabel;
   return (
     <SegmentedButtons
       value={value}
@@ -39,7 +42,7 @@ export function SegmentedControl<Value extends string>({
         checkedColor: colors.onPrimary,
         uncheckedColor: colors.secondaryText,
         hitSlop: { top: SPACING.xs, bottom: SPACING.xs },
-        labelStyle: styles.label,
+        labelStyle: [styles.label, usesSmallLabels && styles.smallLabel],
         style: [
           styles.segment,
           SEGMENT_CORNERS,
@@ -65,4 +68,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selectedSegment: { backgroundColor: colors.primary },
   label: { ...TYPOGRAPHY.control, maxWidth: 400, marginHorizontal: -SPACING.md },
+  smallLabel: { fontSize: TYPOGRAPHY.badge.fontSize },
 }));

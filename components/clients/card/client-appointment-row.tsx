@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useRelativeDate } from '@/hooks/use-relative-date';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
 import type { ClientAppointment } from '@/lib/clients/history';
@@ -23,6 +24,7 @@ export function ClientAppointmentRow({
   const navigation = useNavigation();
   const { formatMoney, formatWallTime, timeZone } = useFormatter();
   const formatRelativeDate = useRelativeDate();
+  const isNarrow = useIsNarrowWindow();
   const { id, status, group } = appointment;
   const { date, time } = toWallClock(appointment.start_at, timeZone);
   const title = formatServiceNames(appointment) || t('appointments.detailTitle');
@@ -37,7 +39,7 @@ export function ClientAppointmentRow({
       subtitle={subtitle}
       edgeColor={getAppointmentColor(appointment)}
       trailing={
-        <Row wrap gap="sm" justify="flex-end" style={styles.trailing}>
+        <Row wrap gap="sm" justify="flex-end" style={[styles.trailing, isNarrow && styles.stacked]}>
           <OverLimitBadge rowId={id} />
           <AppointmentStatusBadge status={status} />
           <Text
@@ -59,6 +61,7 @@ export function ClientAppointmentRow({
 
 const styles = StyleSheet.create({
   trailing: { maxWidth: '58%' },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   price: { minWidth: 64 },
   unchargedPrice: { textDecorationLine: 'line-through' },
 });

@@ -32,18 +32,22 @@ export function ClientHistory({ client }: { client: Client }): ReactElement {
       >
         {CLIENT_TABS.map((tab, index) => {
           const isSelected = tab === selectedTab;
-          const label = [t(tab.labelKey), counts[index] || ''].join(' ').trim();
+          const color = isSelected ? 'primary' : 'secondaryText';
+          const countText = counts[index] ? ` ${counts[index]}` : '';
           return (
             <Touchable
               key={tab.labelKey}
               role="tab"
               aria-selected={isSelected}
-              accessibilityLabel={label}
+              accessibilityLabel={t(tab.labelKey) + countText}
               onPress={() => setSelectedTab(tab)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Text variant="control" color={isSelected ? 'primary' : 'secondaryText'}>
-                {label}
+              <Text variant="control" color={color}>
+                {t(tab.labelKey)}
+                <Text variant="caption" color={color}>
+                  {countText}
+                </Text>
               </Text>
             </Touchable>
           );
