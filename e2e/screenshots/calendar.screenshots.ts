@@ -16,8 +16,10 @@ import {
   openSchedules,
   startDrag,
 } from '../support/calendar';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, writeScreenshots } from '../support/capture-screen';
 import { expect, FIXED_NOW, test } from '../support/fixtures';
+
+const VIEWPORTS = { narrow: { width: 320, height: 640 }, tablet: { width: 820, height: 1180 } };
 
 test('calendar and appointments of the demo business', async ({ page, openDemoApp }) => {
   await openDemoApp();
@@ -45,7 +47,8 @@ test('calendar and appointments of the demo business', async ({ page, openDemoAp
   await captureScreen(page, 'appointment-editor-overlap');
   await pressButton(page, 'Book anyway');
   await startDrag(page, getButton(page, /^Nora Whitfield/), 0, -HOUR_HEIGHT / 2);
-  await captureScreen(page, 'calendar-drag');
+  // No accessibility check: the block at the drag's origin is dimmed on purpose.
+  await writeScreenshots(page, 'calendar-drag');
   await page.mouse.up();
 
   await pressButton(page, 'Search appointments');
@@ -56,6 +59,21 @@ test('calendar and appointments of the demo business', async ({ page, openDemoAp
   await expect(getText(page, 'No results')).toBeVisible();
   await captureScreen(page, 'appointment-search-no-results');
 });
+
+for (const [device, viewport] of Object.entries(VIEWPORTS)) {
+  test(`calendar with a pending request on a ${device} screen`, async ({ page, openDemoApp }) => {
+    await page.setViewportSize(viewport);
+    await openDemoApp();
+    await expect(getButton(page, '1 booking request')).toBeVisible();
+    for (const view of ['Week', 'Month', 'Day']) {
+      await pressButton(page, view);
+      await expect(getButton(page, /^Nora Whitfield, \d/).first()).toBeVisible();
+      await captureScreen(page, `calendar-${view.toLowerCase()}-${device}`);
+    }
+    await pressButton(page, 'Next day');
+    await captureScreen(page, `calendar-tomorrow-${device}`);
+  });
+}
 
 test('schedules of the demo business', async ({ page, openDemoApp }) => {
   await openDemoApp();

@@ -57,6 +57,7 @@ test('finance of the demo business', async ({ page, openDemoApp }) => {
   await captureScreen(page, 'finance-chart-value');
   await pressButton(page, 'Search');
   await fillField(page, 'Name, note, category or amount', 'towels');
+  await expect(getButton(page, /^Jan 8:/)).toBeHidden();
   await expect(getButton(page, /^Salon Supply Co.*Hair dye/)).toBeVisible();
   await captureScreen(page, 'finance-search');
   await pressButton(page, /^Salon Supply Co.*Hair dye/);
