@@ -62,6 +62,18 @@ describe('search', () => {
     expect(await searchNames('an', { limit: 2 })).toEqual(['Ana 1000', 'Ana 1001']);
   });
 
+  test('a rare word and a prefix of thousands of clients must both match', async () => {
+    const names = ['Ana Torres', 'Ben Torres', ...range(2100).map((number) => `Ana ${number}`)];
+    await store.write((writer) =>
+      writer.insertRows(
+        clients,
+        names.map((name) => ({ name })),
+      ),
+    );
+
+    expect(await searchNames('an tor')).toEqual(['Ana Torres']);
+  });
+
   test('a renamed client is not found by the old name', async () => {
     const { id } = await insertRow(store, clients, { name: 'Ana' });
     await updateRow(store, clients, id, { name: 'Bea' });
