@@ -1,10 +1,11 @@
+import { eq, type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
-import { appointments } from '@/lib/db/schema/appointments';
+import { appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';
 import { listOverrides, listSchedules } from '@/lib/schedules/queries';
 import { getWorkingIntervals } from '@/lib/schedules/working-hours';
 import { getDurationMin, type Interval } from '@/lib/time/instant';
-import { mergeIntervals } from '@/lib/time/intervals';
+import { intersectIntervals, mergeIntervals } from '@/lib/time/intervals';
 import { countDaysBetween, listDates, type PlainDate } from '@/lib/time/plain-date';
 
 import { matchFigure } from './appointment-filters';
@@ -16,6 +17,10 @@ export interface Workload {
   bookedMin: number;
   visitCount: number;
   noShowCount: number;
+}
+
+interface Bookings extends Pick<Workload, 'visitCount' | 'noShowCount'> {
+  intervals: Interval[];
 }
 
 async function listWorkingIntervals(
@@ -31,8 +36,26 @@ async function listWorkingIntervals(
   );
 }
 
-function getUnionDurationMin(intervals: Interval[]): number {
-  return sumBy(mergeIntervals(intervals), getDurationMin);
+function countStatus(status: AppointmentStatus): SQL<number> {
+  return sql`count(*) filter (where ${eq(appointments.status, status)})`;
+}
+
+/** Reads the intervals as one JSON value, which is much faster to decode than a year of rows. */
+async function loadBookings({ db, interval }: PeriodContext): Promise<Bookings> {
+  const { start_at, end_at } = appointments;
+  const intervalJson = sql`json_object('start_at', ${start_at}, 'end_at', ${end_at})`;
+  const row = await db
+    .select({
+      intervals: sql`json_group_array(${intervalJson})`.mapWith((json: string): Interval[] =>
+        JSON.parse(json),
+      ),
+      visitCount: countStatus('completed'),
+      noShowCount: countStatus('no_show'),
+    })
+    .from(appointments)
+    .where(matchFigure('bookedTime', interval))
+    .get();
+  return row ?? { intervals: [], visitCount: 0, noShowCount: 0 };
 }
 
 /** Working hours before `firstRecordDate` are excluded, because the app was not in use yet. */
@@ -40,19 +63,12 @@ export async function getWorkload(
   context: PeriodContext,
   firstRecordDate: PlainDate,
 ): Promise<Workload> {
-  const { start_at, end_at, status } = appointments;
-  const bookings = await context.db
-    .select({ start_at, end_at, status })
-    .from(appointments)
-    .where(matchFigure('bookedTime', context.interval));
+  const { intervals, visitCount, noShowCount } = await loadBookings(context);
   const workingIntervals = await listWorkingIntervals(context, firstRecordDate);
-  const workingMin = getUnionDurationMin(workingIntervals);
-  const workingOrBookedMin = getUnionDurationMin([...workingIntervals, ...bookings]);
   return {
-    workingMin,
-    // Inclusion-exclusion gives the length of the intersection.
-    bookedMin: workingMin + getUnionDurationMin(bookings) - workingOrBookedMin,
-    visitCount: bookings.filter((booking) => booking.status === 'completed').length,
-    noShowCount: bookings.filter((booking) => booking.status === 'no_show').length,
+    workingMin: sumBy(mergeIntervals(workingIntervals), getDurationMin),
+    bookedMin: sumBy(intersectIntervals(workingIntervals, intervals), getDurationMin),
+    visitCount,
+    noShowCount,
   };
 }

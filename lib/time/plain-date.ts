@@ -34,7 +34,7 @@ export function countMonthsBetween(startDate: PlainDate, endDate: PlainDate): nu
 
 /** 0 is Sunday. */
 export function getWeekday(date: PlainDate): number {
-  return parseISO(date).getDay();
+  return new Date(date).getUTCDay();
 }
 
 export function getWeekStart(date: PlainDate, firstWeekday: number): PlainDate {
