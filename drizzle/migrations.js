@@ -10,4 +10,3 @@ import m0000 from './0000_initial_schema.sql';
     }
   }
   
-// Schema hash: b4bb8e0c92cb
