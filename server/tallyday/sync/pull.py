@@ -1,5 +1,6 @@
 """Reads a page of changes. PostgreSQL encodes the rows, so Python never parses them."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import (
@@ -7,6 +8,7 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     DateTime,
+    Row,
     Text,
     bindparam,
     cast,
@@ -71,11 +73,23 @@ PAGE_STATEMENT: CompoundSelect[*tuple[Any, ...]] = (
     .limit(PAGE_SIZE)
 )
 
+# When statistics underestimate a user's rows, the planner encodes and sorts all of them for each
+# page. These transaction-local settings make it read the revision indexes in order instead.
+PLANNER_SETTINGS = select(
+    func.set_config("enable_sort", "off", True), func.set_config("jit", "off", True)
+)
+
+
+def read_page_rows(user: User, since: int) -> Sequence[Row[*tuple[Any, ...]]]:
+    if since >= user.revision:
+        return []
+    db.session.execute(PLANNER_SETTINGS)
+    return db.session.execute(PAGE_STATEMENT, {"user_id": user.id, "since": since}).all()
+
 
 def render_pull_page(user: User, since: int) -> str:
     """Return the JSON text of the PullResponse that follows revision `since`."""
-    parameters = {"user_id": user.id, "since": since}
-    rows = db.session.execute(PAGE_STATEMENT, parameters).all() if since < user.revision else []
+    rows = read_page_rows(user, since)
     cursor = rows[-1].revision if rows else since
     metadata = PullMetadata(
         cursor=cursor,
