@@ -48,6 +48,10 @@ BEAT_SCHEDULE = {
         "task": "tallyday.auth.tasks.prune_expired_credentials",
         "schedule": timedelta(hours=1),
     },
+    "prune-telegram-records": {
+        "task": "tallyday.telegram.tasks.prune_telegram_records",
+        "schedule": timedelta(hours=1),
+    },
     "refresh-rates": {
         "task": "tallyday.rates.tasks.refresh_rates",
         "schedule": crontab(hour=16, minute=30),
