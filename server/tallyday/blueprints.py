@@ -11,6 +11,7 @@ from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
 from tallyday.imports import routes as import_routes
 from tallyday.notifications import routes as notification_routes
+from tallyday.rates import commands as rate_commands
 from tallyday.rates import routes as rate_routes
 from tallyday.sync import commands as sync_commands
 from tallyday.sync import routes as sync_routes
@@ -29,6 +30,7 @@ BLUEPRINTS = [
     health_routes.blueprint,
     import_routes.blueprint,
     notification_routes.blueprint,
+    rate_commands.blueprint,
     rate_routes.blueprint,
     sync_commands.blueprint,
     sync_routes.blueprint,

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from dev.demo.business import DemoBusiness
 from dev.demo.clients import CLIENT_NAMES
-from tallyday.extensions import db
+from tallyday.accounts.queries import load_profile
 from tallyday.messaging.formatting import format_date, format_time
 from tallyday.messaging.reminder_status import refresh_reminder_statuses
 from tallyday.messaging.templates import render_template
@@ -88,7 +88,7 @@ def confirm_appointment(business: DemoBusiness, appointment: Row, reminder: Row)
 
 def create_reminders(business: DemoBusiness) -> None:
     writer = business.writer
-    profile = db.session.get_one(Profile, (writer.user.id, writer.user.id))
+    profile = load_profile(writer.user.id)
     link_clients(business)
     appointments = list_reminded_appointments(business)
     reminders = writer.insert_rows(Message, [build_reminder(row, profile) for row in appointments])

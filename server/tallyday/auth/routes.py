@@ -24,12 +24,12 @@ from tallyday.extensions import limiter
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 
 
-def get_ip_rate_limit() -> str:
+def get_sign_in_rate_limit() -> str:
     return get_settings().sign_in_ip_rate_limit
 
 
 @blueprint.post("/code")
-@limiter.limit(get_ip_rate_limit)
+@limiter.limit(get_sign_in_rate_limit)
 @blueprint.input(CodeRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def request_code(body: CodeRequest) -> str:
@@ -38,7 +38,7 @@ def request_code(body: CodeRequest) -> str:
 
 
 @blueprint.post("/verify")
-@limiter.limit(get_ip_rate_limit)
+@limiter.limit(get_sign_in_rate_limit)
 @blueprint.input(VerifyRequest, arg_name="body")
 @blueprint.output(VerifyResponse)
 def verify_code(body: VerifyRequest) -> VerifyResponse:

@@ -6,12 +6,13 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from tallyday.accounts.queries import load_profile
 from tallyday.billing.schemas import SubscriptionSummary
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.field_types import validate_instant
 from tallyday.models.billing import StorePurchase
-from tallyday.models.users import Profile, User
+from tallyday.models.users import User
 from tallyday.sync.writer import open_user_writer
 
 
@@ -41,7 +42,7 @@ def grant_plan(user: User, last_date: date) -> None:
 
     Raises ValueError when that instant is outside the API's range.
     """
-    time_zone = ZoneInfo(db.session.get_one(Profile, (user.id, user.id)).time_zone)
+    time_zone = ZoneInfo(load_profile(user.id).time_zone)
     user.plan_granted_until = validate_instant(datetime.combine(last_date, time.max, time_zone))
     db.session.flush()
     recalculate_plan(user.id)

@@ -31,7 +31,7 @@ def store_client_change(writer: UserWriter, appointment: Row, changes: Row) -> R
 
 def cancel_as_client(writer: UserWriter, appointment_id: UUID) -> None:
     """Cancel the appointment and notify the owner. A repeated call changes nothing."""
-    appointment = writer.load_rows(Appointment, [appointment_id]).get(appointment_id)
+    appointment = writer.find_row(Appointment, appointment_id)
     if appointment is None or appointment["status"] == "cancelled":
         return
     if not is_changeable(load_business(writer.user.id), appointment):

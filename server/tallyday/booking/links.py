@@ -3,27 +3,23 @@
 import secrets
 from uuid import UUID
 
-from tallyday.context import get_settings
 from tallyday.errors import ApiError
 from tallyday.extensions import db
 from tallyday.models.appointments import Appointment
 from tallyday.models.booking import SelfServiceLink
+from tallyday.public_url import build_public_url
 from tallyday.sync.writer import UserWriter
 
 TOKEN_BYTE_COUNT = 16
-
-
-def build_public_url(path: str) -> str:
-    return f"{str(get_settings().public_base_url).rstrip('/')}{path}"
 
 
 def build_self_service_url(token: str) -> str:
     return build_public_url(f"/manage/{token}")
 
 
-def get_self_service_url(writer: UserWriter, appointment_id: UUID) -> str:
+def ensure_self_service_url(writer: UserWriter, appointment_id: UUID) -> str:
     """Return the link of the appointment's current client, creating it on first use."""
-    appointment = writer.load_rows(Appointment, [appointment_id]).get(appointment_id)
+    appointment = writer.find_row(Appointment, appointment_id)
     if appointment is None:
         raise ApiError(404, "not_found", "appointment_id matches no stored appointment")
     key = {

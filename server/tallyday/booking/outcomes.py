@@ -1,7 +1,7 @@
 """Tells a client what the owner decided about their online booking."""
 
 from tallyday.booking.business import load_business
-from tallyday.booking.links import get_self_service_url
+from tallyday.booking.links import ensure_self_service_url
 from tallyday.clock import get_current_time
 from tallyday.messaging.booking_updates import enqueue_booking_update
 from tallyday.messaging.formatting import format_date_time
@@ -33,8 +33,8 @@ MESSAGES_BY_TRANSITION = {
 
 def find_email(writer: UserWriter, appointment: Row) -> str | None:
     """Prefer the address that the visitor typed to the one on the client's card."""
-    request = writer.load_rows(BookingRequest, [appointment["id"]]).get(appointment["id"], {})
-    client = writer.load_rows(Client, [appointment["client_id"]]).get(appointment["client_id"], {})
+    request = writer.find_row(BookingRequest, appointment["id"]) or {}
+    client = writer.find_row(Client, appointment["client_id"]) or {}
     return request.get("email") or client.get("email")
 
 
@@ -51,6 +51,6 @@ def enqueue_outcome(writer: UserWriter, appointment: Row, message: tuple[str, st
     body = template.format(
         business=f" at {profile.business_name}" if profile.business_name else "",
         start=format_date_time(appointment["start_at"], profile),
-        url=get_self_service_url(writer, appointment["id"]),
+        url=ensure_self_service_url(writer, appointment["id"]),
     )
     enqueue_booking_update(writer, appointment, subject, body, find_email(writer, appointment))

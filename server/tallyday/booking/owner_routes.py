@@ -7,7 +7,7 @@ from apiflask.fields import File
 from werkzeug.datastructures import FileStorage
 
 from tallyday.auth.tokens import get_current_user, require_access_token
-from tallyday.booking.links import get_self_service_url
+from tallyday.booking.links import ensure_self_service_url
 from tallyday.booking.logo import replace_logo
 from tallyday.booking.schemas import SelfServiceLinkResponse, SlugRequest
 from tallyday.booking.slug import change_slug
@@ -25,7 +25,7 @@ class LogoUpload(Schema):
 @blueprint.output(SelfServiceLinkResponse)
 def create_self_service_link(appointment_id: UUID) -> SelfServiceLinkResponse:
     with open_user_writer(get_current_user().id) as writer:
-        return SelfServiceLinkResponse(url=get_self_service_url(writer, appointment_id))
+        return SelfServiceLinkResponse(url=ensure_self_service_url(writer, appointment_id))
 
 
 @blueprint.put("/slug")

@@ -10,7 +10,7 @@ from tallyday.booking.availability import is_under_document_limit
 from tallyday.booking.business import load_business_by_slug
 from tallyday.booking.calendar_file import build_calendar_file
 from tallyday.booking.offered_services import list_offered_services
-from tallyday.booking.public_routes import get_ip_rate_limit
+from tallyday.booking.public_routes import get_booking_rate_limit
 from tallyday.booking.self_service import (
     cancel_booking,
     check_reschedulable,
@@ -89,6 +89,6 @@ def submit_cancellation(token: str) -> Response:
 
 
 @blueprint.post("/manage/<token>/telegram")
-@limiter.limit(get_ip_rate_limit)
+@limiter.limit(get_booking_rate_limit)
 def open_telegram(token: str) -> Response:
     return redirect(create_telegram_url(token), 303)

@@ -32,7 +32,7 @@ class RepeatedSlotsQuery(SlotsQuery):
         return request.args.getlist("service_id")
 
 
-def get_ip_rate_limit() -> str:
+def get_booking_rate_limit() -> str:
     return get_settings().booking_ip_rate_limit
 
 
@@ -44,7 +44,7 @@ def get_slots(slug: str, query: SlotsQuery) -> Response:
 
 
 @blueprint.post("/book/<slug>/requests")
-@limiter.limit(get_ip_rate_limit)
+@limiter.limit(get_booking_rate_limit)
 @blueprint.input(BookingSubmission, arg_name="body")
 @blueprint.output(BookingResponse, status_code=201)
 @blueprint.doc(responses=[409, 429])
@@ -61,7 +61,7 @@ def get_reschedule_slots(token: str, query: DateRange) -> SlotsResponse:
 
 
 @blueprint.post("/manage/<token>/reschedule")
-@limiter.limit(get_ip_rate_limit)
+@limiter.limit(get_booking_rate_limit)
 @blueprint.input(RescheduleRequest, arg_name="body")
 @blueprint.output(BookingResponse)
 @blueprint.doc(responses=[409, 429])

@@ -9,6 +9,7 @@ from typing import cast
 
 from sqlalchemy import select
 
+from tallyday.accounts.queries import load_reminder_settings
 from tallyday.booking.availability import check_slot, list_free_slots
 from tallyday.booking.business import Business, load_business
 from tallyday.booking.busy_times import OPEN_STATUSES
@@ -26,7 +27,6 @@ from tallyday.errors import ApiError
 from tallyday.extensions import db
 from tallyday.models.appointments import Appointment
 from tallyday.models.booking import SelfServiceLink
-from tallyday.models.messaging import ReminderSettings
 from tallyday.notifications.service import notify_owner
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
@@ -71,8 +71,7 @@ class Booking:
 
     @property
     def offers_telegram_reminders(self) -> bool:
-        user_id = self.business.user.id
-        reminder_settings = db.session.get_one(ReminderSettings, (user_id, user_id))
+        reminder_settings = load_reminder_settings(self.business.user.id)
         return get_settings().has_telegram and reminder_settings.telegram_enabled
 
 

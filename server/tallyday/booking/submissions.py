@@ -16,7 +16,7 @@ from tallyday.booking.business import (
     load_business,
     load_business_by_slug,
 )
-from tallyday.booking.links import get_self_service_url
+from tallyday.booking.links import ensure_self_service_url
 from tallyday.booking.offered_services import select_services
 from tallyday.booking.outcomes import CONFIRMED, enqueue_outcome
 from tallyday.booking.schemas import BookingResponse, BookingSubmission
@@ -39,7 +39,7 @@ def submit_booking(slug: str, submission: BookingSubmission) -> BookingResponse:
         request = find_request(writer.user.id, submission.request_id)
         if request is None:
             request = create_request(writer, submission)
-        url = get_self_service_url(writer, request["id"])
+        url = ensure_self_service_url(writer, request["id"])
         return BookingResponse(status=request["initial_status"], self_service_url=url)
 
 

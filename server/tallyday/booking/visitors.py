@@ -3,25 +3,19 @@
 import unicodedata
 from uuid import UUID
 
-import phonenumbers
-from phonenumbers import NumberParseException, PhoneNumberFormat, ValidationResult
 from sqlalchemy import select
 
 from tallyday.errors import ApiError
 from tallyday.extensions import db
 from tallyday.models.clients import Client
+from tallyday.phones import format_e164, parse_possible_number
 
 
 def parse_phone(text: str, region: str) -> str:
-    """Return `text` in E.164, reading a national number as one of `region`."""
-    error = ApiError(422, "invalid_phone", f"phone: not a complete number for region {region}")
-    try:
-        number = phonenumbers.parse(text, region)
-    except NumberParseException:
-        raise error from None
-    if phonenumbers.is_possible_number_with_reason(number) != ValidationResult.IS_POSSIBLE:
-        raise error
-    return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+    number = parse_possible_number(text, region)
+    if number is None:
+        raise ApiError(422, "invalid_phone", f"phone: not a complete number for region {region}")
+    return format_e164(number)
 
 
 def normalize_name(name: str) -> str:

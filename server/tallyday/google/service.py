@@ -2,7 +2,6 @@
 
 from urllib.parse import urlencode
 
-from tallyday.booking.links import build_public_url
 from tallyday.context import get_gateways
 from tallyday.errors import ApiError
 from tallyday.gateways.google_oauth import (
@@ -19,6 +18,7 @@ from tallyday.google.schemas import (
     GoogleTokenResponse,
     ScopeName,
 )
+from tallyday.public_url import build_public_url
 
 CALLBACK_PATH = "/google/callback"
 APP_REDIRECT_URL = "tallyday://google-callback"

@@ -3,7 +3,9 @@
 import re
 
 import phonenumbers
-from phonenumbers import NumberParseException, PhoneNumber, PhoneNumberFormat, ValidationResult
+from phonenumbers import PhoneNumber
+
+from tallyday.phones import format_e164, parse_possible_number
 
 MAX_CELL_LENGTH = 500
 PHONE_SEPARATOR = re.compile(r":::|[,;|\n]|\s(?:/|&|or|and)\s")
@@ -12,16 +14,6 @@ PHONE_TEXT = re.compile(r"\(?\+?[\d\s()./\u2010-\u2015\u2212-]+")
 EMAIL_SEPARATOR = re.compile(r"[\s,;:|<>()\"]+")
 EMAIL_TEXT = re.compile(r"[^@]{1,64}@[\w-]+(\.[\w-]+)+")
 TELEGRAM_USERNAME = re.compile(r"(?:'?@|(?:https?://)?t\.me/)?([A-Za-z][A-Za-z0-9_]{3,31})")
-
-
-def parse_possible_number(text: str, region: str) -> PhoneNumber | None:
-    try:
-        number = phonenumbers.parse(text, region)
-    except NumberParseException:
-        return None
-    # is_possible_number would also accept a local number without its area code.
-    result = phonenumbers.is_possible_number_with_reason(number)
-    return number if result == ValidationResult.IS_POSSIBLE else None
 
 
 def parse_number(text: str, region: str) -> PhoneNumber | None:
@@ -54,7 +46,7 @@ def parse_phones(cell: str, region: str) -> tuple[list[str], list[str]]:
         else:
             numbers += [match.number for match in phonenumbers.PhoneNumberMatcher(part, region)]
             unparsed_parts.append(part)
-    phones = [phonenumbers.format_number(number, PhoneNumberFormat.E164) for number in numbers]
+    phones = [format_e164(number) for number in numbers]
     return phones, unparsed_parts if phones else [cell]
 
 

@@ -3,15 +3,12 @@
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import select
-
+from tallyday.accounts.queries import load_profile
 from tallyday.errors import ApiError
-from tallyday.extensions import db
 from tallyday.imports.layout import Layout, find_layout
 from tallyday.imports.row_parser import RowParser, skip_row
 from tallyday.imports.schemas import ClientImportResponse, Encoding, ImportedClient, SkippedRow
 from tallyday.imports.sheets import SheetRow, open_sheets
-from tallyday.models.users import Profile
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
@@ -22,7 +19,7 @@ def preview_client_import(
 ) -> ClientImportResponse:
     if len(content) > MAX_FILE_BYTES:
         raise ApiError(413, "request_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
-    region = db.session.scalars(select(Profile.region).where(Profile.user_id == user_id)).one()
+    region = load_profile(user_id).region
     sheets, encoding = open_sheets(content, encoding)
     layout = find_layout(sheets, region)
     rows = list(islice(layout.data_rows, MAX_ROW_COUNT + 1))

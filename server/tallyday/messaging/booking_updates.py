@@ -13,8 +13,7 @@ RETRY_PERIOD = timedelta(hours=24)
 
 
 def find_update_route(writer: UserWriter, appointment: Row, email: str | None) -> Route | None:
-    client_id = appointment["client_id"]
-    client = writer.load_rows(Client, [client_id]).get(client_id, {})
+    client = writer.find_row(Client, appointment["client_id"]) or {}
     chat_id = appointment["telegram_chat_id"] or client.get("telegram_chat_id")
     if chat_id and get_settings().has_telegram:
         return Route("telegram", chat_id)

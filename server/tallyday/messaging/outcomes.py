@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from tallyday.accounts.queries import load_reminder_settings
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.messaging.outbox import enqueue_messages
@@ -11,7 +12,7 @@ from tallyday.messaging.reminder_status import refresh_reminder_statuses
 from tallyday.messaging.reminder_text import build_reminder
 from tallyday.messaging.targets import find_current_target
 from tallyday.models.clients import Client
-from tallyday.models.messaging import Delivery, Message, ReminderSettings
+from tallyday.models.messaging import Delivery, Message
 from tallyday.notifications.service import create_notifications
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
@@ -38,7 +39,7 @@ def record_user_outcomes(user_id: UUID) -> None:
         reported_messages = []
         for message in messages:
             has_fallback = enqueue_sms_fallback(writer, message)
-            if is_worth_reporting(message) and not has_fallback:
+            if needs_notification(message) and not has_fallback:
                 reported_messages.append(message)
         refresh_reminder_statuses(writer, {message["appointment_id"] for message in messages})
         report_messages(writer, reported_messages)
@@ -76,7 +77,7 @@ def enqueue_sms_fallback(writer: UserWriter, message: Row) -> bool:
     return True
 
 
-def is_worth_reporting(message: Row) -> bool:
+def needs_notification(message: Row) -> bool:
     """A sent booking update only echoes an event that the owner already knows of."""
     is_sent_reminder = message["status"] == "sent" and message["kind"] == "reminder"
     return bool(is_sent_reminder or message["status"] == "failed")
@@ -84,7 +85,7 @@ def is_worth_reporting(message: Row) -> bool:
 
 def report_messages(writer: UserWriter, messages: list[Row]) -> None:
     clients = writer.load_rows(Client, {message["client_id"] for message in messages})
-    settings = db.session.get_one(ReminderSettings, (writer.user.id, writer.user.id))
+    settings = load_reminder_settings(writer.user.id)
     # A notification that is already read raises no alert on any channel.
     sent_read_at = None if settings.sent_alerts_enabled else get_current_time()
     notifications = [

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select, union
 
+from tallyday.accounts.queries import load_reminder_settings
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.messaging.outbox import enqueue_messages
@@ -12,7 +13,7 @@ from tallyday.messaging.reminder_status import load_current_reminders, refresh_r
 from tallyday.messaging.reminder_text import ReminderRenderer, build_reminder
 from tallyday.messaging.targets import ReminderTarget, list_targets
 from tallyday.models.appointments import Appointment
-from tallyday.models.messaging import Message, ReminderSettings
+from tallyday.models.messaging import Message
 from tallyday.models.users import User
 from tallyday.sync.writer import UserWriter, open_user_writer
 
@@ -29,7 +30,7 @@ def list_users_to_plan() -> list[UUID]:
 def plan_user_reminders(user_id: UUID) -> None:
     with open_user_writer(user_id) as writer:
         now = get_current_time()
-        settings = db.session.get_one(ReminderSettings, (user_id, user_id), populate_existing=True)
+        settings = load_reminder_settings(user_id)
         lead_times = [timedelta(minutes=minutes) for minutes in settings.lead_times_min]
 
         targets = list_due_targets(user_id, lead_times, now)

@@ -2,14 +2,13 @@
 
 from uuid import UUID
 
-from tallyday.booking.links import get_self_service_url
-from tallyday.extensions import db
+from tallyday.accounts.queries import load_profile
+from tallyday.booking.links import ensure_self_service_url
 from tallyday.messaging.formatting import format_date, format_time
 from tallyday.messaging.outbox import OutgoingMessage, Route
 from tallyday.messaging.targets import ReminderTarget
 from tallyday.messaging.templates import render_template
 from tallyday.models.services import Service
-from tallyday.models.users import Profile
 from tallyday.sync.writer import UserWriter
 
 # Telegram's limit for one message.
@@ -23,7 +22,7 @@ class ReminderRenderer:
         service_ids = {UUID(text) for target in targets for text in target.appointment.service_ids}
         services = writer.load_rows(Service, service_ids).values()
         self.writer = writer
-        self.profile = db.session.get_one(Profile, (writer.user.id, writer.user.id))
+        self.profile = load_profile(writer.user.id)
         self.service_names = {str(service["id"]): service["name"] for service in services}
 
     def render_body(self, target: ReminderTarget) -> str:
@@ -36,7 +35,7 @@ class ReminderRenderer:
             "service": ", ".join(service_names),
         }
         if "{link}" in template:
-            values["link"] = get_self_service_url(self.writer, appointment.id)
+            values["link"] = ensure_self_service_url(self.writer, appointment.id)
         return render_template(template, values)[:MAX_BODY_LENGTH]
 
 

@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from tallyday.accounts.queries import load_profile
 from tallyday.clock import get_current_time
 from tallyday.context import get_settings
 from tallyday.extensions import db
@@ -9,7 +10,7 @@ from tallyday.messaging.outbox import Route
 from tallyday.models.clients import Client
 from tallyday.models.messaging import Delivery
 from tallyday.models.notifications import Notification
-from tallyday.models.users import Profile, User
+from tallyday.models.users import User
 from tallyday.notifications.alert_text import build_alert_body, build_alert_subject
 from tallyday.sync.rows.notifications import NotificationKind
 from tallyday.sync.synced_table import Row
@@ -26,8 +27,7 @@ def notify_owner(
     appointment: Row,
     previous_start_at: datetime | None = None,
 ) -> None:
-    client_id = appointment["client_id"]
-    client = writer.load_rows(Client, [client_id]).get(client_id, {})
+    client = writer.find_row(Client, appointment["client_id"]) or {}
     values = {
         "kind": kind,
         "appointment_id": appointment["id"],
@@ -52,7 +52,7 @@ def create_notifications(writer: UserWriter, values_list: list[Row]) -> None:
 def enqueue_alert(user: User, route: Route, notifications: list[Row]) -> None:
     if not notifications:
         return
-    profile = db.session.get_one(Profile, (user.id, user.id))
+    profile = load_profile(user.id)
     db.session.add(
         Delivery(
             user_id=user.id,

@@ -1,16 +1,17 @@
 from typing import BinaryIO
 
 import click
-from flask.cli import with_appcontext
+from apiflask import APIBlueprint
 
 from tallyday.context import get_settings
 from tallyday.rates.loading import download_rate_file, load_rates
 from tallyday.rates.parsing import RateSourceError
 
+blueprint = APIBlueprint("rate_commands", __name__, cli_group="rates", enable_openapi=False)
 
-@click.command("load")
+
+@blueprint.cli.command("load")
 @click.argument("file", type=click.File("rb"), required=False)
-@with_appcontext
 def run_load_command(file: BinaryIO | None) -> None:
     """Load exchange rates from FILE, or else from RATES_SOURCE_URL."""
     source_url = get_settings().rates_source_url

@@ -1,12 +1,10 @@
 from apiflask import APIBlueprint
 
 from tallyday.auth.tokens import require_access_token
-from tallyday.rates.commands import run_load_command
 from tallyday.rates.schemas import RatesQuery, RatesResponse
 from tallyday.rates.service import list_rates
 
-blueprint = APIBlueprint("rates", __name__, cli_group="rates")
-blueprint.cli.add_command(run_load_command)
+blueprint = APIBlueprint("rates", __name__)
 
 
 @blueprint.get("/rates")

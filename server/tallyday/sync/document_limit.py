@@ -7,11 +7,12 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select, union_all
 
+from tallyday.accounts.queries import load_profile
 from tallyday.extensions import db
 from tallyday.models.appointments import Appointment
 from tallyday.models.base import SyncedModel
 from tallyday.models.stock import Document
-from tallyday.models.users import Profile, User
+from tallyday.models.users import User
 from tallyday.sync.synced_table import Row
 
 FREE_DOCUMENT_LIMIT = 20
@@ -43,7 +44,7 @@ class DocumentQuota:
 
     @cached_property
     def time_zone(self) -> ZoneInfo:
-        return ZoneInfo(db.session.get_one(Profile, (self.user.id, self.user.id)).time_zone)
+        return ZoneInfo(load_profile(self.user.id).time_zone)
 
     def reserve_document(self, created_at: datetime) -> bool:
         """Count one more document in the month of `created_at`, unless that month is full."""

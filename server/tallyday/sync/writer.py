@@ -104,6 +104,9 @@ class UserWriter:
         ]
         db.session.execute(insert(Tombstone), tombstones)
 
+    def find_row(self, model: Model, row_id: UUID) -> Row | None:
+        return self.load_rows(model, [row_id]).get(row_id)
+
     def load_rows(self, model: Model, row_ids: Collection[UUID]) -> dict[UUID, Row]:
         parameters = {"user_id": self.user.id, "row_ids": list(row_ids)}
         result = db.session.execute(build_load_statement(model), parameters)

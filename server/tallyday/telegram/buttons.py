@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass
 
-from tallyday.booking.links import get_self_service_url
+from tallyday.accounts.queries import load_profile
+from tallyday.booking.links import ensure_self_service_url
 from tallyday.clock import format_instant, get_current_time
 from tallyday.extensions import db
 from tallyday.messaging.formatting import format_date_time
@@ -10,7 +11,6 @@ from tallyday.messaging.reminder_status import refresh_reminder_statuses
 from tallyday.models.appointments import Appointment
 from tallyday.models.clients import Client
 from tallyday.models.messaging import Message
-from tallyday.models.users import Profile
 from tallyday.notifications.service import notify_owner
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
@@ -33,13 +33,13 @@ def handle_button_press(chat_id: str, callback_data: str) -> ButtonAnswer:
 
     with open_user_writer(data.user_id) as writer:
         appointment_id = reminder.appointment_id
-        appointment = writer.load_rows(Appointment, [appointment_id]).get(appointment_id)
+        appointment = writer.find_row(Appointment, appointment_id)
         if appointment is None or appointment["client_id"] != reminder.client_id:
             return ButtonAnswer(replies.NO_LONGER_BOOKED)
         if not is_linked_chat(writer, appointment, chat_id):
             return ButtonAnswer(replies.CHAT_NOT_LINKED)
 
-        profile = db.session.get_one(Profile, (data.user_id, data.user_id))
+        profile = load_profile(data.user_id)
         start = format_date_time(appointment["start_at"], profile)
         if reason := find_outdated_reason(reminder, appointment):
             return ButtonAnswer(reason.format(start=start))
@@ -49,13 +49,12 @@ def handle_button_press(chat_id: str, callback_data: str) -> ButtonAnswer:
         if data.action == "confirm":
             confirm_appointment(writer, appointment)
             return ButtonAnswer(replies.CONFIRMED.format(start=start))
-        url = get_self_service_url(writer, appointment_id)
+        url = ensure_self_service_url(writer, appointment_id)
         return ButtonAnswer(replies.OPEN_LINK, replies.CHANGE_LINK.format(start=start, url=url))
 
 
 def is_linked_chat(writer: UserWriter, appointment: Row, chat_id: str) -> bool:
-    client_id = appointment["client_id"]
-    client = writer.load_rows(Client, [client_id]).get(client_id, {})
+    client = writer.find_row(Client, appointment["client_id"]) or {}
     return chat_id in (appointment["telegram_chat_id"], client.get("telegram_chat_id"))
 
 

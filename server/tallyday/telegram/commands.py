@@ -2,12 +2,12 @@
 
 from sqlalchemy import delete
 
+from tallyday.accounts.queries import load_profile
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.models.appointments import Appointment
 from tallyday.models.clients import Client
 from tallyday.models.telegram import TelegramInvite
-from tallyday.models.users import Profile
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
 from tallyday.telegram import replies
@@ -36,14 +36,14 @@ def redeem_invite(chat_id: str, token: str) -> str:
         deletion = delete(TelegramInvite).filter_by(token=token).returning(TelegramInvite.token)
         if db.session.scalar(deletion) is None:
             return replies.INVITE_INVALID
-        name = db.session.get_one(Profile, (invite.user_id, invite.user_id)).business_name
+        name = load_profile(invite.user_id).business_name
         return link_chat(writer, invite, chat_id).format(business=f" with {name}" if name else "")
 
 
 def link_chat(writer: UserWriter, invite: TelegramInvite, chat_id: str) -> str:
     changes: Row = {"telegram_chat_id": chat_id}
     if invite.client_id:
-        client = writer.load_rows(Client, [invite.client_id]).get(invite.client_id)
+        client = writer.find_row(Client, invite.client_id)
         if client is None:
             return replies.INVITE_INVALID
         if not client["reminders_enabled"]:
@@ -51,7 +51,7 @@ def link_chat(writer: UserWriter, invite: TelegramInvite, chat_id: str) -> str:
         writer.update_row(Client, invite.client_id, changes)
         return replies.CLIENT_LINKED
     if invite.appointment_id:
-        if not writer.load_rows(Appointment, [invite.appointment_id]):
+        if writer.find_row(Appointment, invite.appointment_id) is None:
             return replies.INVITE_INVALID
         writer.update_row(Appointment, invite.appointment_id, changes)
         return replies.BOOKING_LINKED

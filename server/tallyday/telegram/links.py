@@ -41,7 +41,7 @@ def unlink_chat(writer: UserWriter, chat_id: str) -> None:
 
 
 def get_stored_client(writer: UserWriter, client_id: UUID) -> Row:
-    client = writer.load_rows(Client, [client_id]).get(client_id)
+    client = writer.find_row(Client, client_id)
     if client is None:
         raise ApiError(404, "not_found", "client_id matches no stored client")
     return client
@@ -58,7 +58,7 @@ def unlink_client(writer: UserWriter, client_id: UUID) -> None:
 
 
 def move_booking_link_to_client(writer: UserWriter, appointment_id: UUID) -> None:
-    appointment = writer.load_rows(Appointment, [appointment_id]).get(appointment_id, {})
+    appointment = writer.find_row(Appointment, appointment_id) or {}
     chat_id = appointment.get("telegram_chat_id")
     if chat_id is None:
         raise ApiError(409, "telegram_not_linked", "appointment_id has no linked Telegram chat")

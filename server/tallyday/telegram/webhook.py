@@ -6,10 +6,10 @@ import click
 from apiflask import APIBlueprint
 from flask import request
 
-from tallyday.booking.links import build_public_url
 from tallyday.context import get_gateways, get_settings
 from tallyday.errors import ApiError
 from tallyday.gateways.telegram import TelegramError
+from tallyday.public_url import build_public_url
 from tallyday.telegram.schemas import Update
 from tallyday.telegram.updates import handle_update
 
