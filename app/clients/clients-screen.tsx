@@ -29,7 +29,7 @@ export function ClientsScreen(): ReactElement {
   const [filter, setFilter] = useState(ACTIVE_CLIENTS_FILTER);
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
   const [sortOrder, setSortOrder] = useDeviceSetting(SORT_ORDER);
-  const { result, loadMore } = useClientSearch(query, { filter, sortOrder });
+  const { query: resultsQuery, loadMore } = useClientSearch(query, { filter, sortOrder });
   const hasClients = useClientCounts()?.some((count) => count > 0) ?? true;
   const isFiltered = query !== '' || filter !== ACTIVE_CLIENTS_FILTER;
 
@@ -73,7 +73,7 @@ export function ClientsScreen(): ReactElement {
 
   return (
     <Screen kind="tab" title={t('common.tabs.Clients')} actions={actions} toolbar={searchControls}>
-      <QueryView query={result}>
+      <QueryView query={resultsQuery}>
         {(clients) =>
           clients.length > 0 ? (
             <ClientList clients={clients} sortOrder={sortOrder} onEndReached={loadMore} />

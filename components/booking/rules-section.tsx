@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import type { BookingSettings } from '@/lib/db/schema/booking';
 
 import { OptionRow } from './option-row';
 
-const MINUTES_PER_DAY = 24 * 60;
 const NOTICE_PERIODS_MIN = [0, 30, 60, 120, 240, 720, 1440, 2880, 4320, 10_080];
 const ADVANCE_DAYS = [7, 14, 30, 60, 90, 180, 365];
 const PADDINGS_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
@@ -34,9 +34,7 @@ export function RulesSection({ settings }: { settings: BookingSettings }): React
   const formatDays = (count: number): string => t('booking.rules.days', { count });
   function formatMinutes(minutes: number): string {
     if (minutes === 0) return t('common.none');
-    return minutes % MINUTES_PER_DAY
-      ? formatDuration(minutes)
-      : formatDays(minutes / MINUTES_PER_DAY);
+    return minutes % minutesInDay ? formatDuration(minutes) : formatDays(minutes / minutesInDay);
   }
 
   return (

@@ -6,6 +6,7 @@ import { InlineNotice } from '@/components/ui/banner';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { getTimeZoneCity } from '@/lib/profile/regions';
 import { toWallClock } from '@/lib/time/zoned-time';
 
 /** Shows while the device's clock reads a different time from the business's. */
@@ -20,7 +21,7 @@ export function TimeZoneNotice(): ReactElement | null {
   );
   if (isEqual(toWallClock(now, timeZone), toWallClock(now, deviceTimeZone))) return null;
 
-  const city = timeZone.split('/').at(-1)?.replaceAll('_', ' ');
+  const city = getTimeZoneCity(timeZone);
   return (
     <InlineNotice
       color="primary"

@@ -23,11 +23,11 @@ interface ClientSearchResultsProps {
 export function ClientSearchResults(props: ClientSearchResultsProps): ReactElement {
   const { query, recentClients = [], excludedId, onSelect } = props;
   const { t } = useTranslation();
-  const { result, loadMore } = useClientSearch(query);
+  const { query: resultsQuery, loadMore } = useClientSearch(query);
   const emptyTitle = query ? t('common.noResults', { query }) : t('clients.picker.empty');
   const recentBadge = <Badge icon="history" label={t('clients.picker.recent')} />;
   return (
-    <QueryView query={result}>
+    <QueryView query={resultsQuery}>
       {(clients) => (
         <SheetList
           data={unionBy(recentClients, clients, ({ id }) => id).filter(

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function DuplicateNotice({ duplicate, action }: DuplicateNoticeProps): Re
     <InlineNotice
       icon="account-multiple-outline"
       title={t('clients.possibleDuplicate')}
-      message={details.filter(Boolean).join(' · ')}
+      message={compact(details).join(' · ')}
       action={action}
     />
   );

@@ -26,8 +26,6 @@ export function InviteSheet({ client, onDismiss }: InviteSheetProps): ReactEleme
   const query = useQuery({
     queryKey: ['telegram', 'invite', client.id],
     queryFn: () => fetchInviteUrl(workspace, client.id),
-    // An invite works once, so a cached URL may be spent.
-    gcTime: 0,
   });
 
   if (isComposing) {

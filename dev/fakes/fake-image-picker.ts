@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 import type { ImagePicker, PickedImage, PickImagesOptions } from '@/lib/ports/image-picker';
 
 import { FakePermission } from './fake-permission';
@@ -20,7 +22,7 @@ export class FakeImagePicker implements ImagePicker {
   createImage(): PickedImage {
     const index = this.nextIndex++;
     const base64 = SAMPLE_JPEGS_BASE64[index % SAMPLE_JPEGS_BASE64.length]!;
-    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+    const bytes = strToU8(atob(base64), true);
     this.temporaryFiles.add(index);
     return {
       uri: `data:image/jpeg;base64,${base64}`,

@@ -4,7 +4,7 @@ import { useGoogleConnection } from '@/hooks/google/use-google-connection';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { getPhotoStatus, type PhotoStatus } from '@/lib/attachments/photo-status';
 import { downloadAttachment } from '@/lib/drive/download-attachment';
-import { hasDriveStatus } from '@/lib/drive/drive-api';
+import { hasGoogleStatus } from '@/lib/google/errors';
 import { calculateBackoffMs } from '@/lib/sync/scheduler';
 
 import type { Photo } from './use-photos';
@@ -22,7 +22,7 @@ export function usePhotoStatus({ id, attachment }: Photo): {
     queryKey: ['attachmentDownload', id],
     queryFn: () => downloadAttachment(workspace, id),
     enabled: getPhotoStatus(attachment, isConnected, null) === 'downloading',
-    retry: (retryCount, cause) => retryCount < MAX_RETRY_COUNT && !hasDriveStatus(cause, 404),
+    retry: (retryCount, cause) => retryCount < MAX_RETRY_COUNT && !hasGoogleStatus(cause, 404),
     retryDelay: (retryCount) => calculateBackoffMs(retryCount + 1),
   });
   return {

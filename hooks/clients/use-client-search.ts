@@ -1,36 +1,17 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
-
-import { useLocalQuery } from '@/hooks/use-local-query';
+import { type PagedRows, usePagedRows } from '@/hooks/use-paged-rows';
 import { useProfile } from '@/hooks/use-profile';
 import { type ClientSearch, searchClients } from '@/lib/clients/queries';
 import { appointments } from '@/lib/db/schema/appointments';
 import { type Client, clients } from '@/lib/db/schema/clients';
 
-const PAGE_SIZE = 50;
-
-interface ClientSearchResult {
-  result: UseQueryResult<Client[]>;
-  loadMore: () => void;
-}
-
 export function useClientSearch(
   query: string,
   { filter, sortOrder }: Pick<ClientSearch, 'filter' | 'sortOrder'> = {},
-): ClientSearchResult {
+): PagedRows<Client> {
   const { region } = useProfile();
-  const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
-  const limit = paging.query === query ? paging.limit : PAGE_SIZE;
-  const result = useLocalQuery({
-    key: ['clients', 'search', query, region, limit, filter?.labelKey, sortOrder],
+  return usePagedRows({
+    key: ['clients', 'search', query, region, filter?.labelKey, sortOrder],
     tables: [clients, appointments, ...(filter?.tables ?? [])],
-    read: (db) => searchClients(db, { query, region, limit, filter, sortOrder }),
-    keepsPreviousData: true,
+    read: (db, limit) => searchClients(db, { query, region, limit, filter, sortOrder }),
   });
-  return {
-    result,
-    loadMore() {
-      if (result.data?.length === limit) setPaging({ query, limit: limit + PAGE_SIZE });
-    },
-  };
 }

@@ -1,5 +1,5 @@
 import type { AttachmentFile } from '@/lib/db/schema/attachments';
-import { hasDriveStatus } from '@/lib/drive/drive-api';
+import { hasGoogleStatus } from '@/lib/google/errors';
 
 export type PhotoStatus =
   | AttachmentFile['sync_state']
@@ -23,5 +23,5 @@ export function getPhotoStatus(
   if (!isUploaded) return 'notUploaded';
   if (!isDriveConnected) return 'needsDrive';
   if (!downloadError) return 'downloading';
-  return hasDriveStatus(downloadError, 404) ? 'notInDrive' : 'downloadFailed';
+  return hasGoogleStatus(downloadError, 404) ? 'notInDrive' : 'downloadFailed';
 }

@@ -7,6 +7,7 @@ import { type ClientBalance, clientBalances, ledgerEntries } from '@/lib/db/sche
 import { transactions } from '@/lib/db/schema/finance';
 import { profiles } from '@/lib/db/schema/profiles';
 import { documents } from '@/lib/db/schema/stock';
+import type { Money } from '@/lib/money/money';
 
 /** The nonzero balances, by client id. */
 export type BalancesByClient = Record<string, ClientBalance[]>;
@@ -42,10 +43,7 @@ export function matchClientsWithDebt(clientId: SQLWrapper): SQL {
 }
 
 /** Sums everything that the client was ever charged, paid or not. */
-export function sumChargesByCurrency(
-  db: Db,
-  clientId: string,
-): Promise<{ currency: string; amountMinor: number }[]> {
+export function sumChargesByCurrency(db: Db, clientId: string): Promise<Money[]> {
   const { client_id, currency, kind, amount_minor } = ledgerEntries;
   return db
     .select({ currency, amountMinor: sql<number>`sum(${amount_minor})` })

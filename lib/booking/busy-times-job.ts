@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 
 import { bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
@@ -19,7 +20,6 @@ import { getBookingSettings } from './settings';
 const ROW_ID_KEY = 'booking.busyTimesRowId';
 /** The server's limit for one row. */
 const MAX_INTERVAL_COUNT = 5000;
-const MINUTES_PER_DAY = 24 * 60;
 /** A device that has not published for this long is taken to be out of use. */
 const EXPIRY_DAYS = 30;
 
@@ -54,7 +54,7 @@ async function publishBusyTimes(workspace: Workspace): Promise<void> {
   const listRowIdsOlderThan = (dayCount: number): string[] =>
     rows
       .filter((row) => row.intervals.length > 0)
-      .filter((row) => addMinutes(row.updated_at, dayCount * MINUTES_PER_DAY) < now)
+      .filter((row) => addMinutes(row.updated_at, dayCount * minutesInDay) < now)
       .map((row) => row.id);
 
   // Emptied instead of deleted: a deleted id could never be written again if the device returns.

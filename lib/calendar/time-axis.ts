@@ -1,11 +1,10 @@
+import { minutesInDay } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 
 import { addMinutes, getDurationMin, type Instant, type Interval } from '@/lib/time/instant';
 import type { PlainDate } from '@/lib/time/plain-date';
 import { fromMinuteOfDay, toMinuteOfDay, type WallTime } from '@/lib/time/wall-time';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 type Day = Interval & { date: PlainDate };
 
@@ -27,7 +26,7 @@ export function createElapsedAxis(day: Day, timeZone: string): TimeAxis {
       clamp(getDurationMin({ start_at: day.start_at, end_at: instant }), 0, lengthMin),
     toInstant: (offsetMin) => addMinutes(day.start_at, offsetMin),
     toWallTime: (offsetMin) =>
-      lengthMin === MINUTES_PER_DAY
+      lengthMin === minutesInDay
         ? fromMinuteOfDay(offsetMin)
         : toWallClock(addMinutes(day.start_at, offsetMin), timeZone).time,
   };
@@ -35,12 +34,12 @@ export function createElapsedAxis(day: Day, timeZone: string): TimeAxis {
 
 /** Always has 24 hours, so that a DST day can share its hour labels with other days. */
 export function createWallClockAxis(day: Day, timeZone: string): TimeAxis {
-  if (getDurationMin(day) === MINUTES_PER_DAY) return createElapsedAxis(day, timeZone);
+  if (getDurationMin(day) === minutesInDay) return createElapsedAxis(day, timeZone);
   return {
-    lengthMin: MINUTES_PER_DAY,
+    lengthMin: minutesInDay,
     toOffset(instant) {
       if (instant < day.start_at) return 0;
-      if (instant >= day.end_at) return MINUTES_PER_DAY;
+      if (instant >= day.end_at) return minutesInDay;
       return toMinuteOfDay(toWallClock(instant, timeZone).time);
     },
     toInstant: (offsetMin) => toInstant(day.date, fromMinuteOfDay(offsetMin), timeZone),

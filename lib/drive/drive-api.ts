@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { createGoogleClient } from '@/lib/google/client';
-import { GoogleApiError } from '@/lib/google/errors';
+import { hasGoogleStatus } from '@/lib/google/errors';
 import { t } from '@/lib/i18n';
 import type { Workspace } from '@/lib/workspace/types';
 
@@ -14,10 +14,6 @@ interface FileMetadata {
   id: string;
   name: string;
   parents: string[];
-}
-
-export function hasDriveStatus(error: unknown, status: number): boolean {
-  return error instanceof GoogleApiError && error.status === status;
 }
 
 export function createDriveClient(workspace: Workspace): AxiosInstance {
@@ -72,7 +68,7 @@ export async function uploadImage(
     });
   } catch (error) {
     // 409 means that an earlier attempt, whose response was lost, created the file.
-    if (!hasDriveStatus(error, 409)) throw error;
+    if (!hasGoogleStatus(error, 409)) throw error;
   }
 }
 
@@ -90,6 +86,6 @@ export async function deleteFile(client: AxiosInstance, fileId: string): Promise
     await client.delete(`${FILES_PATH}/${fileId}`);
   } catch (error) {
     // 404 means that another device deleted the file, or that it was never uploaded.
-    if (!hasDriveStatus(error, 404)) throw error;
+    if (!hasGoogleStatus(error, 404)) throw error;
   }
 }

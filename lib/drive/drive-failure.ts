@@ -1,3 +1,5 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { ApiError, isConnectionError } from '@/lib/api/api-error';
 import { GoogleApiError } from '@/lib/google/errors';
 import type { DeviceSetting } from '@/lib/settings/device-settings';
@@ -5,10 +7,10 @@ import { calculateBackoffMs } from '@/lib/sync/scheduler';
 import type { Workspace } from '@/lib/workspace/types';
 
 const MAX_BACKOFF_MS_BY_CAUSE = {
-  offline: 2 * 60_000,
-  unavailable: 15 * 60_000,
-  storageFull: 60 * 60_000,
-  unexpected: 60 * 60_000,
+  offline: 2 * millisecondsInMinute,
+  unavailable: 15 * millisecondsInMinute,
+  storageFull: millisecondsInHour,
+  unexpected: millisecondsInHour,
 };
 
 type DriveFailureCause = keyof typeof MAX_BACKOFF_MS_BY_CAUSE;

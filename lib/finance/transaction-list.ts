@@ -1,4 +1,5 @@
 import { and, between, desc, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
@@ -98,7 +99,8 @@ export async function listTransactions(
 /** Returns the part of `transaction` that `selection` covers, in the transaction's currency. */
 export function sumSelectedSplits(transaction: Transaction, selection: SplitSelection): number {
   const { dimension, nodeIds } = selection;
-  return transaction.splits
-    .filter((split) => nodeIds.includes(split[`${dimension}_id`] ?? UNASSIGNED_KEY))
-    .reduce((totalMinor, split) => totalMinor + split.amount_minor, 0);
+  const selectedSplits = transaction.splits.filter((split) =>
+    nodeIds.includes(split[`${dimension}_id`] ?? UNASSIGNED_KEY),
+  );
+  return sumBy(selectedSplits, (split) => split.amount_minor);
 }

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { AddressBook, Contact, ContactChanges, Progress } from '@/lib/ports/address-book';
 
-import { GoogleApiError } from './errors';
+import { GoogleApiError, hasGoogleStatus } from './errors';
 import { buildChangedFields, type Person, PERSON_FIELDS, toContact } from './person';
 
 const PAGE_SIZE = 1000;
@@ -43,7 +43,7 @@ async function findPerson(client: AxiosInstance, resourceName: string): Promise<
   try {
     return (await client.get<Person>(`/v1/${resourceName}`, { params: READ_PARAMETERS })).data;
   } catch (error) {
-    if (error instanceof GoogleApiError && error.status === 404) return null;
+    if (hasGoogleStatus(error, 404)) return null;
     throw error;
   }
 }

@@ -32,6 +32,10 @@ export class GoogleApiError extends ApiError {
   }
 }
 
+export function hasGoogleStatus(error: unknown, httpStatus: number): boolean {
+  return error instanceof GoogleApiError && error.status === httpStatus;
+}
+
 export function toGoogleError(error: unknown): unknown {
   if (!isAxiosError<{ error?: GoogleErrorBody } | null>(error) || !error.response) {
     return toApiError(error);

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 
 /** Divides by a positive `divisor`, and rounds half away from zero. */
 export function divideRounded(dividend: bigint, divisor: bigint): number {
@@ -20,7 +20,7 @@ export function allocateAmount(totalMinor: number, weights: number[]): number[] 
     const remainder = Number(product % weightSum) * (weightSum < 0n ? -1 : 1);
     return { index, amountMinor: Number(product / weightSum), remainder };
   });
-  const leftoverMinor = totalMinor - sum(shares.map((share) => share.amountMinor));
+  const leftoverMinor = totalMinor - sumBy(shares, (share) => share.amountMinor);
   const unit = Math.sign(leftoverMinor);
   const sharesByRemainder = [...shares].sort(
     (first, second) => unit * (second.remainder - first.remainder) || first.index - second.index,

@@ -1,3 +1,4 @@
+import { getUnpaidAmount } from '@/lib/balances/payment-form';
 import { compact, sumBy } from 'es-toolkit';
 
 import {
@@ -42,7 +43,7 @@ async function listTotalLines(db: Db, { link, lines, client_id }: Charge): Promi
   const payment = summarizePayment(await listLinkedTransactions(db, link));
   const totalMinor = sumBy(lines, (line) => line.amountMinor);
   const [paidMinor, tipMinor] = [payment?.amount_minor ?? 0, payment?.tip_minor ?? 0];
-  const unpaidMinor = totalMinor + tipMinor - paidMinor;
+  const unpaidMinor = getUnpaidAmount(totalMinor, payment);
   return compact([
     { name: t('common.total'), amountMinor: totalMinor },
     tipMinor > 0 && { name: t('reports.receipt.tip'), amountMinor: tipMinor },

@@ -1,9 +1,7 @@
-import { uniq, without } from 'es-toolkit';
-
-import { type RollForward, sumRollForwards } from '@/lib/balances/roll-forward';
+import type { RollForward } from '@/lib/balances/roll-forward';
 import type { SettlementRow } from '@/lib/balances/settlements-report';
 import { t } from '@/lib/i18n';
-import type { Money } from '@/lib/money/money';
+import { type Money, sumByCurrency } from '@/lib/money/money';
 import type { TurnoverRow } from '@/lib/stock/turnover-report';
 
 export type RollForwardName = 'turnover' | 'settlements';
@@ -38,8 +36,8 @@ export function getSettlementTitle(row: SettlementRow): string {
 
 /** Returns, by currency, the closing amounts that `totals` excludes. */
 export function listUnconvertedClosings({ rows, totals }: RollForwardReport): Money[] {
-  return without(uniq(rows.map((row) => row.currency)), totals.currency).map((currency) => ({
-    currency,
-    amountMinor: sumRollForwards(rows, currency).closingMinor,
-  }));
+  const unconvertedRows = rows.filter((row) => row.currency !== totals.currency);
+  return sumByCurrency(
+    unconvertedRows.map(({ currency, closingMinor }) => ({ currency, amountMinor: closingMinor })),
+  );
 }

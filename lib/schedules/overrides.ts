@@ -5,6 +5,7 @@ import { IS_OPEN, matchInterval } from '@/lib/appointments/queries';
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { type ScheduleOverride, scheduleOverrides } from '@/lib/db/schema/schedules';
+import { dateField } from '@/lib/finance/date-field';
 import { t } from '@/lib/i18n';
 import type { Writer } from '@/lib/sync/writer';
 import type { Interval } from '@/lib/time/instant';
@@ -12,8 +13,6 @@ import type { PlainDate } from '@/lib/time/plain-date';
 
 import { dayHoursField } from './day-hours';
 import { listSchedules } from './queries';
-
-const dateField = z.string().regex(/^(19|2\d)\d\d-/, t('appointments.yearOutOfRange'));
 
 export const overrideSchema = z
   .object({
