@@ -1,3 +1,4 @@
+import { deleteAppointment } from '@/lib/appointments/edit-appointment';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
@@ -6,7 +7,6 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
-import { removePayment } from '@/lib/balances/payments';
 import { appointments } from '@/lib/db/schema/appointments';
 import { listFollowingAppointments } from '@/lib/recurrence/queries';
 
@@ -24,9 +24,8 @@ export function useDeleteAppointment(): (appointment: AppointmentSummary) => Pro
     if (!scope) return false;
     const isSingle = scope === 'single';
     const followingIds = isSingle ? [] : following.map((row) => row.id);
-    const link = { appointment_id: appointment.id };
     const removal = await confirmRemoval({
-      link,
+      link: { appointment_id: appointment.id },
       title: t(isSingle ? 'appointments.delete.title' : 'appointments.delete.seriesTitle', {
         name: appointment.clientName,
         count: 1 + followingIds.length,
@@ -39,8 +38,8 @@ export function useDeleteAppointment(): (appointment: AppointmentSummary) => Pro
     if (!removal) return false;
     return runAction(() =>
       store.write(async (writer) => {
-        await removePayment(writer, link, removal.keepsAsCredit);
-        await writer.deleteRows(appointments, [appointment.id, ...followingIds]);
+        await deleteAppointment(writer, appointment.id, removal.keepsAsCredit);
+        await writer.deleteRows(appointments, followingIds);
       }),
     );
   };

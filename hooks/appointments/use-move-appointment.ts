@@ -1,12 +1,12 @@
+import { moveAppointment } from '@/lib/appointments/edit-appointment';
 import { useTranslation } from 'react-i18next';
 
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { listOverlappedBookingIds } from '@/lib/appointments/conflicts';
 import { listSlotWarnings } from '@/lib/appointments/slot-warnings';
-import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import type { Appointment } from '@/lib/db/schema/appointments';
 import { addMinutes, getDurationMin, type Instant, type Interval } from '@/lib/time/instant';
 
 import { useConfirmOverlap } from './use-confirm-overlap';
@@ -22,13 +22,10 @@ export function useMoveAppointment(): (
   const runAction = useRunAction();
   const confirmOverlap = useConfirmOverlap();
 
-  const writeInterval = (id: string, { start_at, end_at }: Interval): Promise<unknown> =>
-    workspace.store.write(async (writer) => {
-      const known_overlap_ids = await listOverlappedBookingIds(writer.db, { start_at, end_at }, id);
-      return writer.updateRow(appointments, id, { start_at, end_at, known_overlap_ids });
-    });
+  const writeInterval = (id: string, interval: Interval): Promise<void> =>
+    workspace.store.write((writer) => moveAppointment(writer, id, interval));
 
-  async function moveAppointment(appointment: Appointment, start_at: Instant): Promise<void> {
+  async function confirmAndMove(appointment: Appointment, start_at: Instant): Promise<void> {
     const { id, schedule_id } = appointment;
     const slot = {
       schedule_id,
@@ -49,5 +46,5 @@ export function useMoveAppointment(): (
     });
   }
 
-  return (appointment, start) => runAction(() => moveAppointment(appointment, start));
+  return (appointment, start) => runAction(() => confirmAndMove(appointment, start));
 }

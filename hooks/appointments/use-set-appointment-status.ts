@@ -1,13 +1,12 @@
+import { changeAppointmentStatus } from '@/lib/appointments/edit-appointment';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { listOverlappedBookingIds } from '@/lib/appointments/conflicts';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { isOpenStatus } from '@/lib/appointments/status';
-import { removePayment } from '@/lib/balances/payments';
 import { appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';
 
 import { useConfirmOverlap } from './use-confirm-overlap';
@@ -32,17 +31,14 @@ export function useSetAppointmentStatus(): SetStatus {
     const { id, clientName } = appointment;
     const isReopening = isOpenStatus(status) && !isOpenStatus(appointment.status);
     if (isReopening && !(await confirmOverlap(appointment, id))) return false;
-    const link = { appointment_id: id };
     const title = t('balances.removal.statusTitle', { name: clientName });
-    const removal = await confirmRemoval({ link, title });
+    const removal = await confirmRemoval({ link: { appointment_id: id }, title });
     if (!removal) return false;
 
     const isChanged = await runAction(() =>
-      store.write(async (writer) => {
-        const known_overlap_ids = await listOverlappedBookingIds(writer.db, appointment, id);
-        await writer.updateRow(appointments, id, { status, fee_minor: 0, known_overlap_ids });
-        await removePayment(writer, link, removal.keepsAsCredit);
-      }),
+      store.write((writer) =>
+        changeAppointmentStatus(writer, appointment, status, removal.keepsAsCredit),
+      ),
     );
     if (!isChanged) return false;
     const undoAction = { label: t('common.undo'), onPress: () => void restoreStatus(appointment) };

@@ -1,8 +1,8 @@
+import { deleteAppointment } from '@/lib/appointments/edit-appointment';
 import { eq } from 'drizzle-orm';
 
 import { saveAppointment } from '@/lib/appointments/save-appointment';
 import { chargeAppointmentFee, checkOutAppointment, undoCheckout } from '@/lib/balances/checkout';
-import { removePayment } from '@/lib/balances/payments';
 import { answerRequest } from '@/lib/booking/requests';
 import { appointments } from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
@@ -62,10 +62,7 @@ export const APPOINTMENT_ACTIONS: OwnerActions = {
   },
   async deleteAppointment(context) {
     const { id } = await pickRow(context, appointments);
-    await context.store.write(async (writer) => {
-      await removePayment(writer, { appointment_id: id }, true);
-      await writer.deleteRows(appointments, [id]);
-    });
+    await context.store.write((writer) => deleteAppointment(writer, id, true));
   },
   async approveRequest(context) {
     const request = await pickRow(context, appointments, eq(appointments.status, 'pending_online'));
