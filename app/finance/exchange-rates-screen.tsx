@@ -1,5 +1,5 @@
+import { usePendingAction } from '@/hooks/use-pending-action';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,6 @@ import { useRates } from '@/hooks/rates/use-rates';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useToday } from '@/hooks/use-now';
 import { useWorkspace } from '@/hooks/use-workspace';
-import { describeError } from '@/lib/errors/describe-error';
 import { CURRENCY_TABLES, listUsedCurrencies } from '@/lib/finance/currencies';
 import { findEarliestDate } from '@/lib/finance/earliest-date';
 import { downloadRates } from '@/lib/rates/download-rates';
@@ -28,10 +27,9 @@ function RateList({ currencies, date }: { currencies: string[]; date: PlainDate 
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const findRate = useRates(currencies, date);
-  const update = useMutation({
-    mutationFn: () => downloadRates(workspace, { currencies, isForced: true }),
-    onSuccess: () => showSnackbar({ text: t('rates.updated') }),
-    onError: (error) => showSnackbar({ text: describeError(error) }),
+  const update = usePendingAction(async () => {
+    await downloadRates(workspace, { currencies, isForced: true });
+    showSnackbar({ text: t('rates.updated') });
   });
   if (currencies.length < 2) {
     return (
@@ -55,7 +53,7 @@ function RateList({ currencies, date }: { currencies: string[]; date: PlainDate 
         icon="refresh"
         label={t('rates.update')}
         loading={update.isPending}
-        onPress={update.mutate}
+        onPress={update.start}
       />
       <TypedRatesSection />
     </ScreenContent>

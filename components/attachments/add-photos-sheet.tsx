@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { usePendingAction } from '@/hooks/use-pending-action';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { usePermission } from '@/hooks/use-permission';
-import { useRunAction } from '@/hooks/use-run-action';
 import type { ImageSource, PickedImage } from '@/lib/ports/image-picker';
 
 const MAX_SELECTION_COUNT = 10;
@@ -24,9 +24,7 @@ interface AddPhotosSheetProps {
 export function AddPhotosSheet({ onAdd, onDismiss }: AddPhotosSheetProps): ReactElement {
   const { t } = useTranslation();
   const { imagePicker } = useDependencies();
-  const runAction = useRunAction();
   const cameraPermission = usePermission('camera', imagePicker.cameraPermission);
-  const [isPicking, setIsPicking] = useState(false);
   const isCameraDenied = cameraPermission.status === 'denied';
 
   async function pickImages(source: ImageSource): Promise<void> {
@@ -36,11 +34,7 @@ export function AddPhotosSheet({ onAdd, onDismiss }: AddPhotosSheetProps): React
     onDismiss();
   }
 
-  async function selectSource(source: ImageSource): Promise<void> {
-    setIsPicking(true);
-    await runAction(() => pickImages(source));
-    setIsPicking(false);
-  }
+  const { start: selectSource, isPending: isPicking } = usePendingAction(pickImages);
 
   return (
     <Sheet title={t('attachments.add')} onDismiss={onDismiss}>

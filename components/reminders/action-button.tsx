@@ -1,7 +1,7 @@
-import { type ReactElement, useTransition } from 'react';
+import { usePendingAction } from '@/hooks/use-pending-action';
+import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { useRunAction } from '@/hooks/use-run-action';
 
 interface ActionButtonProps extends Omit<ButtonProps, 'onPress'> {
   action: () => Promise<unknown>;
@@ -9,11 +9,6 @@ interface ActionButtonProps extends Omit<ButtonProps, 'onPress'> {
 
 /** A row's button, which shows progress while `action` runs and then any failure. */
 export function ActionButton({ action, ...props }: ActionButtonProps): ReactElement {
-  const runAction = useRunAction();
-  const [isPending, startTransition] = useTransition();
-  const startAction = (): void =>
-    startTransition(async () => {
-      await runAction(action);
-    });
-  return <Button compact variant="tonal" {...props} loading={isPending} onPress={startAction} />;
+  const { start, isPending } = usePendingAction(action);
+  return <Button compact variant="tonal" {...props} loading={isPending} onPress={start} />;
 }

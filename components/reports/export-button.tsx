@@ -35,7 +35,7 @@ export function ExportButton({ buildPrintout }: { buildPrintout: BuildPrintout }
                 description={t(`reports.export.${format}.description`)}
                 onPress={() => {
                   setIsOpen(false);
-                  void share(format);
+                  share(format);
                 }}
               />
             ))}

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
-import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { buildDataArchive } from '@/lib/export/data-archive';
 
@@ -14,21 +13,20 @@ export function ExportRow(): ReactElement {
   const { ports, store } = useWorkspace();
   const { locale } = useFormatter();
   const today = useToday();
-  const runAction = useRunAction();
 
   async function shareArchive(): Promise<void> {
     const content = await buildDataArchive(store.db, locale);
     await ports.fileSharing.shareFile({ baseName: `tallyday-${today}`, format: 'zip', content });
   }
 
-  const { mutate, isPending } = useMutation({ mutationFn: () => runAction(shareArchive) });
+  const { start, isPending } = usePendingAction(shareArchive);
   return (
     <SettingsRow
       icon="tray-arrow-up"
       title={t('settings.export.title')}
       description={t(isPending ? 'settings.export.inProgress' : 'settings.export.description')}
       showsChevron={false}
-      onPress={() => !isPending && mutate()}
+      onPress={() => !isPending && start()}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,6 @@ import { InlineNotice } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { PlanPurchase } from '@/hooks/billing/use-plan-purchase';
-import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { verifyQueuedPurchases } from '@/lib/billing/purchase-queue';
 import { describeError } from '@/lib/errors/describe-error';
@@ -14,10 +13,7 @@ import { describeError } from '@/lib/errors/describe-error';
 function UnverifiedPurchaseFooter(): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const runAction = useRunAction();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => runAction(() => verifyQueuedPurchases(workspace)),
-  });
+  const { start, isPending } = usePendingAction(() => verifyQueuedPurchases(workspace));
   return (
     <>
       <InlineNotice
@@ -30,7 +26,7 @@ function UnverifiedPurchaseFooter(): ReactElement {
         variant="tonal"
         label={t('subscription.checkNow')}
         loading={isPending}
-        onPress={mutate}
+        onPress={start}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,16 +12,15 @@ import { restorePurchases } from '@/lib/billing/purchases';
 function RestoreButton(): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const runAction = useRunAction();
 
   async function restoreAndReport(): Promise<void> {
     const isPaid = await restorePurchases(workspace);
     showSnackbar({ text: t(isPaid ? 'subscription.restore.done' : 'subscription.restore.none') });
   }
 
-  const { mutate, isPending } = useMutation({ mutationFn: () => runAction(restoreAndReport) });
+  const { start, isPending } = usePendingAction(restoreAndReport);
   const label = t('subscription.restore.action');
-  return <Button variant="text" compact label={label} loading={isPending} onPress={mutate} />;
+  return <Button variant="text" compact label={label} loading={isPending} onPress={start} />;
 }
 
 function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement | null {

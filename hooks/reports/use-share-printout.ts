@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { usePendingAction } from '@/hooks/use-pending-action';
 
-import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { Db } from '@/lib/db/database';
 import type { Printout } from '@/lib/printouts/printout';
@@ -9,22 +8,14 @@ import { type PrintoutFormat, sharePrintout } from '@/lib/printouts/share-printo
 export type BuildPrintout = (db: Db) => Printout | Promise<Printout>;
 
 interface PrintoutSharing {
-  share: (format: PrintoutFormat) => Promise<void>;
+  share: (format: PrintoutFormat) => void;
   isSharing: boolean;
 }
 
 export function useSharePrintout(buildPrintout: BuildPrintout): PrintoutSharing {
   const workspace = useWorkspace();
-  const runAction = useRunAction();
-  const [isSharing, setIsSharing] = useState(false);
-
-  async function share(format: PrintoutFormat): Promise<void> {
-    setIsSharing(true);
-    await runAction(async () =>
-      sharePrintout(workspace, await buildPrintout(workspace.store.db), format),
-    );
-    setIsSharing(false);
-  }
-
-  return { share, isSharing };
+  const { start, isPending } = usePendingAction(async (format: PrintoutFormat) =>
+    sharePrintout(workspace, await buildPrintout(workspace.store.db), format),
+  );
+  return { share: start, isSharing: isPending };
 }
