@@ -1,4 +1,3 @@
-import { usePendingAction } from '@/hooks/use-pending-action';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { union, without } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useRates } from '@/hooks/rates/use-rates';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useToday } from '@/hooks/use-now';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { CURRENCY_TABLES, listUsedCurrencies } from '@/lib/finance/currencies';
 import { findEarliestDate } from '@/lib/finance/earliest-date';

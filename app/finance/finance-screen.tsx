@@ -3,11 +3,11 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountChip } from '@/components/finance/filters/account-chip';
-import { FilterBar } from '@/components/finance/filters/filter-bar';
 import { PeriodChip } from '@/components/finance/filters/period-chip';
 import { ScopeChip } from '@/components/finance/filters/scope-chip';
 import { FinanceOverview } from '@/components/finance/finance-overview';
 import { TransactionList } from '@/components/finance/transaction-list';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { NoResults } from '@/components/ui/no-results';
 import { Screen } from '@/components/ui/screen';

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartSkeleton } from '@/components/charts/chart-skeleton';
-import { FilterBar } from '@/components/finance/filters/filter-bar';
 import { PeriodChip } from '@/components/finance/filters/period-chip';
 import { InsightsOverview } from '@/components/insights/insights-overview';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { usePeriod } from '@/hooks/finance/use-period';

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ClientBalance } from '@/components/balances/client-balance';
 import { StatementRow } from '@/components/balances/statement-row';
 import { StatementButton } from '@/components/reports/share-buttons';
-import { ListHeader } from '@/components/stock/list-header';
-import { PeriodChip } from '@/components/stock/period-chip';
+import { ClearPeriodChip } from '@/components/stock/clear-period-chip';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { ListHeader } from '@/components/ui/list-header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { GroupLabel } from '@/components/ui/section';
@@ -48,7 +48,7 @@ export function ClientStatementScreen({ route }: Props): ReactElement {
       <Card>
         <ClientBalance clientId={clientId} />
       </Card>
-      {period && <PeriodChip period={period} onClear={() => setPeriod(undefined)} />}
+      {period && <ClearPeriodChip period={period} onClear={() => setPeriod(undefined)} />}
       <GroupLabel title={t('balances.statement.entries')} />
     </ListHeader>
   );

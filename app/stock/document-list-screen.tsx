@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClearPeriodChip } from '@/components/stock/clear-period-chip';
 import { DocumentList } from '@/components/stock/document-list';
-import { PeriodChip } from '@/components/stock/period-chip';
 import { Screen } from '@/components/ui/screen';
 import type { DocumentKind } from '@/lib/db/schema/stock';
 import type { Period } from '@/lib/finance/period';
@@ -18,7 +18,7 @@ export function DocumentListScreen({ route }: Props): ReactElement {
   return (
     <Screen
       title={t(`stock.documents.filters.${kind}`)}
-      toolbar={period && <PeriodChip period={period} onClear={() => setPeriod(undefined)} />}
+      toolbar={period && <ClearPeriodChip period={period} onClear={() => setPeriod(undefined)} />}
     >
       <DocumentList kind={kind} period={period} />
     </Screen>

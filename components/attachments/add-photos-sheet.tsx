@@ -1,4 +1,3 @@
-import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
@@ -10,6 +9,7 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import { usePermission } from '@/hooks/use-permission';
 import type { ImageSource, PickedImage } from '@/lib/ports/image-picker';
 

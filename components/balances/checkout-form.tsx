@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ServiceLines } from '@/components/appointments/detail/service-lines';
 import { MaterialFields } from '@/components/stock/material-fields';
+import { AmountLine } from '@/components/ui/amount-line';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
@@ -15,7 +16,6 @@ import type { AppointmentSummary } from '@/lib/appointments/queries';
 import type { PaymentContext } from '@/lib/balances/payment-context';
 import { getPaidAmount } from '@/lib/balances/payment-form';
 
-import { AmountLine } from './amount-line';
 import { PaymentFields } from './payment-fields';
 
 export interface ChargeFormProps {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountLine } from '@/components/ui/amount-line';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
@@ -13,7 +14,6 @@ import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { waiveAppointmentFee } from '@/lib/balances/checkout';
 import { getFeeTitle } from '@/lib/balances/statement';
 
-import { AmountLine } from './amount-line';
 import { ChargeButton } from './charge-button';
 import { PaymentLines } from './payment-lines';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TransactionLabels } from '@/components/finance/transaction-labels';
+import { AmountLine } from '@/components/ui/amount-line';
 import { Row } from '@/components/ui/stack';
 import { useAccounts } from '@/hooks/finance/use-accounts';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -14,8 +15,6 @@ import {
   summarizePayment,
 } from '@/lib/balances/payments';
 import { transactions } from '@/lib/db/schema/finance';
-
-import { AmountLine } from './amount-line';
 
 interface PaymentLinesProps {
   link: PaymentLink;

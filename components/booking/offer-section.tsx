@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/card';
+import { OptionRow } from '@/components/ui/option-row';
 import { Section } from '@/components/ui/section';
 import { SettingsRow, SwitchRow } from '@/components/ui/settings-row';
 import { useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
@@ -10,8 +11,6 @@ import { useSchedules } from '@/hooks/schedules/use-schedules';
 import { useServices } from '@/hooks/services/use-services';
 import { listOfferedServiceIds } from '@/lib/booking/settings';
 import type { BookingSettings } from '@/lib/db/schema/booking';
-
-import { OptionRow } from './option-row';
 
 export function OfferSection({ settings }: { settings: BookingSettings }): ReactElement {
   const { t } = useTranslation();

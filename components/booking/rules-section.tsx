@@ -4,14 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/card';
+import { OptionRow } from '@/components/ui/option-row';
 import type { Option } from '@/components/ui/option-sheet';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/settings-row';
 import { useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { BookingSettings } from '@/lib/db/schema/booking';
-
-import { OptionRow } from './option-row';
 
 const NOTICE_PERIODS_MIN = [0, 30, 60, 120, 240, 720, 1440, 2880, 4320, 10_080];
 const ADVANCE_DAYS = [7, 14, 30, 60, 90, 180, 365];

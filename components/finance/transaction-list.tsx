@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardSegment } from '@/components/ui/card-segment';
 import { List } from '@/components/ui/list';
 import { QueryView } from '@/components/ui/query-view';
 import { GroupLabel } from '@/components/ui/section';
@@ -13,7 +14,6 @@ import type { FinanceSummary } from '@/lib/finance/summary';
 import type { TransactionFilter } from '@/lib/finance/transaction-list';
 import type { PlainDate } from '@/lib/time/plain-date';
 
-import { CardSegment } from './card-segment';
 import { TransactionRow } from './transaction-row';
 
 function DayLabel({ date, summary }: { date: PlainDate; summary?: FinanceSummary }): ReactElement {

@@ -4,12 +4,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartSkeleton } from '@/components/charts/chart-skeleton';
-import { FilterBar } from '@/components/finance/filters/filter-bar';
 import { PeriodChip } from '@/components/finance/filters/period-chip';
-import { SelectChip } from '@/components/finance/filters/select-chip';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { SelectChip } from '@/components/ui/select-chip';
 import { usePeriod } from '@/hooks/finance/use-period';
 import { useRateDownload } from '@/hooks/rates/use-rates';
 import { useFormatter } from '@/hooks/use-formatter';

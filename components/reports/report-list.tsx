@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '@/components/finance/card-segment';
 import { UnconvertedBanner } from '@/components/rates/unconverted-banner';
-import { ListHeader } from '@/components/stock/list-header';
+import { CardSegment } from '@/components/ui/card-segment';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { ListHeader } from '@/components/ui/list-header';
 import { ScreenContent } from '@/components/ui/screen';
 import { GroupLabel } from '@/components/ui/section';
 import type { Money } from '@/lib/money/money';

@@ -1,10 +1,10 @@
-import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { buildDataArchive } from '@/lib/export/data-archive';
 

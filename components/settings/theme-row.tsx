@@ -1,9 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/icon';
-import { OptionSheet } from '@/components/ui/option-sheet';
-import { SettingsRow } from '@/components/ui/settings-row';
+import { OptionRow } from '@/components/ui/option-row';
 import {
   saveThemePreference,
   THEME_PREFERENCES,
@@ -24,29 +23,18 @@ export function ThemeRow(): ReactElement {
   const dependencies = useDependencies();
   const runAction = useRunAction();
   const preference = useThemePreference();
-  const [isOpen, setIsOpen] = useState(false);
   const options = THEME_PREFERENCES.map((value) => ({
     value,
     label: t(`settings.theme.${value}`),
     icon: ICONS[value],
   }));
   return (
-    <>
-      <SettingsRow
-        icon={ICONS[preference]}
-        title={t('settings.theme.title')}
-        value={t(`settings.theme.${preference}`)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={t('settings.theme.title')}
-          options={options}
-          value={preference}
-          onSelect={(value) => runAction(() => saveThemePreference(dependencies, value))}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionRow
+      icon={ICONS[preference]}
+      title={t('settings.theme.title')}
+      options={options}
+      value={preference}
+      onChange={(value) => runAction(() => saveThemePreference(dependencies, value))}
+    />
   );
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountLine } from '@/components/balances/amount-line';
 import { PaymentLines } from '@/components/balances/payment-lines';
 import { OverLimitNotice } from '@/components/subscription/over-limit-notice';
+import { AmountLine } from '@/components/ui/amount-line';
 import { Card, Divider, RowGroup } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountLine } from '@/components/balances/amount-line';
+import { AmountLine } from '@/components/ui/amount-line';
 import { InlineNotice } from '@/components/ui/banner';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StoredPhotosSection } from '@/components/attachments/photos-section';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { ListHeader } from '@/components/ui/list-header';
 import { QueryView } from '@/components/ui/query-view';
 import { GroupLabel } from '@/components/ui/section';
 import { usePagedRows } from '@/hooks/use-paged-rows';
@@ -13,9 +14,8 @@ import type { Period } from '@/lib/finance/period';
 import { listProductHistory } from '@/lib/stock/product-history';
 import { STOCK_TABLES, type StockedProduct } from '@/lib/stock/products';
 
-import { ListHeader } from './list-header';
+import { ClearPeriodChip } from './clear-period-chip';
 import { MovementRow } from './movement-row';
-import { PeriodChip } from './period-chip';
 import { ProductSummary } from './product-summary';
 import { StockCard } from './stock-card';
 
@@ -58,7 +58,7 @@ export function ProductDetails({ product, initialPeriod }: ProductDetailsProps):
           <ProductSummary product={product} />
           <StockCard product={product} />
           <StoredPhotosSection ownerType="product" ownerId={productId} />
-          {period && <PeriodChip period={period} onClear={() => setPeriod(undefined)} />}
+          {period && <ClearPeriodChip period={period} onClear={() => setPeriod(undefined)} />}
           <GroupLabel title={t('stock.products.history')} />
         </ListHeader>
       }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { ListHeader } from '@/components/ui/list-header';
 import { NoResults } from '@/components/ui/no-results';
 import { GroupLabel } from '@/components/ui/section';
 import { getStockWarning, searchProducts, type StockedProduct } from '@/lib/stock/products';
 
-import { ListHeader } from './list-header';
 import { NewDocumentButtons } from './new-document-buttons';
 import { ProductRow } from './product-row';
 

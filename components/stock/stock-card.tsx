@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountLine } from '@/components/balances/amount-line';
+import { AmountLine } from '@/components/ui/amount-line';
 import { Card, Divider } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';

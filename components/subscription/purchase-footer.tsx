@@ -1,4 +1,3 @@
-import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { InlineNotice } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { PlanPurchase } from '@/hooks/billing/use-plan-purchase';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { verifyQueuedPurchases } from '@/lib/billing/purchase-queue';
 import { describeError } from '@/lib/errors/describe-error';

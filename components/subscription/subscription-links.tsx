@@ -1,10 +1,10 @@
-import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
+import { usePendingAction } from '@/hooks/use-pending-action';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { restorePurchases } from '@/lib/billing/purchases';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHANNEL_ICONS } from '@/components/messaging/channel-icons';
-import { ActionButton } from '@/components/reminders/action-button';
-import { StatusRow } from '@/components/reminders/status-row';
+import { ActionButton } from '@/components/ui/action-button';
+import { StatusRow } from '@/components/ui/status-row';
 import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { keepBookingLink } from '@/lib/telegram/telegram-links';

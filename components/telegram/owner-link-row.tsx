@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/reminders/action-button';
-import { StatusRow } from '@/components/reminders/status-row';
+import { ActionButton } from '@/components/ui/action-button';
+import { StatusRow } from '@/components/ui/status-row';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
 import { useUnlinkChat } from '@/hooks/telegram/use-unlink-chat';
 import { useWorkspace } from '@/hooks/use-workspace';

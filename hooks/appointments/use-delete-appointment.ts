@@ -1,4 +1,3 @@
-import { deleteAppointment } from '@/lib/appointments/edit-appointment';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
@@ -6,6 +5,7 @@ import { requestScope } from '@/hooks/recurrence/request-scope';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { deleteAppointment } from '@/lib/appointments/edit-appointment';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { appointments } from '@/lib/db/schema/appointments';
 import { listFollowingAppointments } from '@/lib/recurrence/queries';

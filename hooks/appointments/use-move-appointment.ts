@@ -1,10 +1,10 @@
-import { moveAppointment } from '@/lib/appointments/edit-appointment';
 import { useTranslation } from 'react-i18next';
 
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { moveAppointment } from '@/lib/appointments/edit-appointment';
 import { listSlotWarnings } from '@/lib/appointments/slot-warnings';
 import type { Appointment } from '@/lib/db/schema/appointments';
 import { addMinutes, getDurationMin, type Instant, type Interval } from '@/lib/time/instant';

@@ -1,10 +1,10 @@
-import { changeAppointmentStatus } from '@/lib/appointments/edit-appointment';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmChargeRemoval } from '@/hooks/balances/use-confirm-charge-removal';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { changeAppointmentStatus } from '@/lib/appointments/edit-appointment';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { isOpenStatus } from '@/lib/appointments/status';
 import { appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';

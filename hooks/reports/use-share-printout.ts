@@ -1,5 +1,4 @@
 import { usePendingAction } from '@/hooks/use-pending-action';
-
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { Db } from '@/lib/db/database';
 import type { Printout } from '@/lib/printouts/printout';

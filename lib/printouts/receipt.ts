@@ -1,6 +1,6 @@
-import { getUnpaidAmount } from '@/lib/balances/payment-form';
 import { compact, sumBy } from 'es-toolkit';
 
+import { getUnpaidAmount } from '@/lib/balances/payment-form';
 import {
   listLinkedTransactions,
   type PaymentLink,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/card';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
-import { OptionSheet } from '@/components/ui/option-sheet';
+import { OptionRow } from '@/components/ui/option-row';
 import { Section } from '@/components/ui/section';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
@@ -19,7 +19,6 @@ export function CurrencySection(): ReactElement {
   const { store } = useWorkspace();
   const profile = useProfile();
   const runAction = useRunAction();
-  const [isChoosing, setIsChoosing] = useState(false);
 
   const saveBaseCurrency = (base_currency: string): Promise<boolean> =>
     runAction(() =>
@@ -29,11 +28,12 @@ export function CurrencySection(): ReactElement {
   return (
     <Section title={t('common.currency')}>
       <RowGroup>
-        <SettingsRow
+        <OptionRow
           icon="cash-multiple"
           title={t('finance.baseCurrency')}
           value={profile.base_currency}
-          onPress={() => setIsChoosing(true)}
+          options={CURRENCY_OPTIONS}
+          onChange={saveBaseCurrency}
         />
         <SettingsRow
           icon="swap-horizontal"
@@ -44,15 +44,6 @@ export function CurrencySection(): ReactElement {
       <Text variant="caption" color="secondaryText">
         {t('finance.baseCurrencyHint')}
       </Text>
-      {isChoosing && (
-        <OptionSheet
-          title={t('finance.baseCurrency')}
-          options={CURRENCY_OPTIONS}
-          value={profile.base_currency}
-          onSelect={saveBaseCurrency}
-          onDismiss={() => setIsChoosing(false)}
-        />
-      )}
     </Section>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SelectChip } from '@/components/ui/select-chip';
 import { useAccounts } from '@/hooks/finance/use-accounts';
 import { useFormatter } from '@/hooks/use-formatter';
-
-import { SelectChip } from './select-chip';
 
 interface AccountChipProps {
   /** Undefined includes every account. */

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SelectChip } from '@/components/ui/select-chip';
 import { usePeriod } from '@/hooks/finance/use-period';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatPeriod, PERIOD_PRESETS, type PeriodChoice } from '@/lib/finance/period';
 
 import { CustomPeriodSheet } from './custom-period-sheet';
-import { SelectChip } from './select-chip';
 
 const PERIOD_OPTIONS = [...PERIOD_PRESETS, 'custom'] as const;
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SelectChip } from '@/components/ui/select-chip';
 import type { TransactionScope } from '@/lib/db/schema/finance';
-
-import { SelectChip } from './select-chip';
 
 const SCOPES = [undefined, 'business', 'personal'] as const;
 

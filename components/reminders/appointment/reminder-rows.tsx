@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageStatusBadge } from '@/components/messaging/message-status-badge';
-import { StatusRow } from '@/components/reminders/status-row';
 import { Badge } from '@/components/ui/badge';
+import { StatusRow } from '@/components/ui/status-row';
 import { useFailureText } from '@/hooks/reminders/use-failure-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';

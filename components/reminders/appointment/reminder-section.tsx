@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusRow } from '@/components/reminders/status-row';
 import { BookingLinkRow } from '@/components/telegram/booking-link-row';
 import { RowGroup } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
+import { StatusRow } from '@/components/ui/status-row';
 import { RADIUS } from '@/constants/theme';
 import { useIntegrations } from '@/hooks/settings/use-integrations';
 import { useIsOverLimit } from '@/hooks/subscription/use-is-over-limit';

@@ -5,7 +5,7 @@ import { MessageRow } from '@/components/messaging/message-row';
 import { useFailureText } from '@/hooks/reminders/use-failure-text';
 import type { Message } from '@/lib/db/schema/messaging';
 
-import { ResendButton } from './resend-button';
+import { ResendMessageButton } from './resend-message-button';
 
 interface LoggedMessageRowProps {
   message: Message;
@@ -20,7 +20,7 @@ export function LoggedMessageRow(props: LoggedMessageRowProps): ReactElement {
   const appointmentId = message.appointment_id;
 
   if (message.status === 'failed') {
-    const action = <ResendButton key={message.id} message={message} />;
+    const action = <ResendMessageButton key={message.id} message={message} />;
     return <MessageRow {...props} failureText={failureText} action={action} />;
   }
   if (!appointmentId) return <MessageRow {...props} />;

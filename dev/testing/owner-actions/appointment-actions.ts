@@ -1,6 +1,6 @@
-import { deleteAppointment } from '@/lib/appointments/edit-appointment';
 import { eq } from 'drizzle-orm';
 
+import { deleteAppointment } from '@/lib/appointments/edit-appointment';
 import { saveAppointment } from '@/lib/appointments/save-appointment';
 import { chargeAppointmentFee, checkOutAppointment, undoCheckout } from '@/lib/balances/checkout';
 import { answerRequest } from '@/lib/booking/requests';

@@ -9,7 +9,7 @@ import { clients } from '@/lib/db/schema/clients';
 import type { Message } from '@/lib/db/schema/messaging';
 import { canResendMessage } from '@/lib/reminders/message-log';
 
-export function ResendButton({ message }: { message: Message }): ReactElement | null {
+export function ResendMessageButton({ message }: { message: Message }): ReactElement | null {
   const now = useNow();
   const { data: client } = useRow(clients, message.client_id);
   const { data: appointment } = useRow(appointments, message.appointment_id);

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/constants/theme';
+
+import { Row } from './stack';
+import { Text } from './text';
 
 interface AmountLineProps {
   label: string;

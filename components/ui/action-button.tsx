@@ -1,7 +1,8 @@
-import { usePendingAction } from '@/hooks/use-pending-action';
 import type { ReactElement } from 'react';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { usePendingAction } from '@/hooks/use-pending-action';
+
+import { Button, type ButtonProps } from './button';
 
 interface ActionButtonProps extends Omit<ButtonProps, 'onPress'> {
   action: () => Promise<unknown>;

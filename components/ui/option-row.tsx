@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Option, OptionSheet } from '@/components/ui/option-sheet';
-import { SettingsRow, type SettingsRowProps } from '@/components/ui/settings-row';
+import { type Option, OptionSheet } from './option-sheet';
+import { SettingsRow, type SettingsRowProps } from './settings-row';
 
 interface OptionRowProps<Value> extends Pick<SettingsRowProps, 'icon' | 'title' | 'description'> {
   options: Option<Value>[];

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/card';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { Divider } from './card';
 
 interface CardSegmentProps {
   isFirst: boolean;

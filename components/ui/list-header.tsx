@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
+
+import { Column } from './stack';
 
 /** Content that scrolls away above a List's rows. */
 export function ListHeader({ children }: { children: ReactNode }): ReactElement {

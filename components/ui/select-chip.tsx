@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { Chip } from '@/components/ui/chip';
-import type { IconName } from '@/components/ui/icon';
-import { type Option, OptionSheet } from '@/components/ui/option-sheet';
+import { Chip } from './chip';
+import type { IconName } from './icon';
+import { type Option, OptionSheet } from './option-sheet';
 
 interface SelectChipProps<Value> {
   title: string;

@@ -6,13 +6,13 @@ import { Row } from '@/components/ui/stack';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatPeriod, type Period } from '@/lib/finance/period';
 
-interface PeriodChipProps {
+interface ClearPeriodChipProps {
   period: Period;
   onClear: () => void;
 }
 
 /** Shows the report period that filters a list, and removes the filter when pressed. */
-export function PeriodChip({ period, onClear }: PeriodChipProps): ReactElement {
+export function ClearPeriodChip({ period, onClear }: ClearPeriodChipProps): ReactElement {
   const { t } = useTranslation();
   const label = formatPeriod(period, useFormatter());
   return (

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { type ColorName, SPACING } from '@/constants/theme';
+
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Column, Row } from './stack';
+import { Text } from './text';
 
 interface StatusRowProps {
   icon: IconName;
