@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { createTextField, MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/lib/forms/fields';
 import { t } from '@/lib/i18n';
-
-import { isSupportedTimeZone } from './regions';
+import { isSupportedTimeZone } from '@/lib/time/supported-time-zone';
 
 export const profileSchema = z.object({
   business_name: createTextField(MAX_NAME_LENGTH),

@@ -19,6 +19,13 @@ test.each(['Asia/Calcutta', 'Europe/Berlin'])('the current zone %s is listed onc
   expect(listTimeZoneOptions(timeZone).filter(({ value }) => value === timeZone)).toHaveLength(1);
 });
 
+test.each([
+  ['Etc/GMT-3', 'UTC+3'],
+  ['Etc/GMT+10', 'UTC−10'],
+])('the fixed-offset zone %s is listed as %s', (value, label) => {
+  expect(listTimeZoneOptions(value)[0]).toEqual({ value, label });
+});
+
 test('the form refuses a time zone that the device lacks', () => {
   const values = { business_name: '', business_address: '', time_zone: 'Mars/Base', region: 'US' };
 

@@ -14,8 +14,11 @@ function sortByLabel(options: RegionalOption[]): RegionalOption[] {
   return sortBy(options, [(option) => normalizeText(option.label)]);
 }
 
-/** Returns the city of an IANA name, such as "New York" for America/New_York. */
+/** Returns the city of an IANA name, such as "New York", or the offset of a zone that has none. */
 export function getTimeZoneCity(timeZone: string): string {
+  // These names follow POSIX, which inverts the sign: Etc/GMT-3 is three hours ahead of UTC.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (hours) return `UTC${sign === '-' ? '+' : '−'}${hours}`;
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
@@ -36,14 +39,4 @@ export function listTimeZoneOptions(currentTimeZone: string): RegionalOption[] {
   const options = listCanonicalTimeZoneOptions();
   if (options.some(({ value }) => value === currentTimeZone)) return options;
   return [{ value: currentTimeZone, label: getTimeZoneCity(currentTimeZone) }, ...options];
-}
-
-/** An older phone lacks recent names, such as Europe/Kyiv. */
-export function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }

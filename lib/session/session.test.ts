@@ -40,6 +40,16 @@ async function signIn({ email, code }) {
   await session.signIn(email, code);
 }
 
+test('a device whose time zone is not an IANA name signs in', async () => {
+  await session.signOut();
+  const deviceLocale = { ...ports.getDeviceLocale(), timeZone: 'GMT+03:00' };
+  ports.getDeviceLocale = () => deviceLocale;
+
+  await signIn(account);
+
+  expect(session.state.getState().status).toBe('signedIn');
+});
+
 test('the background task pushes queued changes', async () => {
   await insertRow(getWorkspace().store, clients, { name: 'Ana' });
 

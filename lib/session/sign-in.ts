@@ -24,6 +24,7 @@ export async function verifySignInCode(
     code,
     device_name: ports.deviceName,
     time_zone: timeZone,
+    utc_offset_min: -new Date().getTimezoneOffset(),
     locale,
     // A device can report a numeric area, such as 419 for Latin America.
     region: region && isSupportedRegion(region) ? region : null,

@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit';
 
 import type { Instant, Interval } from './instant';
 import type { PlainDate } from './plain-date';
+import { toSupportedTimeZone } from './supported-time-zone';
 import { toMinuteOfDay, type WallTime } from './wall-time';
 
 export interface WallClock {
@@ -13,7 +14,7 @@ export interface WallClock {
 const getNumericFormat = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: toSupportedTimeZone(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

@@ -1,6 +1,7 @@
 """A new user's rows. The server creates them, so two devices never duplicate them."""
 
 from tallyday.accounts.schemas import RegionalSettings
+from tallyday.accounts.time_zones import resolve_time_zone
 from tallyday.models.booking import BookingSettings
 from tallyday.models.finance import Account, Category
 from tallyday.models.messaging import ReminderSettings
@@ -33,7 +34,7 @@ def create_default_rows(writer: UserWriter, regional_settings: RegionalSettings)
     currency = regional_settings.currency or "USD"
     profile = {
         "id": writer.user.id,
-        "time_zone": regional_settings.time_zone,
+        "time_zone": resolve_time_zone(regional_settings),
         "region": regional_settings.region or "US",
         "locale": regional_settings.locale or "en-US",
         "base_currency": currency,

@@ -1,9 +1,11 @@
 """Text that visitors read, in the business's time zone and locale."""
 
+from datetime import timedelta, timezone
 from decimal import Decimal
 from uuid import UUID
 
 from babel import dates, numbers
+from babel.core import get_global
 from sqlalchemy import select
 
 from tallyday.extensions import db
@@ -43,11 +45,13 @@ def format_duration(duration_min: int) -> str:
 
 
 def describe_time_zone(name: str) -> str:
-    """Return text such as "Eastern Time (New York)"."""
+    """Return text such as "Eastern Time (New York)", or "UTC+03:00" for a fixed offset."""
     time_zone = dates.get_timezone(name)
+    if get_global("zone_aliases").get(name, name).startswith("Etc/"):
+        return timezone(time_zone.utcoffset(None) or timedelta()).tzname(None)
     zone_name = dates.get_timezone_name(time_zone, locale="en")
-    if "/" not in name or name.startswith("Etc/"):
-        return "UTC" if name.endswith("UTC") else zone_name
+    if "/" not in name:
+        return zone_name
     return f"{zone_name} ({dates.get_timezone_location(time_zone, 'en', return_city=True)})"
 
 

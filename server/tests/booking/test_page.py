@@ -55,7 +55,13 @@ def test_price_uses_iso_minor_units(page, currency, expected):
 
 
 @pytest.mark.parametrize(
-    ("name", "expected"), [("America/New_York", "Eastern Time (New York)"), ("UTC", "UTC")]
+    ("name", "expected"),
+    [
+        ("America/New_York", "Eastern Time (New York)"),
+        ("UTC", "UTC"),
+        ("GMT", "UTC"),
+        ("Etc/GMT-3", "UTC+03:00"),
+    ],
 )
 def test_time_zone_is_named(name, expected):
     assert describe_time_zone(name) == expected
