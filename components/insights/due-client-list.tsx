@@ -13,12 +13,12 @@ import type { DueClient } from '@/lib/insights/due-clients';
 
 import { DueClientCard, type DueClientCardProps } from './due-client-card';
 
-type Item = { key: string } & ({ title: string; detail: string } | { card: DueClientCardProps });
+type Item = { key: string } & ({ title: string } | { card: DueClientCardProps });
 
 function buildSection(title: string, cards: DueClientCardProps[]): Item[] {
   if (cards.length === 0) return [];
   return [
-    { key: title, title, detail: String(cards.length) },
+    { key: title, title },
     ...cards.map((card) => ({ key: `${title} ${card.client.id}`, card })),
   ];
 }
@@ -26,9 +26,14 @@ function buildSection(title: string, cards: DueClientCardProps[]): Item[] {
 interface DueClientListProps {
   birthdayClients: BirthdayClient[];
   dueClients: DueClient[];
+  onEndReached: () => void;
 }
 
-export function DueClientList({ birthdayClients, dueClients }: DueClientListProps): ReactElement {
+export function DueClientList({
+  birthdayClients,
+  dueClients,
+  onEndReached,
+}: DueClientListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -65,6 +70,7 @@ export function DueClientList({ birthdayClients, dueClients }: DueClientListProp
   return (
     <List
       data={items}
+      onEndReached={onEndReached}
       keyExtractor={(item) => item.key}
       getItemType={(item) => ('card' in item ? 'card' : 'label')}
       renderItem={({ item }) =>
@@ -73,7 +79,7 @@ export function DueClientList({ birthdayClients, dueClients }: DueClientListProp
           <DueClientCard key={item.key} {...item.card} />
         ) : (
           <View style={styles.label}>
-            <GroupLabel title={item.title} detail={item.detail} />
+            <GroupLabel title={item.title} />
           </View>
         )
       }

@@ -26,10 +26,12 @@ export function useSaveAppointment({
   const { t } = useTranslation();
   const confirmFollowingUpdates = useConfirmFollowingUpdates();
 
-  return async ({ recurrence: dates, ...input }, allowsOverlap) => {
-    if (dates) {
-      await photos.saveWithOwner((writer) => createSeries(writer, input, dates, { allowsOverlap }));
-      return showSnackbar({ text: t('recurrence.booked', { count: dates.length }) });
+  return async ({ recurrence, ...input }, allowsOverlap) => {
+    if (recurrence) {
+      await photos.saveWithOwner((writer) =>
+        createSeries(writer, input, recurrence, { allowsOverlap }),
+      );
+      return showSnackbar({ text: t('recurrence.booked', { count: recurrence.dates.length }) });
     }
     const scope = appointmentId ? await confirmFollowingUpdates(appointmentId, input) : 'single';
     if (!scope) return SAVE_CANCELLED;

@@ -5,7 +5,7 @@ import {
   createRecurrenceSchema,
   type RecurrenceFormValues,
 } from '@/lib/recurrence/recurrence-form';
-import type { PlainDate } from '@/lib/time/plain-date';
+import type { SeriesPlan } from '@/lib/recurrence/rule';
 import { toWallClock } from '@/lib/time/zoned-time';
 
 import { type AppointmentFormValues, createAppointmentSchema } from './appointment-form';
@@ -13,8 +13,7 @@ import type { AppointmentInput } from './save-appointment';
 
 export type EditorValues = AppointmentFormValues & { recurrence: RecurrenceFormValues };
 
-/** `recurrence` holds the dates of a new series. */
-export type EditorOutput = AppointmentInput & { recurrence: PlainDate[] | null };
+export type EditorOutput = AppointmentInput & { recurrence: SeriesPlan | null };
 
 export function createEditorSchema(
   values: EditorValues,

@@ -1,3 +1,4 @@
+import { markVisitorsStale } from '@/lib/clients/derived-rows';
 import type { Db } from '@/lib/db/database';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { type LedgerEntry, postingTimeZones } from '@/lib/db/schema/balances';
@@ -56,7 +57,9 @@ export async function refreshAppointmentPostings(db: Db, appointmentIds: string[
   const postedRows = rows
     .filter((row) => row.status === 'completed' || getAppointmentCharge(row) > 0)
     .map((row) => ({ ...row, date: toWallClock(row.start_at, postingTimeZone.time_zone).date }));
-  await replaceLedgerEntries(db, appointmentIds, postedRows.map(buildEntry));
+  const entries = postedRows.map(buildEntry);
+  await markVisitorsStale(db, appointmentIds, entries);
+  await replaceLedgerEntries(db, appointmentIds, entries);
   await replaceMovements(db, appointmentIds, postedRows.flatMap(buildMaterialMovements));
 }
 

@@ -1,16 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  min,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, inArray, min } from 'drizzle-orm';
 import { keyBy, sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
@@ -19,7 +7,6 @@ import {
   appointments,
   type AppointmentStatus,
 } from '@/lib/db/schema/appointments';
-import { clients } from '@/lib/db/schema/clients';
 import { isAnyOf } from '@/lib/db/sql';
 import type { Instant } from '@/lib/time/instant';
 
@@ -67,34 +54,4 @@ export async function findNextAppointments(
     )
     .groupBy(appointments.client_id);
   return keyBy(rows, (row) => row.client_id);
-}
-
-async function updateLastVisits(db: Db, clientFilter: SQL | undefined): Promise<void> {
-  const lastVisit = db
-    .select({ id: appointments.id, start_at: appointments.start_at })
-    .from(appointments)
-    // The unary plus keeps SQLite from choosing an index on status over the client's.
-    .where(and(eq(appointments.client_id, clients.id), sql`+${appointments.status} = 'completed'`))
-    .orderBy(desc(appointments.start_at), appointments.id)
-    .limit(1);
-  await db.run(sql`
-    update ${clients} set (last_visit_id, last_visit_at) = ${lastVisit} where ${clientFilter}
-  `);
-}
-
-/** A pull can deliver a client after its appointments. */
-export function refreshLastVisitsOfClients(db: Db, clientIds: string[]): Promise<void> {
-  return updateLastVisits(db, isAnyOf(clients.id, clientIds));
-}
-
-/** `last_visit_id` finds the previous client of a deleted or reassigned appointment. */
-export function refreshLastVisitsOfAppointments(db: Db, appointmentIds: string[]): Promise<void> {
-  const clientIds = db
-    .select({ id: appointments.client_id })
-    .from(appointments)
-    .where(isAnyOf(appointments.id, appointmentIds));
-  return updateLastVisits(
-    db,
-    or(inArray(clients.id, clientIds), isAnyOf(clients.last_visit_id, appointmentIds)),
-  );
 }

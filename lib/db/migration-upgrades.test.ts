@@ -8,6 +8,8 @@ import { createDiskDatabaseFiles, memoryDatabaseFiles } from '@/dev/testing/node
 import { openDatabase } from './database';
 
 const { migrations } = memoryDatabaseFiles;
+/** Derived columns that a migration has removed. */
+const DROPPED_COLUMNS = ['last_visit_id'];
 
 let files;
 beforeEach(() => {
@@ -22,7 +24,9 @@ async function insertSampleRows(db) {
   );
   const samples = [];
   for (const [tableName] of tableNames) {
-    const columns = await db.values(sql`select name, type from pragma_table_info(${tableName})`);
+    const columns = await db.values(
+      sql`select name, type from pragma_table_info(${tableName}) where name not in ${DROPPED_COLUMNS}`,
+    );
     const table = sql.identifier(tableName);
     const columnList = sql.raw(columns.map(([name]) => `"${name}"`).join(', '));
     // Each value is distinct, and each text is valid JSON.

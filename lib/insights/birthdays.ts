@@ -24,7 +24,8 @@ export async function listWeekBirthdays(db: Db, weekStart: PlainDate): Promise<B
     .select({ id: clients.id, name: clients.name, monthDay })
     .from(clients)
     .where(and(eq(clients.archived, false), inArray(monthDay, dates.flatMap(listMonthDays))))
-    .orderBy(clients.normalized_name);
+    // The unary plus keeps SQLite from scanning the name index to avoid a sort.
+    .orderBy(sql`+${clients.normalized_name}`);
   return dates.flatMap((date) =>
     rows
       .filter((row) => listMonthDays(date).includes(row.monthDay))

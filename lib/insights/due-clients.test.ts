@@ -1,6 +1,7 @@
 import { insertRow, updateRow } from '@/dev/testing/factories';
 import { insertVisit } from '@/dev/testing/insights-fixture';
 import { openTestStore } from '@/dev/testing/test-store';
+import { appointments } from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
 import type { Store } from '@/lib/sync/store';
 import type { PlainDate } from '@/lib/time/plain-date';
@@ -21,8 +22,8 @@ async function insertClientWithVisits(name: string, dates: PlainDate[]): Promise
   return id;
 }
 
-async function listDueNames(today = '2027-03-01'): Promise<string[]> {
-  return (await listDueClients(store.db, today, 'UTC')).map((client) => client.name);
+async function listDueNames(today = '2027-03-01', limit = 50): Promise<string[]> {
+  return (await listDueClients(store.db, today, 'UTC', limit)).map((client) => client.name);
 }
 
 test.each([
@@ -40,7 +41,7 @@ test.each([
 test('one long gap does not change the median interval', async () => {
   await insertClientWithVisits('Ana', ['2025-01-01', ...EVERY_20_DAYS]);
 
-  expect(await listDueClients(store.db, '2027-01-31', 'UTC')).toMatchObject([
+  expect(await listDueClients(store.db, '2027-01-31', 'UTC', 50)).toMatchObject([
     { daysSinceVisit: 30, medianIntervalDays: 20 },
   ]);
 });
@@ -91,4 +92,32 @@ test('the most recently due client is first', async () => {
   await insertClientWithVisits('Ben', EVERY_20_DAYS);
 
   expect(await listDueNames()).toEqual(['Ben', 'Ana']);
+});
+
+test('a client who awaits checkout does not use up the limit', async () => {
+  await insertClientWithVisits('Ana', ['2025-01-01', '2025-02-01', '2025-03-01']);
+  await insertClientWithVisits('Cleo', ['2024-01-01', '2024-02-01', '2024-03-01']);
+  const client_id = await insertClientWithVisits('Ben', EVERY_20_DAYS);
+  await insertVisit(store, '2027-02-28', { client_id, status: 'booked' });
+
+  expect(await listDueNames('2027-03-01', 1)).toEqual(['Ana']);
+});
+
+test('a client is no longer due after one of three visits is deleted', async () => {
+  const client_id = await insertClientWithVisits('Ana', ['2026-12-12', '2027-01-01']);
+  const visit = await insertVisit(store, '2026-11-22', { client_id });
+
+  await store.write((writer) => writer.deleteRows(appointments, [visit.id]));
+
+  expect(await listDueNames()).toEqual([]);
+});
+
+test('a reassigned visit counts for its new client only', async () => {
+  const anaId = await insertClientWithVisits('Ana', ['2026-12-12', '2027-01-01']);
+  const benId = await insertClientWithVisits('Ben', ['2026-12-12', '2027-01-01']);
+  const visit = await insertVisit(store, '2026-11-22', { client_id: anaId });
+
+  await updateRow(store, appointments, visit.id, { client_id: benId });
+
+  expect(await listDueNames()).toEqual(['Ben']);
 });

@@ -1,97 +1,71 @@
-import { and, eq, gte, lt, notInArray, sql } from 'drizzle-orm';
-import { median, sortBy, zipWith } from 'es-toolkit';
+import { and, desc, eq, gte, lt, lte, max, not, notInArray, sql } from 'drizzle-orm';
 
 import { IS_OPEN } from '@/lib/appointments/queries';
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
-import { ledgerEntries } from '@/lib/db/schema/balances';
-import { type Client, clients } from '@/lib/db/schema/clients';
+import { type Client, clients, visitIntervals } from '@/lib/db/schema/clients';
+import { isAnyOf } from '@/lib/db/sql';
 import type { Instant } from '@/lib/time/instant';
 import { countDaysBetween, type PlainDate } from '@/lib/time/plain-date';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
-import { IS_VISIT_ENTRY } from './visitors';
-
-const MIN_VISIT_COUNT = 3;
-const DUE_INTERVAL_FACTOR = 1.25;
+import { getDueEpochDay, toEpochDay } from './visit-intervals';
 
 export interface DueClient extends Pick<Client, 'id' | 'name'> {
   daysSinceVisit: number;
   medianIntervalDays: number;
 }
 
-function getOverdueDays({ daysSinceVisit, medianIntervalDays }: DueClient): number {
-  return daysSinceVisit - DUE_INTERVAL_FACTOR * medianIntervalDays;
-}
+const { client_id, last_visit_date, median_interval_days, due_epoch_day } = visitIntervals;
 
-function summarizeVisits(visitAgesDays: number[]): Omit<DueClient, 'id' | 'name'> {
-  const ages = [...visitAgesDays].sort((first, second) => first - second);
-  const intervals = zipWith(ages.slice(1), ages.slice(0, -1), (older, newer) => older - newer);
-  return { daysSinceVisit: ages[0] ?? 0, medianIntervalDays: median(intervals) };
-}
-
-/** Maps client ids to the latest start before `end` of their appointments that are still booked. */
-async function loadLastBookedStarts(db: Db, end: Instant): Promise<Map<string, Instant>> {
-  const { client_id, start_at, status } = appointments;
+/** A past appointment that is still booked probably took place, so it delays as a visit would. */
+async function listDelayedClientIds(db: Db, today: PlainDate, timeZone: string): Promise<string[]> {
+  const { start_at, status } = appointments;
   const rows = await db
-    .select({ client_id, start_at })
+    .select({ client_id, median_interval_days, lastStart: sql<Instant>`${max(start_at)}` })
     .from(appointments)
-    .where(and(eq(status, 'booked'), lt(start_at, end)))
-    .orderBy(start_at);
-  return new Map(rows.map((row) => [row.client_id, row.start_at]));
+    .innerJoin(visitIntervals, eq(client_id, appointments.client_id))
+    .where(and(eq(status, 'booked'), lt(start_at, toInstant(today, '00:00', timeZone))))
+    .groupBy(client_id);
+  const delayedRows = rows.filter((row) => {
+    const { date } = toWallClock(row.lastStart, timeZone);
+    return getDueEpochDay(date, row.median_interval_days) > toEpochDay(today);
+  });
+  return delayedRows.map((row) => row.client_id);
 }
 
-/**
- * Lists the most recently due first. Several appointments on one date are one visit. A past
- * appointment that is still booked delays a client as a visit would, since it probably took place.
- */
+/** Lists the first `limit` due clients, the most recently due first. */
 export async function listDueClients(
   db: Db,
   today: PlainDate,
   timeZone: string,
+  limit: number,
 ): Promise<DueClient[]> {
-  const todayStart = toInstant(today, '00:00', timeZone);
+  const delayedClientIds = await listDelayedClientIds(db, today, timeZone);
   const bookedClientIds = db
     .select({ id: appointments.client_id })
     .from(appointments)
-    .where(and(IS_OPEN, gte(appointments.start_at, todayStart)));
-  const { client_id, date } = ledgerEntries;
-  const ageDays = sql`cast(julianday(${today}) - julianday(${date}) as integer)`;
-  const visits = db
-    .select({
-      client_id,
-      agesDays: sql`json_group_array(distinct ${ageDays})`
-        .mapWith((json: string): number[] => JSON.parse(json))
-        .as('ages_days'),
-    })
-    .from(ledgerEntries)
-    .where(IS_VISIT_ENTRY)
-    .groupBy(client_id)
-    .as('visits');
-  const candidates = await db
-    .select({ id: clients.id, name: clients.name, visitAgesDays: visits.agesDays })
-    .from(visits)
-    // A cross join makes `visits` the outer loop, so SQLite reads its index once, in order.
+    .where(and(IS_OPEN, gte(appointments.start_at, toInstant(today, '00:00', timeZone))));
+  const rows = await db
+    .select({ id: clients.id, name: clients.name, last_visit_date, median_interval_days })
+    .from(visitIntervals)
+    // A cross join makes `visitIntervals` the outer loop, so SQLite stops after `limit` rows.
     .crossJoin(clients)
     .where(
       and(
-        eq(clients.id, visits.client_id),
+        eq(clients.id, client_id),
+        lte(due_epoch_day, toEpochDay(today)),
         eq(clients.archived, false),
-        notInArray(clients.id, bookedClientIds),
+        notInArray(client_id, bookedClientIds),
+        not(isAnyOf(client_id, delayedClientIds)),
       ),
-    );
-  const lastBookedStarts = await loadLastBookedStarts(db, todayStart);
-
-  function hasRecentBooking(client: DueClient): boolean {
-    const start = lastBookedStarts.get(client.id);
-    if (!start) return false;
-    const daysSinceVisit = countDaysBetween(toWallClock(start, timeZone).date, today);
-    return getOverdueDays({ ...client, daysSinceVisit }) < 0;
-  }
-
-  const dueClients = candidates
-    .filter(({ visitAgesDays }) => visitAgesDays.length >= MIN_VISIT_COUNT)
-    .map(({ id, name, visitAgesDays }) => ({ id, name, ...summarizeVisits(visitAgesDays) }))
-    .filter((client) => getOverdueDays(client) >= 0 && !hasRecentBooking(client));
-  return sortBy(dueClients, [getOverdueDays, 'name']);
+    )
+    .orderBy(desc(due_epoch_day), clients.name)
+    .limit(limit);
+  return rows.map((row) => ({
+    id: row.id,
+    name: row.name,
+    daysSinceVisit: countDaysBetween(row.last_visit_date, today),
+    medianIntervalDays: row.median_interval_days,
+  }));
 }

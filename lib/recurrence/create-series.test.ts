@@ -12,7 +12,9 @@ const INPUT = buildAppointment(buildInterval('2027-03-22T09:00'));
 const DATES = ['2027-03-22', '2027-03-29'];
 
 function bookSeries(store: Store, dates = DATES, options = {}) {
-  return store.write((writer) => createSeries(writer, INPUT, dates, options));
+  return store.write((writer) =>
+    createSeries(writer, INPUT, { frequency: 'weekly', dates }, options),
+  );
 }
 
 test('weekly at 10:00 in Berlin is 09:00Z, then 08:00Z, in one series', async () => {
@@ -24,6 +26,17 @@ test('weekly at 10:00 in Berlin is 09:00Z, then 08:00Z, in one series', async ()
   expect(await store.db.select().from(appointments).orderBy(appointments.start_at)).toMatchObject([
     { series_id, ...buildInterval('2027-03-22T09:00') },
     { series_id, ...buildInterval('2027-03-29T08:00') },
+  ]);
+});
+
+test('each appointment stores the frequency and its date in the series', async () => {
+  const store = await openTestStore();
+
+  await bookSeries(store);
+
+  expect(await store.db.select().from(appointments).orderBy(appointments.start_at)).toMatchObject([
+    { series_frequency: 'weekly', series_date: '2027-03-22' },
+    { series_frequency: 'weekly', series_date: '2027-03-29' },
   ]);
 });
 

@@ -12,6 +12,8 @@ import { addMinutes, getDurationMin } from '@/lib/time/instant';
 import type { PlainDate } from '@/lib/time/plain-date';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
+import type { SeriesPlan } from './rule';
+
 /** Copies `slot` to each of `dates`, keeping its wall time and its elapsed duration. */
 export function copyToDates<T extends Slot>(slot: T, dates: PlainDate[], timeZone: string): T[] {
   const start = toWallClock(slot.start_at, timeZone);
@@ -25,12 +27,16 @@ export function copyToDates<T extends Slot>(slot: T, dates: PlainDate[], timeZon
 export async function createSeries(
   writer: Writer,
   input: AppointmentInput,
-  dates: PlainDate[],
+  { frequency, dates }: SeriesPlan,
   { allowsOverlap = false } = {},
 ): Promise<Appointment> {
   await checkDocumentLimit(writer, dates.length);
   const { time_zone } = await getProfile(writer.db);
-  const rows = copyToDates({ ...input, series_id: writer.generateId() }, dates, time_zone);
+  const sharedValues = { ...input, series_id: writer.generateId(), series_frequency: frequency };
+  const rows = copyToDates(sharedValues, dates, time_zone).map((row, index) => ({
+    ...row,
+    series_date: dates[index],
+  }));
   const conflicts = allowsOverlap ? [] : compact(await findConflicts(writer.db, rows));
   if (conflicts.length > 0) {
     throw new UserFacingError(t('recurrence.errors.overlap', { count: conflicts.length }));

@@ -1,24 +1,21 @@
-import { isEqual, maxBy, pick } from 'es-toolkit';
+import { daysInYear, monthsInYear } from 'date-fns/constants';
+import { isEqual, pick } from 'es-toolkit';
 
 import { type AppointmentInput, saveAppointment } from '@/lib/appointments/save-appointment';
 import { isOpenStatus } from '@/lib/appointments/status';
-import { getDayOfMonth } from '@/lib/calendar/periods';
 import type { Db } from '@/lib/db/database';
 import { findRow } from '@/lib/db/find-row';
-import { type Appointment, appointments } from '@/lib/db/schema/appointments';
+import { type Appointment, appointments, type SeriesFrequency } from '@/lib/db/schema/appointments';
 import { getProfile } from '@/lib/profile/profile';
 import type { Writer } from '@/lib/sync/writer';
 import { addMinutes, getDurationMin, type Instant } from '@/lib/time/instant';
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  countMonthsBetween,
-  type PlainDate,
-} from '@/lib/time/plain-date';
+import { addDays, addMonths, countDaysBetween, type PlainDate } from '@/lib/time/plain-date';
 import { toInstant, toWallClock } from '@/lib/time/zoned-time';
 
 import { listFollowingAppointments } from './queries';
+import { getSeriesFrequency } from './series-frequency';
+
+const AVERAGE_DAYS_PER_MONTH = daysInYear / monthsInYear;
 
 /** The fields of a group depend on each other, so a change to one copies them all. */
 const FIELD_GROUPS = [
@@ -32,7 +29,7 @@ interface SeriesEdit {
   /** The edited appointment as it is stored. */
   previous: Appointment;
   input: AppointmentInput;
-  following: Appointment[];
+  frequency: SeriesFrequency;
   timeZone: string;
 }
 
@@ -41,29 +38,35 @@ export interface FollowingUpdate {
   input: AppointmentInput;
 }
 
-/** Whether `dates` share one day of the month, which is the last day in a shorter month. */
-function isMonthly(dates: [PlainDate, ...PlainDate[]]): boolean {
-  const anchor = maxBy(dates, getDayOfMonth);
-  return dates.every((date) => date === addMonths(anchor, countMonthsBetween(anchor, date)));
+/**
+ * Counts by the dates that the rule generated, so an appointment that was moved into another month
+ * keeps its position. Rounding does the same for a row without a `series_date`.
+ */
+function countSeriesMonths(first: Appointment, second: Appointment, timeZone: string): number {
+  const getSeriesDate = (row: Appointment): PlainDate =>
+    row.series_date ?? toWallClock(row.start_at, timeZone).date;
+  const dayCount = countDaysBetween(getSeriesDate(first), getSeriesDate(second));
+  return Math.round(dayCount / AVERAGE_DAYS_PER_MONTH);
 }
 
-/** Returns a function that moves a following start as the edit moved its own. */
-function createStartMover(edit: SeriesEdit): (start: Instant) => Instant {
-  const { timeZone } = edit;
-  const oldStart = toWallClock(edit.previous.start_at, timeZone);
-  const newStart = toWallClock(edit.input.start_at, timeZone);
-  if (isEqual(oldStart, newStart)) return (start) => start;
-  const followingDates = edit.following.map((row) => toWallClock(row.start_at, timeZone).date);
-  const changesDayOfMonth =
-    oldStart.date !== newStart.date && isMonthly([oldStart.date, ...followingDates]);
+/** Moves the start of a following `row` as the edit moved its own. */
+function moveStart(
+  row: Appointment,
+  { previous, input, frequency, timeZone }: SeriesEdit,
+): Instant {
+  const oldStart = toWallClock(previous.start_at, timeZone);
+  const newStart = toWallClock(input.start_at, timeZone);
+  if (isEqual(oldStart, newStart)) return row.start_at;
 
-  return (start) => {
-    const { date, time } = toWallClock(start, timeZone);
-    const movedDate = changesDayOfMonth
-      ? addMonths(newStart.date, countMonthsBetween(oldStart.date, date))
-      : addDays(newStart.date, countDaysBetween(oldStart.date, date));
-    return toInstant(movedDate, oldStart.time === newStart.time ? time : newStart.time, timeZone);
-  };
+  const rowStart = toWallClock(row.start_at, timeZone);
+  const time = oldStart.time === newStart.time ? rowStart.time : newStart.time;
+  if (oldStart.date === newStart.date) return toInstant(rowStart.date, time, timeZone);
+
+  const date =
+    frequency === 'monthly'
+      ? addMonths(newStart.date, countSeriesMonths(previous, row, timeZone))
+      : addDays(newStart.date, countDaysBetween(oldStart.date, rowStart.date));
+  return toInstant(date, time, timeZone);
 }
 
 /** Applies only what the edit changed to each following appointment, and omits unaffected ones. */
@@ -74,16 +77,17 @@ export async function planFollowingUpdates(
 ): Promise<FollowingUpdate[]> {
   if (!isOpenStatus(previous.status)) return [];
   const following = await listFollowingAppointments(db, previous);
+  if (following.length === 0) return [];
   const { time_zone: timeZone } = await getProfile(db);
   const changedFields = FIELD_GROUPS.filter((fields) =>
     fields.some((field) => !isEqual(previous[field], input[field])),
   ).flat();
   const isDurationChanged = getDurationMin(previous) !== getDurationMin(input);
-  const moveStart = createStartMover({ previous, input, following, timeZone });
+  const frequency = await getSeriesFrequency(db, previous, timeZone);
 
   return following.flatMap((row) => {
     const stored = pick(row, [...FIELD_GROUPS.flat(), 'start_at', 'end_at']);
-    const start_at = moveStart(row.start_at);
+    const start_at = moveStart(row, { previous, input, frequency, timeZone });
     const end_at = addMinutes(start_at, getDurationMin(isDurationChanged ? input : row));
     const updated = { ...stored, ...pick(input, changedFields), start_at, end_at };
     return isEqual(stored, updated) ? [] : [{ appointmentId: row.id, input: updated }];

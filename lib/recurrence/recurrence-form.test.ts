@@ -68,9 +68,9 @@ describe('the schema', () => {
   const schema = createRecurrenceSchema({ startDate: MONDAY, firstWeekday: 1 });
 
   test('omits skipped dates', () => {
-    const dates = schema.parse({ ...ENABLED_VALUES, skippedDates: ['2027-03-29'] });
+    const plan = schema.parse({ ...ENABLED_VALUES, skippedDates: ['2027-03-29'] });
 
-    expect(dates).toEqual(['2027-03-22', '2027-04-05']);
+    expect(plan).toEqual({ frequency: 'weekly', dates: ['2027-03-22', '2027-04-05'] });
   });
 
   test('rejects an invalid rule', () => {

@@ -10,6 +10,7 @@ import {
   MAX_OCCURRENCE_COUNT,
   type RecurrenceRule,
   type RecurrenceStart,
+  type SeriesPlan,
 } from './rule';
 
 const MIN_OCCURRENCE_COUNT = 2;
@@ -105,14 +106,14 @@ export function parseRecurrence(
   return { dates, errors };
 }
 
-/** Its output is the dates to book, or null when the appointment does not repeat. */
+/** Its output is null when the appointment does not repeat. */
 export function createRecurrenceSchema(
   start: RecurrenceStart,
-): z.ZodType<PlainDate[] | null, RecurrenceFormValues> {
+): z.ZodType<SeriesPlan | null, RecurrenceFormValues> {
   return z.custom<RecurrenceFormValues>().transform((values, context) => {
     if (!values.isEnabled) return null;
     const { dates, errors } = parseRecurrence(values, start);
     for (const message of Object.values(errors)) context.addIssue(message);
-    return difference(dates, values.skippedDates);
+    return { frequency: values.frequency, dates: difference(dates, values.skippedDates) };
   });
 }

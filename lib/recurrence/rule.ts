@@ -28,6 +28,12 @@ export interface RecurrenceStart {
   firstWeekday: number;
 }
 
+export interface SeriesPlan {
+  frequency: RecurrenceRule['frequency'];
+  /** The dates to book, without the skipped ones. */
+  dates: PlainDate[];
+}
+
 /** Lists the dates of one cycle, which is a month or `weekInterval` weeks. */
 function listCycleDates(
   pattern: RecurrencePattern,

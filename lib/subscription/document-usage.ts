@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { User } from '@/lib/api/types';
 import type { Db } from '@/lib/db/database';
@@ -55,8 +55,10 @@ export async function getDocumentUsage(db: Db, now: Instant): Promise<DocumentUs
     db.$count(table, and(gte(table.created_at, startAt), lt(table.created_at, endAt), filter));
 
   const appointmentCount = await countRows(appointments);
-  const saleCount = await countRows(documents, eq(documents.kind, 'sale'));
-  const purchaseCount = await countRows(documents, eq(documents.kind, 'purchase'));
+  // The unary plus keeps SQLite on the index of created_at, instead of all documents of a kind.
+  const kind = sql`+${documents.kind}`;
+  const saleCount = await countRows(documents, eq(kind, 'sale'));
+  const purchaseCount = await countRows(documents, eq(kind, 'purchase'));
   return {
     appointmentCount,
     saleCount,

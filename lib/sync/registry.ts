@@ -9,8 +9,8 @@ import {
   refreshPostingTimeZone,
 } from '@/lib/balances/appointment-postings';
 import { refreshPaymentEntries } from '@/lib/balances/ledger';
+import { refreshLastVisits, refreshStaleClients } from '@/lib/clients/derived-rows';
 import { refreshClientSearchIndex } from '@/lib/clients/search-index';
-import { refreshLastVisitsOfAppointments, refreshLastVisitsOfClients } from '@/lib/clients/visits';
 import { appointments } from '@/lib/db/schema/appointments';
 import { attachments } from '@/lib/db/schema/attachments';
 import { bookingRequests, bookingSettings, personalBusyTimes } from '@/lib/db/schema/booking';
@@ -41,20 +41,29 @@ export const TABLE_CONFIGS: TableConfig[] = [
     table: clients,
     serverOwnedColumns: ['telegram_chat_id'],
     explicitColumns: ['reminders_enabled'],
-    localOnlyColumns: ['normalized_name', 'last_visit_id', 'last_visit_at'],
-    refreshDerivedRows: chainRefreshes(refreshClientSearchIndex, refreshLastVisitsOfClients),
+    localOnlyColumns: ['normalized_name', 'last_visit_at'],
+    refreshDerivedRows: chainRefreshes(refreshClientSearchIndex, refreshLastVisits),
   },
   { table: services },
   {
     table: appointments,
     serverOwnedColumns: ['reminder_status', 'telegram_chat_id', 'confirmation'],
-    explicitColumns: ['status', 'source', 'start_at', 'end_at', 'materials', 'fee_minor'],
+    explicitColumns: [
+      'status',
+      'source',
+      'start_at',
+      'end_at',
+      'materials',
+      'fee_minor',
+      'series_frequency',
+      'series_date',
+    ],
     refreshDerivedRows: chainRefreshes(
       refreshAppointmentServices,
       refreshAppointmentNoteTokens,
       refreshAppointmentPostings,
-      refreshLastVisitsOfAppointments,
     ),
+    finalizeDerivedRows: refreshStaleClients,
   },
   { table: products, finalizeDerivedRows: revalueStaleProducts },
   { table: documents, refreshDerivedRows: refreshDocumentPostings },

@@ -12,11 +12,9 @@ beforeEach(async () => {
 });
 
 test('a write queues the row without its local-only columns', async () => {
-  const { normalized_name, last_visit_id, last_visit_at, ...expectedPayload } = await insertRow(
-    store,
-    clients,
-    { name: 'Ana' },
-  );
+  const { normalized_name, last_visit_at, ...expectedPayload } = await insertRow(store, clients, {
+    name: 'Ana',
+  });
 
   expect((await listOps()).map((op) => op.payload)).toEqual([expectedPayload]);
 });

@@ -8,6 +8,7 @@ import type { UsedMaterial } from './stock';
 
 type ApiRow = Required<ApiSchemas['PullResponse.AppointmentRow']>;
 export type AppointmentStatus = ApiRow['status'];
+export type SeriesFrequency = NonNullable<ApiRow['series_frequency']>;
 
 export const appointments = sqliteTable(
   'appointments',
@@ -17,6 +18,10 @@ export const appointments = sqliteTable(
     schedule_id: text().notNull(),
     /** Shared by the appointments that were booked with one recurrence rule. */
     series_id: text(),
+    /** Null, as is `series_date`, in a series that version 1.0 booked. */
+    series_frequency: text().$type<SeriesFrequency>(),
+    /** The date that the series' rule generated. A move keeps it. */
+    series_date: text(),
     start_at: text().notNull(),
     end_at: text().notNull(),
     service_ids: text({ mode: 'json' }).$type<string[]>().notNull(),

@@ -23,12 +23,12 @@ export const ledgerEntries = sqliteTable(
     index('ledger_entries_visits')
       .on(table.client_id, table.kind, table.date)
       .where(sql`kind = 'appointment'`),
-    // Covers the settlements report.
+    // Covers the settlements report, and is in the order by which revenue is grouped.
     index('ledger_entries_date').on(
       table.date,
-      table.client_id,
-      table.currency,
       table.kind,
+      table.currency,
+      table.client_id,
       table.amount_minor,
     ),
   ],

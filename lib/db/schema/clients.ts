@@ -1,5 +1,5 @@
-import { desc } from 'drizzle-orm';
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { desc, sql } from 'drizzle-orm';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { archivableColumns } from '@/lib/db/synced-columns';
 
@@ -21,8 +21,7 @@ export const clients = sqliteTable(
     contact_ref: text(),
     /** Local only: `name` without case and accents. */
     normalized_name: text().notNull().default(''),
-    /** Local only: the id and start of the latest completed appointment. */
-    last_visit_id: text(),
+    /** Local only: the start of the latest completed appointment. */
     last_visit_at: text(),
   },
   (table) => [
@@ -33,7 +32,7 @@ export const clients = sqliteTable(
       table.normalized_name,
       table.id,
     ),
-    index('clients_last_visit_id').on(table.last_visit_id),
+    index('clients_birthday').on(sql`substr(birthday, -5)`, table.archived),
     index('clients_updated').on(table.updated_at),
   ],
 );
@@ -47,5 +46,21 @@ export const clientSearchTokens = sqliteTable(
     index('client_search_tokens_client').on(table.client_id, table.token),
   ],
 );
+
+/** Derived from ledger_entries, for each client with visits on three or more dates. */
+export const visitIntervals = sqliteTable(
+  'visit_intervals',
+  {
+    client_id: text().primaryKey(),
+    last_visit_date: text().notNull(),
+    median_interval_days: real().notNull(),
+    /** When the client becomes due, in days since 1970-01-01. It can be fractional. */
+    due_epoch_day: real().notNull(),
+  },
+  (table) => [index('visit_intervals_due').on(table.due_epoch_day)],
+);
+
+/** Clients whose visits changed, and whose `last_visit_at` and visit interval await a refresh. */
+export const staleClients = sqliteTable('stale_clients', { client_id: text().primaryKey() });
 
 export type Client = typeof clients.$inferSelect;

@@ -39,6 +39,7 @@ export const documents = sqliteTable(
     index('documents_client').on(table.client_id, table.date),
     index('documents_created').on(table.created_at),
     index('documents_date').on(table.date, table.created_at),
+    index('documents_kind').on(table.kind, table.date, table.created_at),
     index('documents_appointment').on(table.appointment_id),
   ],
 );

@@ -1,4 +1,11 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import type { User } from '@/lib/api/types';
 import type { SyncedRow } from '@/lib/db/synced-columns';
@@ -26,12 +33,24 @@ export const syncOps = sqliteTable(
 export const syncState = sqliteTable('sync_state', {
   id: integer().primaryKey(),
   cursor: integer().notNull().default(0),
+  epoch: integer().notNull().default(0),
   clock_offset_ms: integer().notNull().default(0),
   /** The synced tables and columns that existed while `cursor` advanced. */
   schema_signature: text().notNull(),
   user: text({ mode: 'json' }).$type<User>().notNull(),
   last_synced_at: text(),
 });
+
+/** Local only: the synced rows that were deleted. */
+export const tombstones = sqliteTable(
+  'tombstones',
+  {
+    table: text().notNull(),
+    row_id: text().notNull(),
+    payload: text({ mode: 'json' }).$type<SyncedRow>(),
+  },
+  (table) => [primaryKey({ columns: [table.table, table.row_id] })],
+);
 
 export type SyncOp = typeof syncOps.$inferSelect;
 export type SyncState = typeof syncState.$inferSelect;

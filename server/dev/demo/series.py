@@ -22,6 +22,7 @@ def create_series(business: DemoBusiness) -> None:
     services = [business.index_rows_by_name(Service)["Blow-dry"]]
     shared_values = {
         "series_id": uuid4(),
+        "series_frequency": "weekly",
         "client_id": business.index_rows_by_name(Client)["Vera Lund"]["id"],
         "schedule_id": business.index_rows_by_name(WorkSchedule)["Home visits"]["id"],
         "created_at": business.now - timedelta(days=2),
@@ -29,5 +30,10 @@ def create_series(business: DemoBusiness) -> None:
     starts = [first_start + timedelta(weeks=2 * index) for index in range(VISIT_COUNT)]
     business.writer.insert_rows(
         Appointment,
-        [build_appointment(business, start, services) | shared_values for start in starts],
+        [
+            build_appointment(business, start, services)
+            | shared_values
+            | {"series_date": start.date()}
+            for start in starts
+        ],
     )

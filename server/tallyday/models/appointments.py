@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import Index
@@ -13,6 +13,8 @@ class Appointment(SyncedModel):
     client_id: Mapped[UUID]
     schedule_id: Mapped[UUID]
     series_id: Mapped[UUID | None]
+    series_frequency: Mapped[str | None]
+    series_date: Mapped[date | None]
     start_at: Mapped[datetime]
     end_at: Mapped[datetime]
     service_ids: Mapped[JsonList]

@@ -25,6 +25,9 @@ class User(Base):
     # Reminders are planned again when `revision` passes the first or the second has come.
     reminders_planned_revision: Mapped[int] = mapped_column(default=0)
     next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
+    restored_at: Mapped[datetime | None]
+    contact_lease_holder: Mapped[str | None]
+    contact_lease_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property
@@ -40,6 +43,14 @@ class User(Base):
 Index(
     "ix_users_unplanned", User.id, postgresql_where=User.revision > User.reminders_planned_revision
 )
+
+
+class DeletedAccount(Base):
+    """The id of a user who deleted their account."""
+
+    __tablename__ = "deleted_accounts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class Profile(SyncedModel):

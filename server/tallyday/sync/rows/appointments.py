@@ -4,7 +4,14 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from tallyday.field_types import AmountMinor, CurrencyCode, EmbeddedInstant, Instant, LongText
+from tallyday.field_types import (
+    AmountMinor,
+    CurrencyCode,
+    EmbeddedInstant,
+    Instant,
+    LongText,
+    PlainDate,
+)
 from tallyday.sync.rows.base import StoredSchema, SyncedRow
 from tallyday.sync.rows.stock import UsedMaterial
 
@@ -24,6 +31,10 @@ class AppointmentRow(SyncedRow):
     schedule_id: UUID
     series_id: UUID | None = Field(
         default=None, description="Shared by the appointments of one recurring series"
+    )
+    series_frequency: Literal["weekly", "monthly"] | None = None
+    series_date: PlainDate | None = Field(
+        default=None, description="The date that the series' rule generated. A move keeps it"
     )
     start_at: Instant
     end_at: Instant

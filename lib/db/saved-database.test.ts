@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { PROJECT_DIRECTORY } from '@/dev/scripts/server-environment';
+import { getFebruaryInsights } from '@/dev/testing/insights-fixture';
+import { createDiskDatabaseFiles } from '@/dev/testing/node-sqlite';
+import expectedFigures from '@/dev/testing/saved-databases/version-1-figures.json';
+import {
+  readAccountBalances,
+  readProfit,
+  readSettlements,
+  readTurnover,
+} from '@/dev/testing/scenario/read-reports';
+import { TEST_USER } from '@/dev/testing/test-store';
+import { searchClients } from '@/lib/clients/queries';
+import { listWeekBirthdays } from '@/lib/insights/birthdays';
+import { listDueClients } from '@/lib/insights/due-clients';
+import { refreshVisitIntervals } from '@/lib/insights/visit-intervals';
+import { countOps } from '@/lib/sync/op-queue';
+import { getDatabaseFileName, openStore, type Store } from '@/lib/sync/store';
+
+import { clients, visitIntervals } from './schema/clients';
+
+const ROWS_PATH = path.join(PROJECT_DIRECTORY, 'dev/testing/saved-databases/version-1-rows.sql');
+
+let directory: string;
+let store: Store;
+
+beforeEach(async () => {
+  const databaseFiles = createDiskDatabaseFiles();
+  directory = databaseFiles.directory;
+  new Sqlite(path.join(directory, getDatabaseFileName(TEST_USER.id)))
+    .exec(databaseFiles.migrations[0]!)
+    .exec(readFileSync(ROWS_PATH, 'utf8'))
+    .close();
+  store = await openStore({ user: TEST_USER, databaseFiles, generateId: randomUUID });
+});
+
+afterEach(async () => {
+  await store.close();
+  rmSync(directory, { recursive: true });
+});
+
+async function readFigures() {
+  const { current } = await getFebruaryInsights(store);
+  const search = { query: '', region: 'US', limit: 50, sortOrder: 'lastVisit' } as const;
+  return {
+    accountBalances: await readAccountBalances(store),
+    profit: await readProfit(store, 'USD'),
+    turnover: await readTurnover(store, 'USD'),
+    settlements: await readSettlements(store, 'USD'),
+    revenue: current.revenue.amountsBySource,
+    visitorCounts: current.visitorCounts,
+    profitsPerHour: current.serviceProfits.map((row) => row.profitPerHourMinor),
+    lastVisits: (await searchClients(store.db, search)).map((row) => [row.name, row.last_visit_at]),
+    dueClients: await listDueClients(store.db, '2027-06-01', 'America/New_York', 50),
+    birthdays: await listWeekBirthdays(store.db, '2027-02-01'),
+    pendingOpCount: (await countOps(store.db)).pendingOpCount,
+  };
+}
+
+test('a database of schema version 1 gives the figures that its release calculated', async () => {
+  expect(await readFigures()).toEqual(expectedFigures);
+});
+
+test('the migrated visit intervals equal those of a refresh', async () => {
+  const listIntervals = () =>
+    store.db.select().from(visitIntervals).orderBy(visitIntervals.client_id);
+  const migratedIntervals = await listIntervals();
+  const clientIds = (await store.db.select().from(clients)).map((client) => client.id);
+
+  await refreshVisitIntervals(store.db, clientIds);
+
+  expect(migratedIntervals).toHaveLength(2);
+  expect(await listIntervals()).toEqual(migratedIntervals);
+});
