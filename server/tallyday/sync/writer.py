@@ -25,6 +25,7 @@ from tallyday.extensions import db
 from tallyday.models.base import SyncedModel
 from tallyday.models.sync import Tombstone
 from tallyday.models.users import User
+from tallyday.sync.key_lookup import build_key_lookup
 from tallyday.sync.registry import TABLES_BY_MODEL
 from tallyday.sync.synced_table import Row
 
@@ -34,13 +35,6 @@ Model = type[SyncedModel]
 def match_any_id(row_ids: Collection[UUID]) -> ColumnElement[bool]:
     """Bind `row_ids` as one array, so the statement's text is the same for any count."""
     return any_(literal(list(row_ids), ARRAY(Uuid)))
-
-
-@cache
-def build_load_statement(model: Model) -> Executable:
-    table = TABLES_BY_MODEL[model].sql_table
-    row_ids = bindparam("row_ids", type_=ARRAY(Uuid))
-    return select(table).where(table.c.user_id == bindparam("user_id"), table.c.id == any_(row_ids))
 
 
 @cache
@@ -108,17 +102,14 @@ class UserWriter:
         return self.load_rows(model, [row_id]).get(row_id)
 
     def load_rows(self, model: Model, row_ids: Collection[UUID]) -> dict[UUID, Row]:
-        parameters = {"user_id": self.user.id, "row_ids": list(row_ids)}
-        result = db.session.execute(build_load_statement(model), parameters)
+        statement = build_key_lookup(model.__table__, "id")
+        result = db.session.execute(statement, {"user_id": self.user.id, "keys": list(row_ids)})
         return {row.id: row._asdict() for row in result}
 
     def find_deleted_ids(self, model: Model, row_ids: Collection[UUID]) -> set[UUID]:
-        statement = select(Tombstone.row_id).where(
-            Tombstone.user_id == self.user.id,
-            Tombstone.table_name == model.__tablename__,
-            Tombstone.row_id == match_any_id(row_ids),
-        )
-        return set(db.session.scalars(statement))
+        statement = build_key_lookup(Tombstone.__table__, "row_id", table_name=model.__tablename__)
+        result = db.session.execute(statement, {"user_id": self.user.id, "keys": list(row_ids)})
+        return {tombstone.row_id for tombstone in result}
 
     def store_rows(self, model: Model, rows: Collection[Row]) -> None:
         """Upsert complete, validated `rows` with distinct ids, in one statement."""
