@@ -1,8 +1,16 @@
 import { defineConfig } from '@playwright/test';
 
 import { LAUNCH_OPTIONS, PHONE_OPTIONS } from './e2e/support/browser';
+import type { PreviewOptions } from './e2e/support/fixtures';
 
-export default defineConfig({
+/** Each of these tests visits many screens. See `captureScreen` for what a project does on each. */
+const SCREEN_TESTS = {
+  testDir: 'e2e/screenshots',
+  testMatch: '*.screenshots.ts',
+  timeout: 600_000,
+};
+
+export default defineConfig<PreviewOptions>({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -17,11 +25,20 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { ...SCREEN_TESTS, name: 'accessibility', use: { emulatesFontScaling: true } },
     {
-      name: 'screenshots',
+      name: 'route-coverage',
       testDir: 'e2e/screenshots',
-      testMatch: '*.screenshots.ts',
-      use: { deviceScaleFactor: 2 },
+      testMatch: 'route-coverage.ts',
+      dependencies: ['accessibility'],
+    },
+    {
+      ...SCREEN_TESTS,
+      name: 'screenshots',
+      use: {
+        emulatesFontScaling: true,
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2),
+      },
     },
   ],
 });

@@ -4,27 +4,41 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { appLifecycle } from '@/adapters/app-lifecycle';
 import { databaseFiles } from '@/adapters/sqlite';
+import { navigationRef } from '@/app/navigation/navigation-ref';
 import { registerApp } from '@/app/register-app';
 
 import { buildDevApiUrl } from './api-url';
 import { createFakePorts } from './fakes';
 import { browserNetwork, getBrowserLocale } from './preview/browser-ports';
+import { DatabaseFaults } from './preview/database-faults';
+import { emulateFontScaling } from './preview/font-scaling';
 import { PreviewDateTimePicker } from './preview/preview-date-time-picker';
+
+declare global {
+  interface Window {
+    databaseFaults: DatabaseFaults;
+    navigationRef: typeof navigationRef;
+    emulatesFontScaling?: boolean;
+  }
+}
 
 // The test server serves the exported preview and the API from one origin.
 const apiUrl = __DEV__ ? buildDevApiUrl(location.hostname) : location.origin;
 const fakePorts = createFakePorts();
 fakePorts.imageFiles.base64ByPath = localStorage;
 
-// End-to-end tests configure and inspect the fakes through these globals.
+// End-to-end tests configure and inspect the app through these globals.
 window.fakePorts = fakePorts;
 window.configureFakePorts?.(fakePorts);
+window.databaseFaults = new DatabaseFaults();
+window.navigationRef = navigationRef;
+if (window.emulatesFontScaling) emulateFontScaling();
 
 registerApp({
   ...fakePorts,
   apiUrl,
   appLifecycle,
-  databaseFiles,
+  databaseFiles: window.databaseFaults.wrapFiles(databaseFiles),
   DateTimePicker: PreviewDateTimePicker,
   deepLinkPrefixes: [],
   getDeviceLocale: getBrowserLocale,

@@ -20,6 +20,7 @@ import { OverlayHost } from '@/components/ui/overlay-host';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useTheme } from '@/hooks/use-theme';
 
+import { navigationRef } from './navigation-ref';
 import { Tabs } from './tabs';
 
 const RootStack = createNativeStackNavigator({
@@ -57,5 +58,7 @@ export function RootNavigation(): ReactElement {
   const prefixes = useDependencies().deepLinkPrefixes;
   // initialRouteName puts the tabs under a screen that a link opens from a cold start.
   const linking = { enabled: prefixes.length > 0, prefixes, config: { initialRouteName: 'Tabs' } };
-  return <Navigation linking={linking} theme={buildNavigationTheme(useTheme())} />;
+  return (
+    <Navigation ref={navigationRef} linking={linking} theme={buildNavigationTheme(useTheme())} />
+  );
 }

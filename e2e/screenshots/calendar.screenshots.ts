@@ -16,7 +16,7 @@ import {
   openSchedules,
   startDrag,
 } from '../support/calendar';
-import { captureScreen, writeScreenshots } from '../support/capture-screen';
+import { captureScreen, isWritingScreenshots } from '../support/capture-screen';
 import { expect, FIXED_NOW, test } from '../support/fixtures';
 
 const VIEWPORTS = { narrow: { width: 320, height: 640 }, tablet: { width: 820, height: 1180 } };
@@ -48,7 +48,7 @@ test('calendar and appointments of the demo business', async ({ page, openDemoAp
   await pressButton(page, 'Book anyway');
   await startDrag(page, getButton(page, /^Nora Whitfield/), 0, -HOUR_HEIGHT / 2);
   // No accessibility check: the block at the drag's origin is dimmed on purpose.
-  await writeScreenshots(page, 'calendar-drag');
+  if (isWritingScreenshots()) await captureScreen(page, 'calendar-drag');
   await page.mouse.up();
 
   await pressButton(page, 'Search appointments');

@@ -1,39 +1,103 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
 
-const ANIMATION_DURATION_MS = 400;
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
-/** The code field's input is invisible by design: the cells behind it show the digits. */
-const CODE_INPUT_SELECTOR = 'input[autocomplete="one-time-code"]';
+import { getButton } from './app';
+import { findAccessibilityViolations, findColorViolations } from './capture/accessibility';
+import { recordCheckedRoute } from './capture/checked-routes';
+import { findHorizontalOverflows } from './capture/overflow';
+import { applyVariant, getSelectedVariantNames, type Variant, VARIANTS } from './capture/variants';
+import { waitUntilIdle } from './capture/wait-until-idle';
+import { failDatabase, holdDatabase, restoreDatabase } from './database-faults';
 
-async function findAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_TAGS)
-    .exclude(CODE_INPUT_SELECTOR)
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
+interface CaptureOptions {
+  /** Captures the skeletons instead of waiting for them to disappear. */
+  isLoading?: boolean;
+  /** An element to center in each variant. */
+  scrollTarget?: Locator;
+}
+
+type ShowVariant = (variant: Variant) => Promise<void>;
+
+/** Returns a function that restores the scroll offsets, which a resize may clamp. */
+async function saveScrollOffsets(page: Page) {
+  const offsets = await page.evaluateHandle(() =>
+    [...document.querySelectorAll('*')]
+      .filter((element) => element.scrollTop > 0)
+      .map((element) => ({ element, top: element.scrollTop })),
+  );
+  return () =>
+    offsets.evaluate((entries) => {
+      for (const { element, top } of entries) element.scrollTop = top;
+    });
+}
+
+/** Polls, because a snackbar lacks contrast while it fades. */
+function expectNoFindings(message: string, findProblems: () => Promise<unknown[]>) {
+  return expect.configure({ soft: true }).poll(findProblems, message).toEqual([]);
+}
+
+async function checkScreen(page: Page, name: string, showVariant: ShowVariant) {
+  await recordCheckedRoute(page);
+  await expectNoFindings(`WCAG violations in light/${name}`, () =>
+    findAccessibilityViolations(page),
+  );
+  await showVariant({ ...VARIANTS['narrow-large-text'], colorScheme: 'dark' });
+  await expectNoFindings(`WCAG violations in dark/${name}`, () => findColorViolations(page));
+  await expectNoFindings(`Overflows in narrow-large-text/${name}`, () =>
+    findHorizontalOverflows(page),
   );
 }
 
-/** Writes screenshots/<color scheme>/<name>.png for both color schemes, once the screen has loaded. */
-export async function writeScreenshots(page: Page, name: string) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
-    await page.screenshot({ path: `screenshots/${colorScheme}/${name}.png` });
+async function writeScreenshots(page: Page, name: string, showVariant: ShowVariant) {
+  for (const variantName of getSelectedVariantNames()) {
+    await showVariant(VARIANTS[variantName]);
+    await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
   }
 }
 
-/** Writes the screenshots and checks the screen, in the light scheme, against WCAG 2.1 A and AA. */
-export async function captureScreen(page: Page, name: string) {
-  await writeScreenshots(page, name);
-  // Polls, because a snackbar lacks contrast while it fades.
-  await expect
-    .configure({ soft: true })
-    .poll(() => findAccessibilityViolations(page), `Accessibility violations in ${name}`)
-    .toEqual([]);
+export function isWritingScreenshots() {
+  return test.info().project.name === 'screenshots';
+}
+
+/**
+ * In the `screenshots` project, writes screenshots/<variant>/<name>.png for each variant. In the
+ * `accessibility` project, checks the screen for WCAG violations and horizontal overflow.
+ */
+export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {
+  await waitUntilIdle(page);
+  if (!options.isLoading) {
+    await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
+  }
+  const viewport = page.viewportSize()!;
+  const restoreScrollOffsets = await saveScrollOffsets(page);
+
+  async function showVariant(variant: Variant) {
+    await applyVariant(page, variant);
+    await waitUntilIdle(page);
+    await restoreScrollOffsets();
+    await options.scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await waitUntilIdle(page);
+  }
+
+  if (isWritingScreenshots()) await writeScreenshots(page, name, showVariant);
+  else await checkScreen(page, name, showVariant);
+  await showVariant({ viewport });
+}
+
+/** Captures <name>-loading and <name>-error of the screen that `openScreen` opens, then retries. */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  openScreen: () => Promise<unknown>,
+) {
+  const retryButtons = getButton(page, 'Retry');
+  await waitUntilIdle(page);
+  await holdDatabase(page);
+  await openScreen();
+  await captureScreen(page, `${name}-loading`, { isLoading: true });
+  await failDatabase(page);
+  await expect(retryButtons.first()).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+  await restoreDatabase(page);
+  await retryButtons.first().click();
+  await expect(retryButtons).toHaveCount(0);
 }

@@ -8,6 +8,11 @@ import { PHONE_OPTIONS } from './browser';
 /** Wednesday, 11:20 in New York. */
 export const FIXED_NOW = '2027-01-13T16:20:00.000Z';
 
+export interface PreviewOptions {
+  /** Lets a capture enlarge the app's text, as a phone's text size setting does. */
+  emulatesFontScaling: boolean;
+}
+
 interface Fixtures {
   createAccount: (options?: AccountOptions) => Promise<TestAccount>;
   /** Signs `page` in to a new account. With `now`, the page's clock starts at that instant. */
@@ -18,11 +23,16 @@ interface Fixtures {
   openSecondDevice: (account: TestAccount) => Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<PreviewOptions & Fixtures>({
+  emulatesFontScaling: [false, { option: true }],
+
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring
   baseURL: ({}, provide) => provide(process.env.TEST_SERVER_URL),
 
-  async page({ page }, provide) {
+  async page({ page, emulatesFontScaling }, provide) {
+    await page.addInitScript((value) => {
+      window.emulatesFontScaling = value;
+    }, emulatesFontScaling);
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await provide(page);
