@@ -25,7 +25,12 @@ export default defineConfig<PreviewOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { ...SCREEN_TESTS, name: 'accessibility', use: { emulatesFontScaling: true } },
+    {
+      ...SCREEN_TESTS,
+      name: 'accessibility',
+      grepInvert: /@screenshots-only/,
+      use: { emulatesFontScaling: true },
+    },
     {
       name: 'route-coverage',
       testDir: 'e2e/screenshots',
