@@ -10,6 +10,7 @@ import { FormTextField } from '@/components/ui/text-field';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { buildPageUrl, changeSlug, normalizeSlug, slugSchema } from '@/lib/booking/page';
+import { getSyncState } from '@/lib/sync/sync-state';
 
 type Props = StaticScreenProps<{ slug: string }>;
 
@@ -19,6 +20,7 @@ export function BookingSlugEditorScreen({ route }: Props): ReactElement {
   const editor = useEditorForm({
     schema: slugSchema,
     defaultValues: { slug: route.params.slug },
+    readEditedValue: async (db) => (await getSyncState(db)).user.booking_slug,
     onSave: ({ slug }) => changeSlug(workspace, slug),
   });
   const { control } = editor.form;

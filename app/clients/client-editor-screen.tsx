@@ -19,7 +19,11 @@ export function ClientEditorScreen({ route }: Props): ReactElement {
   return (
     <EditorLoader title={title} query={useRow(clients, clientId)}>
       {(client) => (
-        <ClientEditor title={title} client={client ?? parseNameOrPhone(nameOrPhone, region)} />
+        <ClientEditor
+          title={title}
+          clientId={clientId}
+          initialValues={client ?? parseNameOrPhone(nameOrPhone, region)}
+        />
       )}
     </EditorLoader>
   );

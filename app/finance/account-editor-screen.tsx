@@ -15,7 +15,11 @@ export function AccountEditorScreen({ route }: Props): ReactElement {
   return (
     <EditorLoader title={title} query={useAccounts()}>
       {(accounts) => (
-        <AccountEditor title={title} account={accounts.find(({ id }) => id === accountId)} />
+        <AccountEditor
+          title={title}
+          accountId={accountId}
+          account={accounts.find(({ id }) => id === accountId)}
+        />
       )}
     </EditorLoader>
   );

@@ -6,6 +6,7 @@ import { EditorLoader, EditorScreen } from '@/components/ui/editor-screen';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useReminderSettings } from '@/hooks/reminders/use-reminder-settings';
 import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder-settings';
+import { getReminderSettings } from '@/lib/reminders/reminder-settings';
 import { reminderTemplateSchema } from '@/lib/reminders/template-form';
 
 function ReminderTemplateEditor({ title, text }: { title: string; text: string }): ReactElement {
@@ -13,6 +14,7 @@ function ReminderTemplateEditor({ title, text }: { title: string; text: string }
   const editor = useEditorForm({
     schema: reminderTemplateSchema,
     defaultValues: { text },
+    readEditedValue: async (db) => (await getReminderSettings(db)).reminder_template,
     onSave: (input) => updateSettings({ reminder_template: input.text }),
   });
   return (

@@ -17,6 +17,7 @@ export function ProductEditorScreen({ route }: Props): ReactElement {
       {(allProducts) => (
         <ProductEditor
           title={title}
+          productId={productId}
           product={allProducts.find(({ id }) => id === productId)}
           initialName={name}
         />

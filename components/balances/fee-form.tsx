@@ -18,6 +18,8 @@ import {
   type FeeFormValues,
 } from '@/lib/balances/checkout-form';
 import type { PaymentTerms } from '@/lib/balances/payment-form';
+import { findLinkedPayment } from '@/lib/balances/payments';
+import { appointments } from '@/lib/db/schema/appointments';
 import { formatAmountInput, parseAmount } from '@/lib/money/amount-text';
 import { prorateAmount } from '@/lib/stock/quantity';
 
@@ -48,6 +50,8 @@ export function FeeForm({ appointment, context, onSaved }: ChargeFormProps): Rea
   const { form, save, isSaving } = useSaveForm({
     schema: (values: FeeFormValues) => createFeeSchema(values, buildTerms(values.fee), locale),
     defaultValues: { fee, payment: buildPaymentValues(buildTerms(fee), context.linkedPayment) },
+    editedRow: { table: appointments, id: appointment.id },
+    readEditedValue: (db) => findLinkedPayment(db, { appointment_id: appointment.id }),
     async onSave(input) {
       await store.write((writer) => chargeAppointmentFee(writer, appointment.id, input, today));
       onSaved();

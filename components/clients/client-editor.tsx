@@ -16,6 +16,7 @@ import {
   createClientSchema,
   MAX_PHONE_COUNT,
 } from '@/lib/clients/client-form';
+import { saveClient } from '@/lib/clients/save-client';
 import { type Client, clients } from '@/lib/db/schema/clients';
 
 import { BirthdayFields } from './birthday-fields';
@@ -23,19 +24,19 @@ import { FormDuplicateNotice } from './duplicate-notice';
 
 interface ClientEditorProps {
   title: string;
-  /** Without an id, the initial values of a new client. */
-  client: Partial<Client>;
+  clientId: string | undefined;
+  initialValues: Partial<Client>;
 }
 
-export function ClientEditor({ title, client }: ClientEditorProps): ReactElement {
+export function ClientEditor({ title, clientId, initialValues }: ClientEditorProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const { region } = useProfile();
   const editor = useEditorForm({
     schema: createClientSchema(region),
-    defaultValues: buildClientFormValues(client, region),
-    editedRow: { table: clients, id: client.id },
-    onSave: (input) => store.write((writer) => writer.saveRow(clients, client.id, input)),
+    defaultValues: buildClientFormValues(initialValues, region),
+    editedRow: { table: clients, id: clientId },
+    onSave: (input) => store.write((writer) => saveClient(writer, input, clientId)),
   });
   const { control } = editor.form;
   const phones = useFieldArray({ control, name: 'phones' });
@@ -49,7 +50,7 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             name="name"
             label={t('common.name')}
             autoCapitalize="words"
-            autoFocus={!client.id}
+            autoFocus={!clientId}
           />
           {phones.fields.map((phone, index) => (
             <FormTextField
@@ -86,7 +87,7 @@ export function ClientEditor({ title, client }: ClientEditorProps): ReactElement
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <FormDuplicateNotice control={control} clientId={client.id} />
+          <FormDuplicateNotice control={control} clientId={clientId} />
         </Card>
       </Section>
       <Section title={t('clients.birthday.title')}>

@@ -28,6 +28,7 @@ export function RateSheet({ rate, onDismiss }: RateSheetProps): ReactElement {
   const { form, save, isSaving } = useSaveForm({
     schema: createTypedRateSchema(locale),
     defaultValues: { currency, date, usd_rate: formatDecimalInput(usd_rate, locale) },
+    editedRow: { table: typedRates, id },
     async onSave(input) {
       await store.write((writer) => saveTypedRate(writer, input, id));
       onDismiss();

@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/use-now';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { formatDateRange } from '@/lib/calendar/labels';
+import { findRow } from '@/lib/db/find-row';
 import { type ScheduleOverride, scheduleOverrides } from '@/lib/db/schema/schedules';
 import { DEFAULT_HOURS } from '@/lib/schedules/day-hours';
 import { buildOverrideValues, overrideSchema, saveOverride } from '@/lib/schedules/overrides';
@@ -29,7 +30,8 @@ export function OverrideEditor({ override }: { override: ScheduleOverride | null
   const editor = useEditorForm({
     schema: overrideSchema,
     defaultValues: buildOverrideValues(override, useToday()),
-    editedRow: { table: scheduleOverrides, id: override?.id },
+    // An edit on another device replaces the row, so a deletion also counts as a change.
+    readEditedValue: async (db) => override && findRow(db, scheduleOverrides, override.id),
     onSave: (values) => store.write((writer) => saveOverride(writer, values, override?.id)),
   });
   const { field, fieldState } = useController({

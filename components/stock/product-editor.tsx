@@ -31,17 +31,19 @@ const NEW_PRODUCT = { unit: 'piece', icon: 'box', sale_price: '', low_stock_qty:
 
 interface ProductEditorProps {
   title: string;
+  productId: string | undefined;
   product?: StockedProduct;
   initialName?: string;
 }
 
 export function ProductEditor({
   title,
+  productId,
   product,
   initialName = '',
 }: ProductEditorProps): ReactElement {
   const { t } = useTranslation();
-  const photos = usePhotoDraft('product', product?.id);
+  const photos = usePhotoDraft('product', productId);
   const { locale } = useFormatter();
   const currency = useProfile().base_currency;
   const date = useToday();
@@ -52,8 +54,8 @@ export function ProductEditor({
     schema: (values: ProductFormValues) => createProductSchema(values, locale),
     defaultValues: { ...fields, openingStock: { reason: 'opening', date, qty: '', unit_cost: '' } },
     hasExternalEdits: photos.isDirty,
-    editedRow: { table: products, id: product?.id },
-    onSave: (input) => photos.saveWithOwner((writer) => saveProduct(writer, input, product?.id)),
+    editedRow: { table: products, id: productId },
+    onSave: (input) => photos.saveWithOwner((writer) => saveProduct(writer, input, productId)),
   });
   const { control } = editor.form;
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useMoveNode } from '@/hooks/trees/use-move-node';
+import { findRow } from '@/lib/db/find-row';
 import { addNode } from '@/lib/trees/edit-tree';
 import { DIMENSION_TABLES, getDimension } from '@/lib/trees/queries';
 import { listSubtreeIds } from '@/lib/trees/tree';
@@ -33,6 +34,7 @@ export function NodeActions(props: NodeMenuProps): ReactElement {
         <NodeNameSheet
           title={t('trees.actions.rename')}
           initialName={item.name}
+          readName={async (db) => (await findRow(db, table, item.id))?.name}
           saveName={(writer, name) => writer.updateRow(table, item.id, { name })}
           onDismiss={onDismiss}
         />

@@ -7,12 +7,15 @@ import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
 import { useSaveForm } from '@/hooks/forms/use-save-form';
 import { useWorkspace } from '@/hooks/use-workspace';
+import type { Db } from '@/lib/db/database';
 import { nameField } from '@/lib/forms/fields';
 import type { Writer } from '@/lib/sync/writer';
 
 interface NodeNameSheetProps {
   title: string;
   initialName?: string;
+  /** Reads the stored name that `saveName` overwrites. */
+  readName?: (db: Db) => Promise<string | undefined>;
   saveName: (writer: Writer, name: string) => Promise<unknown>;
   onDismiss: () => void;
 }
@@ -23,6 +26,7 @@ export function NodeNameSheet({ saveName, onDismiss, ...props }: NodeNameSheetPr
   const { form, save, isSaving } = useSaveForm({
     schema: z.object({ name: nameField }),
     defaultValues: { name: props.initialName ?? '' },
+    readEditedValue: props.readName,
     onSave: ({ name }) => store.write((writer) => saveName(writer, name)).then(onDismiss),
   });
   return (

@@ -15,6 +15,8 @@ import {
 } from '@/lib/balances/checkout-form';
 import type { PaymentContext } from '@/lib/balances/payment-context';
 import type { PaymentTerms } from '@/lib/balances/payment-form';
+import { findLinkedPayment } from '@/lib/balances/payments';
+import { appointments } from '@/lib/db/schema/appointments';
 import { buildMaterialFormValues, listCheckoutMaterials } from '@/lib/stock/materials-form';
 
 import { useBuildPaymentValues } from './use-build-payment-values';
@@ -49,6 +51,8 @@ export function useCheckoutForm(
       materials: buildMaterialFormValues(listCheckoutMaterials(appointment), locale),
       payment: buildPaymentValues(terms, isCorrection ? context.linkedPayment : undefined),
     },
+    editedRow: { table: appointments, id: appointment.id },
+    readEditedValue: (db) => findLinkedPayment(db, { appointment_id: appointment.id }),
     async onSave(input) {
       await store.write((writer) => checkOutAppointment(writer, appointment.id, input, today));
       onSaved();

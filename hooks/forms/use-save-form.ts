@@ -11,17 +11,15 @@ import type { z } from 'zod';
 
 import { useRunAction } from '@/hooks/use-run-action';
 
-import { type EditedRow, useConfirmOverwrite } from './use-confirm-overwrite';
+import { type EditedData, useConfirmOverwrite } from './use-confirm-overwrite';
 
 /** The result of an `onSave` that the owner cancelled, such as in a dialog. The form stays open. */
 export const SAVE_CANCELLED = Symbol('SAVE_CANCELLED');
 
-export interface SaveFormOptions<Values extends FieldValues, Output> {
+export interface SaveFormOptions<Values extends FieldValues, Output> extends EditedData {
   /** A function when one field's rules depend on another, as an amount's do on its currency. */
   schema: z.ZodType<Output, Values> | ((values: Values) => z.ZodType<Output, Values>);
   defaultValues: NoInfer<Values>;
-  /** The row that `onSave` overwrites. If it changes while the form is open, Save asks first. */
-  editedRow?: EditedRow;
   /** A rejection is shown to the owner, and the input is kept. */
   onSave: (output: Output) => Promise<unknown>;
 }
@@ -38,7 +36,7 @@ export function useSaveForm<Values extends FieldValues, Output>(
   options: SaveFormOptions<Values, Output>,
 ): SaveForm<Values, Output> {
   const runAction = useRunAction();
-  const confirmOverwrite = useConfirmOverwrite(options.editedRow);
+  const confirmOverwrite = useConfirmOverwrite(options);
   const form = useForm<Values, unknown, Output>({
     resolver(values, context, resolverOptions) {
       const schema = typeof options.schema === 'function' ? options.schema(values) : options.schema;

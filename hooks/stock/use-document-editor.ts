@@ -4,6 +4,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { findLinkedPayment } from '@/lib/balances/payments';
 import { documents, type Product } from '@/lib/db/schema/stock';
 import {
   buildDocumentFields,
@@ -56,6 +57,8 @@ export function useDocumentEditor(
       createDocumentSchema(values, buildDocumentTerms(values, context, locale), locale),
     defaultValues: { ...fields, payment },
     editedRow: { table: documents, id: options.documentId },
+    readEditedValue: async (db) =>
+      options.documentId && findLinkedPayment(db, { document_id: options.documentId }),
     onSave: (input) => store.write((writer) => saveDocument(writer, input, options.documentId)),
   });
 }

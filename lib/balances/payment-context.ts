@@ -3,12 +3,7 @@ import { type Account, accounts } from '@/lib/db/schema/finance';
 import { listAccounts } from '@/lib/finance/accounts';
 
 import { BALANCE_TABLES, type BalancesByClient, getBalancesByClient } from './balances';
-import {
-  listLinkedTransactions,
-  type Payment,
-  type PaymentLink,
-  summarizePayment,
-} from './payments';
+import { findLinkedPayment, type Payment, type PaymentLink } from './payments';
 
 /** What a form needs for a payment's default values. */
 export interface PaymentContext {
@@ -23,6 +18,6 @@ export async function loadPaymentContext(db: Db, link?: PaymentLink): Promise<Pa
   return {
     accounts: await listAccounts(db),
     balancesByClient: await getBalancesByClient(db),
-    linkedPayment: link ? summarizePayment(await listLinkedTransactions(db, link)) : null,
+    linkedPayment: link ? await findLinkedPayment(db, link) : null,
   };
 }

@@ -62,6 +62,10 @@ export function summarizePayment(linkedTransactions: Transaction[]): Payment | n
   };
 }
 
+export async function findLinkedPayment(db: Db, link: PaymentLink): Promise<Payment | null> {
+  return summarizePayment(await listLinkedTransactions(db, link));
+}
+
 /**
  * Leaves one transaction for `amounts` in place of `previousRows`, or none for an amount of 0. An
  * update keeps the categories, projects and places that the owner chose.

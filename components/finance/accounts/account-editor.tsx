@@ -26,10 +26,11 @@ import { type AccountWithBalance, saveAccount } from '@/lib/finance/accounts';
 
 interface AccountEditorProps {
   title: string;
+  accountId: string | undefined;
   account?: AccountWithBalance;
 }
 
-export function AccountEditor({ title, account }: AccountEditorProps): ReactElement {
+export function AccountEditor({ title, accountId, account }: AccountEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useWorkspace();
@@ -41,8 +42,8 @@ export function AccountEditor({ title, account }: AccountEditorProps): ReactElem
     defaultValues: account
       ? buildAccountFormValues(account, locale)
       : { name: '', currency, opening_balance: '', is_debt: false },
-    editedRow: { table: accounts, id: account?.id },
-    onSave: (input) => store.write((writer) => saveAccount(writer, input, account?.id)),
+    editedRow: { table: accounts, id: accountId },
+    onSave: (input) => store.write((writer) => saveAccount(writer, input, accountId)),
   });
   const { control } = editor.form;
   const { field: debtField } = useController({ control, name: 'is_debt' });

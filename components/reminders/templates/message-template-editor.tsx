@@ -10,6 +10,7 @@ import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { MessageTemplate } from '@/lib/db/schema/messaging';
 import { deleteMessageTemplate, saveMessageTemplate } from '@/lib/reminders/message-templates';
+import { getReminderSettings } from '@/lib/reminders/reminder-settings';
 import { messageTemplateSchema } from '@/lib/reminders/template-form';
 
 import { TemplateFields } from './template-fields';
@@ -29,6 +30,8 @@ export function MessageTemplateEditor({
   const editor = useEditorForm({
     schema: messageTemplateSchema,
     defaultValues: template ?? { name: '', text: '' },
+    readEditedValue: async (db) =>
+      (await getReminderSettings(db)).message_templates.find(({ name }) => name === template?.name),
     onSave: (input) => saveMessageTemplate(store, input, template?.name),
   });
 
