@@ -12,6 +12,7 @@ import { backgroundTask } from './background-task';
 import { createBilling } from './billing';
 import { startCrashReporter } from './crash-reporter';
 import { DateTimePicker } from './date-time-picker';
+import { deepLinks } from './deep-links';
 import { deviceAuthentication } from './device-authentication';
 import { getDeviceLocale } from './device-locale';
 import { fileSharing } from './file-sharing';
@@ -30,7 +31,10 @@ import { spreadsheetPicker } from './spreadsheet-picker';
 import { databaseFiles } from './sqlite';
 import { systemActions } from './system-actions';
 
+/** Must be called while the entry module loads, because it registers the background handlers. */
 export function createDeviceDependencies(apiUrl: string): Dependencies {
+  // First, so that a failure to load a native module is reported.
+  const reportError = startCrashReporter(Constants.expoConfig?.extra?.sentryDsn);
   return {
     apiUrl,
     appearance,
@@ -40,7 +44,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     billing: createBilling(),
     databaseFiles,
     DateTimePicker,
-    deepLinkPrefixes: ['tallyday://'],
+    deepLinks,
     deviceAuthentication,
     deviceName: modelName,
     fileSharing,
@@ -58,7 +62,7 @@ export function createDeviceDependencies(apiUrl: string): Dependencies {
     phoneCalls,
     phoneContacts,
     pushGateway: createPushGateway(),
-    reportError: startCrashReporter(Constants.expoConfig?.extra?.sentryDsn),
+    reportError,
     secureStorage,
     settingsStorage: AsyncStorage,
     smsComposer,

@@ -18,7 +18,11 @@ function renderRootWithStartupError() {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(noop);
   const session = createSession(ports);
-  render(<Root context={{ ...ports, DateTimePicker, deepLinkPrefixes: [], session }} />);
+  render(
+    <Root
+      context={{ ...ports, DateTimePicker, deepLinks: { enabled: false, prefixes: [] }, session }}
+    />,
+  );
   return ports;
 }
 

@@ -40,7 +40,7 @@ registerApp({
   appLifecycle,
   databaseFiles: window.databaseFaults.wrapFiles(databaseFiles),
   DateTimePicker: PreviewDateTimePicker,
-  deepLinkPrefixes: [],
+  deepLinks: { enabled: false, prefixes: [] },
   getDeviceLocale: getBrowserLocale,
   googleDriveUrl: `${apiUrl}/dev/google`,
   googlePeopleUrl: `${apiUrl}/dev/google/people`,

@@ -1,3 +1,4 @@
+import type { LinkingOptions } from '@react-navigation/native';
 import { invariant } from 'es-toolkit';
 import { type ComponentType, createContext, use } from 'react';
 
@@ -8,8 +9,8 @@ import type { Session } from '@/lib/session/session';
 /** What an entry point passes to `registerApp`. */
 export interface Dependencies extends Ports {
   DateTimePicker: ComponentType<DateTimePickerProps>;
-  /** The URL prefixes under which the system opens the app. */
-  deepLinkPrefixes: string[];
+  /** The source of the URLs with which the system opens the app. */
+  deepLinks: Pick<LinkingOptions<object>, 'enabled' | 'getInitialURL' | 'prefixes' | 'subscribe'>;
 }
 
 export interface AppContextValue extends Dependencies {

@@ -55,9 +55,9 @@ declare module '@react-navigation/core' {
 const Navigation = createStaticNavigation(RootStack);
 
 export function RootNavigation(): ReactElement {
-  const prefixes = useDependencies().deepLinkPrefixes;
+  const { deepLinks } = useDependencies();
   // initialRouteName puts the tabs under a screen that a link opens from a cold start.
-  const linking = { enabled: prefixes.length > 0, prefixes, config: { initialRouteName: 'Tabs' } };
+  const linking = { ...deepLinks, config: { initialRouteName: 'Tabs' } };
   return (
     <Navigation ref={navigationRef} linking={linking} theme={buildNavigationTheme(useTheme())} />
   );

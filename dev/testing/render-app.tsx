@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native';
 
 import { DateTimePicker } from '@/adapters/date-time-picker';
+import { deepLinks } from '@/adapters/deep-links';
 import { RootNavigation } from '@/app/navigation/root-navigation';
 import { AppProviders } from '@/app/providers/app-providers';
 import { WorkspaceProviders } from '@/app/providers/workspace-providers';
@@ -12,7 +13,7 @@ export function renderApp(workspace: Workspace, element = <RootNavigation />): v
   const context = {
     ...workspace.ports,
     DateTimePicker,
-    deepLinkPrefixes: ['tallyday://'],
+    deepLinks,
     session: createSession(workspace.ports),
   };
   render(
