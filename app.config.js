@@ -85,7 +85,8 @@ module.exports = function createAppConfig({ projectRoot }) {
             'Tallyday imports the contacts you choose as clients and keeps them up to date.',
         },
       ],
-      'expo-localization',
+      // A right-to-left system language would mirror the English screens and invert their drags.
+      ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
       ['expo-secure-store', { configureAndroidBackup: false }],
       [
@@ -93,6 +94,7 @@ module.exports = function createAppConfig({ projectRoot }) {
         { image: resolvePath('assets/splash.png'), imageWidth: 200, backgroundColor: BRAND_COLOR },
       ],
       '@react-native-community/datetimepicker',
+      resolvePath('plugins/with-accent-color.js'),
       resolvePath('plugins/with-notification-icon.js'),
       [
         resolvePath('plugins/with-agenda-widget.js'),

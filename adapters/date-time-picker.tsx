@@ -32,6 +32,8 @@ function AndroidPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProp
       is24Hour: uses24HourClock,
       onValueChange: (_event, date) => onConfirm(fromPickerDate(mode, date)),
       onDismiss,
+      // The library otherwise drops the error, and the field would count as open.
+      onError: onDismiss,
     }),
   );
   useEffect(() => {
@@ -67,4 +69,6 @@ function IosPicker({
   );
 }
 
-export const DateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
+}

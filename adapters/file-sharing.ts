@@ -1,9 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 
 import type { FileSharing, SharedFile } from '@/lib/ports/file-sharing';
 
 const DIRECTORY_NAME = 'shared-files';
+/** The cache directories in which Expo's modules store picked, encoded and printed files. */
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 
 const OPTIONS_BY_FORMAT: Record<SharedFile['format'], SharingOptions> = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -19,8 +22,11 @@ export const fileSharing: FileSharing = {
     // The file stays, because an Android app may read it after the share sheet has closed.
     await shareAsync(file.uri, OPTIONS_BY_FORMAT[format]);
   },
-  async deleteSharedFiles() {
-    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
+  async deleteCachedFiles() {
+    for (const name of [DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    await Image.clearDiskCache();
   },
 };

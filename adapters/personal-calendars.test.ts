@@ -6,6 +6,8 @@ import { personalCalendars } from './personal-calendars';
 jest.mock('expo-calendar', () => ({
   Availability: { BUSY: 'busy', FREE: 'free', UNAVAILABLE: 'unavailable' },
   EventStatus: { CANCELED: 'canceled' },
+  EntityTypes: { EVENT: 'event' },
+  getCalendars: jest.fn(),
   listEvents: jest.fn(),
 }));
 
@@ -51,4 +53,22 @@ test.each([
 
 test('omits a cancelled event', async () => {
   expect(await convertEvent({ status: 'canceled' })).toEqual([]);
+});
+
+test('reads a date that Android writes in Arabic digits', async () => {
+  expect(await convertEvent({ startDate: '٢٠٢٧-٠٢-٠١T٠٩:٣٠:٠٠.٠٠٠Z' })).toMatchObject([
+    { start_at: '2027-02-01T09:30:00.000Z' },
+  ]);
+});
+
+test('omits a calendar that is hidden on Android', async () => {
+  const source = { name: 'ana@example.com' };
+  Calendar.getCalendars.mockResolvedValue([
+    { id: '1', title: 'Family', source },
+    { id: '2', title: 'Holidays', source, isVisible: false },
+  ]);
+
+  expect(await personalCalendars.listCalendars()).toEqual([
+    { id: '1', title: 'Family', accountName: 'ana@example.com' },
+  ]);
 });

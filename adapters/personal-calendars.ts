@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
 
+import { normalizeDigits } from '@/lib/money/decimal-text';
 import type { DeviceEvent, PersonalCalendars } from '@/lib/ports/personal-calendars';
 import type { PlainDate } from '@/lib/time/plain-date';
 
@@ -11,10 +12,15 @@ function toAllDayDate(timeMs: number): PlainDate {
   return lightFormat(timeMs, 'yyyy-MM-dd');
 }
 
+/** On Android, expo-calendar writes ISO 8601 with the digits of the device's language. */
+function parseEventDate(value: string | Date): Date {
+  return new Date(typeof value === 'string' ? normalizeDigits(value) : value);
+}
+
 function toDeviceEvent(event: Calendar.ExpoCalendarEvent): DeviceEvent {
   const { BUSY, FREE, UNAVAILABLE } = Calendar.Availability;
   const { title, availability } = event;
-  const [start, end] = [new Date(event.startDate), new Date(event.endDate)];
+  const [start, end] = [parseEventDate(event.startDate), parseEventDate(event.endDate)];
   if (!event.allDay) {
     const interval = { start_at: start.toISOString(), end_at: end.toISOString() };
     return { title, isBusy: availability !== FREE, isAllDay: false, ...interval };

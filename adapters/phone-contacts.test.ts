@@ -4,14 +4,22 @@ import { Platform } from 'react-native';
 
 import { phoneContacts } from './phone-contacts';
 
-const mockContact = { getDetails: jest.fn(), updatePhone: jest.fn(), patch: jest.fn() };
+const mockContact = {
+  addDate: jest.fn(),
+  deleteDate: jest.fn(),
+  getDates: jest.fn(),
+  setBirthday: jest.fn(),
+  getDetails: jest.fn(),
+  updatePhone: jest.fn(),
+  patch: jest.fn(),
+};
 
 jest.mock('expo-contacts', () => ({
   ContactField: { BIRTHDAY: 'birthday', DATES: 'dates' },
   ContactsSortOrder: { GivenName: 'givenName' },
   Contact: Object.assign(
     jest.fn(() => mockContact),
-    { getCount: jest.fn(), getAllDetails: jest.fn() },
+    { create: jest.fn(async () => mockContact), getCount: jest.fn(), getAllDetails: jest.fn() },
   ),
 }));
 
@@ -92,4 +100,38 @@ test('updating a deleted contact does nothing', async () => {
   await phoneContacts.updateContact('1', { ...EMPTY_PATCH, name: 'Ana Diaz' });
 
   expect(mockContact.patch).not.toHaveBeenCalled();
+});
+
+test('a contact without a name is read under its company', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  getAllDetails.mockResolvedValue([{ id: '1', company: 'Juniper', phones: [], emails: [] }]);
+
+  expect(await phoneContacts.listContacts()).toMatchObject([{ name: 'Juniper' }]);
+});
+
+test('a new contact gets its birthday on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await phoneContacts.createContact({
+    name: 'Ana',
+    phones: [],
+    emails: [],
+    birthday: '1990-02-01',
+  });
+
+  expect(mockContact.setBirthday).toHaveBeenCalledWith({ year: 1990, month: 2, day: 1 });
+});
+
+test('a changed birthday replaces only the birthday entry on Android', async () => {
+  const birthdayEntry = { id: '8', label: 'birthday' };
+  jest.replaceProperty(Platform, 'OS', 'android');
+  mockContact.getDetails.mockResolvedValue(DETAILS);
+  mockContact.getDates.mockResolvedValue([{ id: '7', label: 'anniversary' }, birthdayEntry]);
+
+  await phoneContacts.updateContact('1', { ...EMPTY_PATCH, birthday: '--02-01' });
+
+  expect(mockContact.addDate.mock.calls).toEqual([
+    [{ label: 'birthday', date: { month: 2, day: 1 } }],
+  ]);
+  expect(mockContact.deleteDate.mock.calls).toEqual([[birthdayEntry]]);
 });

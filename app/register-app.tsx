@@ -1,5 +1,3 @@
-import '@/lib/i18n/polyfills';
-
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 

@@ -32,7 +32,13 @@ export function PhotoThumbnail({ photo, label, onPress }: PhotoThumbnailProps): 
     >
       {photo.uri ? (
         <>
-          <Image source={photo.uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+          <Image
+            source={photo.uri}
+            // A copy in the disk cache would outlive the deletion of the photo.
+            cachePolicy="memory"
+            accessibilityLabel={label}
+            style={StyleSheet.absoluteFill}
+          />
           {photo.attachment && (
             <View style={styles.statusBadge}>
               <Icon size={14} {...PHOTO_STATUS_ICONS[status]} />

@@ -6,8 +6,11 @@ import { Column } from './stack';
 function Cover({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     Keyboard.dismiss();
-    // Android's back button would otherwise close the covered screens.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    // Android's back button leaves the app, instead of closing the covered screens.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
   return <View style={StyleSheet.absoluteFill}>{children}</View>;

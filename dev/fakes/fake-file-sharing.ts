@@ -7,7 +7,7 @@ export class FakeFileSharing implements FileSharing {
     this.sharedFiles.push(file);
   }
 
-  async deleteSharedFiles(): Promise<void> {
+  async deleteCachedFiles(): Promise<void> {
     this.sharedFiles = [];
   }
 }

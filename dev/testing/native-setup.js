@@ -9,5 +9,4 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('@/lib/i18n/polyfills');
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

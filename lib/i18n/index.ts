@@ -1,3 +1,5 @@
+import './polyfills';
+
 import { createInstance, type TFunction } from 'i18next';
 
 import { en } from '@/locales/en';

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { memoize } from 'es-toolkit';
 
-/** The zero of each decimal script that phone keypads type: Arabic, Persian, Devanagari, Bengali. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+/** The zero of each digit script that phones use: Arabic, Persian, Devanagari, Bengali, Myanmar. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 

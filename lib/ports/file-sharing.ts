@@ -9,6 +9,6 @@ export interface SharedFile {
 export interface FileSharing {
   /** Writes `file` to the cache, and opens the system's share sheet for it. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes the files that `shareFile` wrote. */
-  deleteSharedFiles(): Promise<void>;
+  /** Deletes the files that `shareFile` wrote, and the cached copies of files and images. */
+  deleteCachedFiles(): Promise<void>;
 }

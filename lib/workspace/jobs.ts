@@ -4,7 +4,7 @@ import { busyTimesJob } from '@/lib/booking/busy-times-job';
 import { callerSnapshotJob } from '@/lib/calls/caller-snapshot-job';
 import { contactPushJob, contactSyncJob } from '@/lib/contacts/sync-contacts';
 import { driveSyncJob } from '@/lib/drive/drive-sync-job';
-import { sharedFilesJob } from '@/lib/export/shared-files-job';
+import { cachedFilesJob } from '@/lib/export/cached-files-job';
 import { googleTokensJob } from '@/lib/google/token-storage';
 import { alertsJob } from '@/lib/notifications/alerts-job';
 import { rateDownloadJob } from '@/lib/rates/download-rates';
@@ -18,6 +18,7 @@ export const WORKSPACE_JOBS: WorkspaceJob[] = [
   alertsJob,
   attachmentCleanupJob,
   busyTimesJob,
+  cachedFilesJob,
   callerSnapshotJob,
   contactPushJob,
   contactSyncJob,
@@ -28,7 +29,6 @@ export const WORKSPACE_JOBS: WorkspaceJob[] = [
   purchaseDiscoveryJob,
   purchaseVerificationJob,
   rateDownloadJob,
-  sharedFilesJob,
   widgetJob,
 ];
 

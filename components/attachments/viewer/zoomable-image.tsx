@@ -83,6 +83,7 @@ export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps): Reac
               accessible
               accessibilityLabel={label}
               source={uri}
+              cachePolicy="memory"
               contentFit="contain"
               allowDownscaling={false}
               style={styles.fill}
