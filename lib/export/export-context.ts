@@ -1,13 +1,11 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { getTableColumns } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import type { SyncedRow } from '@/lib/db/synced-columns';
 import { getProfile } from '@/lib/profile/profile';
 import { TABLE_CONFIGS } from '@/lib/sync/registry';
 import type { Instant } from '@/lib/time/instant';
-import { getUtcOffsetMs } from '@/lib/time/zoned-time';
+import { toWallClock } from '@/lib/time/zoned-time';
 
 /** What it takes to write stored values in the owner's terms. */
 export interface ExportContext {
@@ -16,20 +14,6 @@ export interface ExportContext {
   namedRowsById: Map<unknown, SyncedRow>;
   /** Writes `YYYY-MM-DD HH:MM` in the business's time zone, which spreadsheets read as a time. */
   formatInstant(instant: Instant): string;
-}
-
-function createInstantFormatter(timeZone: string): ExportContext['formatInstant'] {
-  // An Intl call per cell would dominate the export, and the offset changes on few days.
-  const getDayStartOffsetMs = memoize((day: number) =>
-    getUtcOffsetMs(day * millisecondsInDay, timeZone),
-  );
-  return (instant) => {
-    const timeMs = Date.parse(instant);
-    const day = Math.floor(timeMs / millisecondsInDay);
-    const isOffsetConstant = getDayStartOffsetMs(day) === getDayStartOffsetMs(day + 1);
-    const offsetMs = isOffsetConstant ? getDayStartOffsetMs(day) : getUtcOffsetMs(timeMs, timeZone);
-    return new Date(timeMs + offsetMs).toISOString().slice(0, 16).replace('T', ' ');
-  };
 }
 
 export async function loadExportContext(db: Db): Promise<ExportContext> {
@@ -43,6 +27,9 @@ export async function loadExportContext(db: Db): Promise<ExportContext> {
   return {
     baseCurrency: profile.base_currency,
     namedRowsById,
-    formatInstant: createInstantFormatter(profile.time_zone),
+    formatInstant(instant) {
+      const { date, time } = toWallClock(instant, profile.time_zone);
+      return `${date} ${time}`;
+    },
   };
 }

@@ -6,21 +6,15 @@ import { accounts, transactions } from '@/lib/db/schema/finance';
 import { profiles } from '@/lib/db/schema/profiles';
 import { services } from '@/lib/db/schema/services';
 import { documents, products } from '@/lib/db/schema/stock';
+import { selectDistinctValues } from '@/lib/db/sql';
 
 /** The tables whose changes can bring a currency into use. */
 export const CURRENCY_TABLES = [accounts, documents, products, profiles, services, transactions];
 
 /** Returns the base currency and every other one that the business uses, in alphabetical order. */
 export async function listUsedCurrencies(db: Db): Promise<string[]> {
-  // The recursion steps from one currency to the next in the index; DISTINCT would read every row.
   const rows = await db.values<[string]>(sql`
-    with recursive used (code) as (
-      select min(currency) from ${transactions}
-      union all
-      select (select min(currency) from ${transactions} where currency > code)
-      from used where code is not null
-    )
-    select code from used where code is not null
+    ${selectDistinctValues(transactions.currency)}
     union select base_currency from ${profiles}
     union select currency from ${accounts}
     union select currency from ${products}

@@ -1,7 +1,8 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { count, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { products, stockMovements } from '@/lib/db/schema/stock';
+import { isAnyOf } from '@/lib/db/sql';
 import type { Money } from '@/lib/money/money';
 
 import { matchFigure } from './appointment-filters';
@@ -22,51 +23,74 @@ export interface VisitGroup extends Pick<Appointment, VisitColumn> {
   visitCount: number;
 }
 
-const MATERIAL_COSTS_JSON = sql`(
-  select json_group_array(json_object(
-    'serviceId', ${appointments.materials} -> ${stockMovements.line_index} ->> 'service_id',
-    'amountMinor', -${stockMovements.value_change_minor},
-    'currency', ${products.currency}
-  ))
-  from ${stockMovements} join ${products} on ${eq(products.id, stockMovements.product_id)}
-  where ${eq(stockMovements.source_id, appointments.id)}
-)`;
+type StoredCost = [lineIndex: number, serviceId: string | null, amountMinor: number];
+
+const { start_at, end_at, service_ids, service_prices_minor, price_minor, currency, materials } =
+  appointments;
+const { source_id, line_index, value_change_minor } = stockMovements;
+
+const STORED_COSTS_JSON = sql`iif(${materials} = '[]', '[]', (
+  select json_group_array(
+    json_array(${line_index}, ${materials} -> ${line_index} ->> 'service_id', -${value_change_minor})
+  )
+  from ${stockMovements} where ${eq(source_id, appointments.id)}
+))`;
+
+/** Maps the id of each product that is not in the base currency to its currency. */
+async function loadForeignCurrencies({
+  db,
+  baseCurrency,
+}: PeriodContext): Promise<Record<string, string>> {
+  const rows = await db
+    .select({ id: products.id, currency: products.currency })
+    .from(products)
+    .where(ne(products.currency, baseCurrency));
+  return Object.fromEntries(rows.map((row) => [row.id, row.currency]));
+}
+
+function matchMaterials(productIds: string[]): SQL {
+  if (productIds.length === 0) return sql`false`;
+  return sql`exists (
+    select 1 from json_each(${materials}) as material
+    where ${isAnyOf(sql`material.value ->> 'product_id'`, productIds)}
+  )`;
+}
 
 /**
  * Groups visits with equal services, prices, duration and material costs, so that a year returns
- * few rows. A visit with an amount in another currency keeps its own start, which selects the rate.
+ * few rows. A visit with an amount in another currency stays alone, as its start selects the rate.
  */
-export function listVisitGroups(context: PeriodContext): Promise<VisitGroup[]> {
+export async function listVisitGroups(context: PeriodContext): Promise<VisitGroup[]> {
   const { db, interval, baseCurrency } = context;
-  const { start_at, end_at, service_ids, service_prices_minor, price_minor, currency } =
-    appointments;
-  const hasForeignMaterial = sql`exists (
-    select 1 from json_each(${appointments.materials}) as material
-    join ${products} on ${products.id} = material.value ->> 'product_id'
-    where ${products.currency} <> ${baseCurrency}
-  )`;
-  return db
+  const foreignCurrencies = await loadForeignCurrencies(context);
+  const hasForeignMaterial = matchMaterials(Object.keys(foreignCurrencies));
+  const rows = await db
     .select({
-      start_at,
-      end_at,
-      service_ids,
-      service_prices_minor,
-      price_minor,
-      currency,
-      materialCosts: sql`iif(${appointments.materials} = '[]', '[]', ${MATERIAL_COSTS_JSON})`
-        .mapWith((json: string): MaterialCost[] => JSON.parse(json))
-        .as('material_costs'),
+      visit: { start_at, end_at, service_ids, service_prices_minor, price_minor, currency },
+      usedMaterials: materials,
+      storedCosts: sql`${STORED_COSTS_JSON}`
+        .mapWith((json: string): StoredCost[] => JSON.parse(json))
+        .as('stored_costs'),
       visitCount: count(),
     })
     .from(appointments)
     .where(matchFigure('visits', interval))
-    .groupBy(({ materialCosts }) => [
+    .groupBy(({ storedCosts }) => [
       price_minor,
       service_ids,
       service_prices_minor,
-      currency,
-      materialCosts,
+      storedCosts,
       sql`unixepoch(${end_at}) - unixepoch(${start_at})`,
-      sql`iif(${currency} <> ${baseCurrency} or ${hasForeignMaterial}, ${start_at}, '')`,
+      sql`iif(${currency} <> ${baseCurrency} or ${hasForeignMaterial}, ${appointments.id}, '')`,
     ]);
+
+  return rows.map(({ visit, usedMaterials, storedCosts, visitCount }) => {
+    const currencies = usedMaterials.map((material) => foreignCurrencies[material.product_id]);
+    const materialCosts = storedCosts.map(([lineIndex, serviceId, amountMinor]) => ({
+      serviceId,
+      amountMinor,
+      currency: currencies[lineIndex] ?? baseCurrency,
+    }));
+    return { ...visit, materialCosts, visitCount };
+  });
 }

@@ -1,15 +1,14 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
 
 import { appointments, type AppointmentStatus } from '@/lib/db/schema/appointments';
 import { listOverrides, listSchedules } from '@/lib/schedules/queries';
 import { getWorkingIntervals } from '@/lib/schedules/working-hours';
-import { getDurationMin, type Interval } from '@/lib/time/instant';
-import { intersectIntervals, mergeIntervals } from '@/lib/time/intervals';
+import type { Interval } from '@/lib/time/instant';
 import { countDaysBetween, listDates, type PlainDate } from '@/lib/time/plain-date';
 
 import { matchFigure } from './appointment-filters';
 import type { PeriodContext } from './context';
+import { type EpochRange, getCoveredMin, getOverlapMin, toEpochRange } from './epoch-ranges';
 
 export interface Workload {
   workingMin: number;
@@ -20,7 +19,7 @@ export interface Workload {
 }
 
 interface Bookings extends Pick<Workload, 'visitCount' | 'noShowCount'> {
-  intervals: Interval[];
+  ranges: EpochRange[];
 }
 
 async function listWorkingIntervals(
@@ -40,13 +39,13 @@ function countStatus(status: AppointmentStatus): SQL<number> {
   return sql`count(*) filter (where ${eq(appointments.status, status)})`;
 }
 
-/** Reads the intervals as one JSON value, which is much faster to decode than a year of rows. */
+/** Reads the ranges as one JSON value, which is much faster to decode than a year of rows. */
 async function loadBookings({ db, interval }: PeriodContext): Promise<Bookings> {
   const { start_at, end_at } = appointments;
-  const intervalJson = sql`json_object('start_at', ${start_at}, 'end_at', ${end_at})`;
+  const rangeJson = sql`json_array(unixepoch(${start_at}), unixepoch(${end_at}))`;
   const row = await db
     .select({
-      intervals: sql`json_group_array(${intervalJson})`.mapWith((json: string): Interval[] =>
+      ranges: sql`json_group_array(${rangeJson})`.mapWith((json: string): EpochRange[] =>
         JSON.parse(json),
       ),
       visitCount: countStatus('completed'),
@@ -55,7 +54,7 @@ async function loadBookings({ db, interval }: PeriodContext): Promise<Bookings> 
     .from(appointments)
     .where(matchFigure('bookedTime', interval))
     .get();
-  return row ?? { intervals: [], visitCount: 0, noShowCount: 0 };
+  return row ?? { ranges: [], visitCount: 0, noShowCount: 0 };
 }
 
 /** Working hours before `firstRecordDate` are excluded, because the app was not in use yet. */
@@ -63,11 +62,11 @@ export async function getWorkload(
   context: PeriodContext,
   firstRecordDate: PlainDate,
 ): Promise<Workload> {
-  const { intervals, visitCount, noShowCount } = await loadBookings(context);
-  const workingIntervals = await listWorkingIntervals(context, firstRecordDate);
+  const { ranges, visitCount, noShowCount } = await loadBookings(context);
+  const workingRanges = (await listWorkingIntervals(context, firstRecordDate)).map(toEpochRange);
   return {
-    workingMin: sumBy(mergeIntervals(workingIntervals), getDurationMin),
-    bookedMin: sumBy(intersectIntervals(workingIntervals, intervals), getDurationMin),
+    workingMin: getCoveredMin(workingRanges),
+    bookedMin: getOverlapMin(workingRanges, ranges),
     visitCount,
     noShowCount,
   };

@@ -1,9 +1,10 @@
-import { and, gt, lte, max, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import sortedLastIndexBy from 'es-toolkit/compat/sortedLastIndexBy';
 
 import type { Db } from '@/lib/db/database';
 import { type ExchangeRate, exchangeRates, typedRates } from '@/lib/db/schema/rates';
+import { selectDistinctValues } from '@/lib/db/sql';
 import type { Period } from '@/lib/finance/period';
 import type { PlainDate } from '@/lib/time/plain-date';
 
@@ -13,20 +14,18 @@ export const REFERENCE_CURRENCY = 'USD';
 /** Returns the rate on `date`, else the latest earlier one, else null. */
 export type RateLookup = (currency: string, date: PlainDate) => ExchangeRate | null;
 
+/** Reads one range of each currency's rates, from the rate in effect on `startDate`. */
 async function loadDownloadedRates(db: Db, { startDate, endDate }: Period): Promise<RateLookup> {
-  const { currency, date, per_usd } = exchangeRates;
-  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
-  const openingRates = await db
-    .select({ currency, date: sql<PlainDate>`${max(date)}`, per_usd })
-    .from(exchangeRates)
-    .where(lte(date, startDate))
-    .groupBy(currency);
-  const laterRates = await db
-    .select()
-    .from(exchangeRates)
-    .where(and(gt(date, startDate), lte(date, endDate)))
-    .orderBy(currency, date);
-  return createRateLookup([...openingRates, ...laterRates]);
+  const rows = await db.values<[string, PlainDate, string]>(sql`
+    select currency, date, per_usd
+    from (${selectDistinctValues(exchangeRates.currency)}) as code cross join ${exchangeRates}
+    where currency = code.value and date <= ${endDate} and date >= (
+      select coalesce(max(date), ${startDate}) from ${exchangeRates}
+      where currency = code.value and date <= ${startDate}
+    )
+    order by date
+  `);
+  return createRateLookup(rows.map(([currency, date, per_usd]) => ({ currency, date, per_usd })));
 }
 
 /** Two offline devices can type a rate for the same date. The later edit applies on both. */

@@ -1,9 +1,8 @@
-import { and, between, eq, ne, or, sql } from 'drizzle-orm';
-import { groupBy, keyBy, orderBy, sortBy, sumBy } from 'es-toolkit';
+import { and, between, eq, exists, inArray, ne, or, sql } from 'drizzle-orm';
+import { groupBy, orderBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { type Product, products, stockMovements } from '@/lib/db/schema/stock';
-import { isAnyOf } from '@/lib/db/sql';
 import type { Period } from '@/lib/finance/period';
 import { type Money, sumByCurrency } from '@/lib/money/money';
 import { loadConverter } from '@/lib/rates/converter';
@@ -26,12 +25,13 @@ export interface SalesReport<Row> {
 export type DailySalesRow = SalesAmounts & { date: PlainDate };
 export type ProductSalesRow = SalesAmounts & { product: Product; qtyMilli: number };
 
-type SalesGroup = DailySalesRow & ProductSalesRow;
+type SalesGroup = DailySalesRow & { productId: string; qtyMilli: number };
 type GroupColumn = typeof stockMovements.date | typeof stockMovements.product_id;
 
 interface StoredGroup extends Omit<SalesGroup, 'profitMinor'> {
-  /** The currency of `revenueMinor`. `costMinor` is in the product's currency. */
+  /** The currency of `revenueMinor`. `costMinor` is in `productCurrency`. */
   currency: string;
+  productCurrency: string;
 }
 
 function sumAmounts(groups: SalesAmounts[]): SalesAmounts {
@@ -44,38 +44,36 @@ function sumAmounts(groups: SalesAmounts[]): SalesAmounts {
  * Lines that need conversion are grouped by date and product whatever `groupColumn` is, so both
  * reports round the same amounts and have equal totals.
  */
-async function listStoredGroups(
+function listStoredGroups(
   db: Db,
   period: Period,
   baseCurrency: string,
   groupColumn: GroupColumn,
 ): Promise<StoredGroup[]> {
   const { date, product_id, currency, kind } = stockMovements;
-  const allProducts = await db.select().from(products);
-  const foreignProductIds = allProducts
-    .filter((product) => product.currency !== baseCurrency)
-    .map((product) => product.id);
-  const needsConversion = or(ne(currency, baseCurrency), isAnyOf(product_id, foreignProductIds));
-  const rows = await db
+  const foreignProductIds = db
+    .select({ id: products.id })
+    .from(products)
+    .where(ne(products.currency, baseCurrency));
+  const needsConversion = or(ne(currency, baseCurrency), inArray(product_id, foreignProductIds));
+  const productCurrency = db
+    .select({ currency: products.currency })
+    .from(products)
+    .where(eq(products.id, product_id));
+  return db
     .select({
       date,
-      product_id,
+      productId: product_id,
       currency,
+      productCurrency: sql<string>`${productCurrency}`,
       qtyMilli: sql<number>`-sum(${stockMovements.qty_change_milli})`,
       revenueMinor: sql<number>`sum(${stockMovements.total_minor})`,
       costMinor: sql<number>`-sum(${stockMovements.value_change_minor})`,
     })
     .from(stockMovements)
     .where(and(between(date, period.startDate, period.endDate), eq(kind, 'sale')))
-    .groupBy(
-      groupColumn,
-      sql`iif(${needsConversion}, ${date} || ${product_id} || ${currency}, '')`,
-    );
-  const productsById = keyBy(allProducts, (product) => product.id);
-  return rows.flatMap((row) => {
-    const product = productsById[row.product_id];
-    return product ? [{ ...row, product }] : [];
-  });
+    .groupBy(groupColumn, sql`iif(${needsConversion}, ${date} || ${product_id} || ${currency}, '')`)
+    .having(exists(productCurrency));
 }
 
 async function listSalesGroups(
@@ -88,10 +86,15 @@ async function listSalesGroups(
   const rows: SalesGroup[] = [];
   const unconvertedGroups: StoredGroup[] = [];
   for (const group of await listStoredGroups(db, period, baseCurrency, groupColumn)) {
-    const revenueMinor = convert(group.revenueMinor, group.currency, group.date);
-    const costMinor = convert(group.costMinor, group.product.currency, group.date);
-    if (revenueMinor === null || costMinor === null) unconvertedGroups.push(group);
-    else rows.push({ ...group, revenueMinor, costMinor, profitMinor: revenueMinor - costMinor });
+    const { date, productId, qtyMilli } = group;
+    const revenueMinor = convert(group.revenueMinor, group.currency, date);
+    const costMinor = convert(group.costMinor, group.productCurrency, date);
+    if (revenueMinor === null || costMinor === null) {
+      unconvertedGroups.push(group);
+    } else {
+      const profitMinor = revenueMinor - costMinor;
+      rows.push({ date, productId, qtyMilli, revenueMinor, costMinor, profitMinor });
+    }
   }
   const unconvertedAmounts = sumByCurrency(
     unconvertedGroups.map(({ currency, revenueMinor }) => ({
@@ -122,14 +125,12 @@ export async function getProductSalesReport(
   baseCurrency: string,
 ): Promise<SalesReport<ProductSalesRow>> {
   const report = await listSalesGroups(db, period, baseCurrency, stockMovements.product_id);
-  const rowsByProduct = new Map<Product, ProductSalesRow>();
-  for (const group of report.rows) {
-    const row = rowsByProduct.get(group.product);
-    rowsByProduct.set(group.product, {
-      product: group.product,
-      qtyMilli: group.qtyMilli + (row?.qtyMilli ?? 0),
-      ...sumAmounts(row ? [row, group] : [group]),
-    });
-  }
-  return { ...report, rows: orderBy([...rowsByProduct.values()], ['revenueMinor'], ['desc']) };
+  const groupsByProductId = groupBy(report.rows, (group) => group.productId);
+  const allProducts = await db.select().from(products).orderBy(products.id);
+  const rows = allProducts.flatMap((product) => {
+    const groups = groupsByProductId[product.id];
+    if (!groups) return [];
+    return { product, qtyMilli: sumBy(groups, (group) => group.qtyMilli), ...sumAmounts(groups) };
+  });
+  return { ...report, rows: orderBy(rows, ['revenueMinor'], ['desc']) };
 }

@@ -21,20 +21,6 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
   return merged;
 }
 
-/** Returns the sorted, disjoint intervals that both lists cover. */
-export function intersectIntervals(firstList: Interval[], secondList: Interval[]): Interval[] {
-  const intervals = [...mergeIntervals(firstList), ...mergeIntervals(secondList)];
-  const overlaps: Interval[] = [];
-  let latestEnd = '';
-  // Each merged list is disjoint, so every overlap is between the two lists.
-  for (const { start_at, end_at } of sortBy(intervals, ['start_at'])) {
-    const overlapEnd = end_at < latestEnd ? end_at : latestEnd;
-    if (start_at < overlapEnd) overlaps.push({ start_at, end_at: overlapEnd });
-    if (latestEnd < end_at) latestEnd = end_at;
-  }
-  return overlaps;
-}
-
 /** Returns the shortest interval that contains all of `intervals`, or null when there are none. */
 export function getBoundingInterval(intervals: Interval[]): Interval | null {
   const merged = mergeIntervals(intervals);

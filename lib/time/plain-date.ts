@@ -1,4 +1,3 @@
-import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
@@ -14,7 +13,7 @@ function toPlainDate(date: Date): PlainDate {
 }
 
 export function addDays(date: PlainDate, dayCount: number): PlainDate {
-  return toPlainDate(addDaysToDate(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** A day that the target month lacks becomes that month's last day. */

@@ -20,6 +20,13 @@ test('toWallClock assigns the hour after midnight to the new day', () => {
 });
 
 test.each([
+  ['2027-03-28T00:59:00.000Z', '01:59'],
+  ['2027-03-28T01:00:00.000Z', '03:00'],
+])('on the day of a DST change, toWallClock converts %s to %s', (instant, expectedTime) => {
+  expect(toWallClock(instant, 'Europe/Berlin').time).toBe(expectedTime);
+});
+
+test.each([
   ['2027-03-28', 23],
   ['2027-10-31', 25],
 ])('%s lasts %i hours in Berlin', (date, expectedHours) => {

@@ -28,7 +28,7 @@ const getNumericFormat = memoize(
  * Uses only `format` with a `timeZone`, which Hermes implements on both platforms. @date-fns/tz
  * needs a DateTimeFormat polyfill there, which would replace the device's locale data.
  */
-export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
+function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   const fields = getNumericFormat(timeZone).format(timeMs).split(/\D+/).map(Number);
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;
   // With hour12 off, some engines write midnight as hour 24.
@@ -36,16 +36,25 @@ export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   return wallTimeMs - Math.floor(timeMs / millisecondsInMinute) * millisecondsInMinute;
 }
 
-export function toWallClock(instant: Instant, timeZone: string): WallClock {
-  const timeMs = Date.parse(instant);
-  const wallText = new Date(timeMs + getUtcOffsetMs(timeMs, timeZone)).toISOString();
-  return { date: wallText.slice(0, 10), time: wallText.slice(11, 16) };
-}
-
 /** Returns a cached offset lookup. Pass it only UTC midnights, so that it keeps one entry a day. */
 const getMidnightOffsetLookup = memoize((timeZone: string) =>
   memoize((midnightMs: number) => getUtcOffsetMs(midnightMs, timeZone)),
 );
+
+/** An Intl call is slow, and is needed for each time only on a day when the offset changes. */
+function getCachedUtcOffsetMs(timeMs: number, timeZone: string): number {
+  const getMidnightOffsetMs = getMidnightOffsetLookup(timeZone);
+  const midnightMs = Math.floor(timeMs / millisecondsInDay) * millisecondsInDay;
+  const offsetMs = getMidnightOffsetMs(midnightMs);
+  const isOffsetConstant = offsetMs === getMidnightOffsetMs(midnightMs + millisecondsInDay);
+  return isOffsetConstant ? offsetMs : getUtcOffsetMs(timeMs, timeZone);
+}
+
+export function toWallClock(instant: Instant, timeZone: string): WallClock {
+  const timeMs = Date.parse(instant);
+  const wallText = new Date(timeMs + getCachedUtcOffsetMs(timeMs, timeZone)).toISOString();
+  return { date: wallText.slice(0, 10), time: wallText.slice(11, 16) };
+}
 
 /** A wall time in a DST gap moves forward by the gap; a repeated one is its first occurrence. */
 export function toInstant(date: PlainDate, time: WallTime, timeZone: string): Instant {
