@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 
 import { buildAppointment, buildService, insertRow } from '@/dev/testing/factories';
 import { readArchive } from '@/dev/testing/read-archive';
@@ -123,4 +124,27 @@ test('writes weekdays by name', async () => {
   expect((await exportFiles())['work_schedules_weekly_hours.csv']).toMatchObject([
     { Name: 'Studio', Weekday: 'Sunday' },
   ]);
+});
+
+describe('a table of several batches', () => {
+  const ROW_COUNT = 1_001;
+
+  beforeEach(async () => {
+    const materials = [{ product_id: 'dye', service_id: null, qty: '60' }];
+    const rows = range(ROW_COUNT - 1).map(() => buildAppointment());
+    await store.write((writer) => writer.insertRows(appointments, rows));
+    await insertRow(store, appointments, buildAppointment({ materials }));
+  });
+
+  test('has every row once', async () => {
+    const expectedIds = (await store.db.select().from(appointments)).map((row) => row.id);
+
+    const ids = (await exportFiles())['appointments.csv']!.map((row) => row.ID);
+
+    expect(ids.sort()).toEqual(expectedIds.sort());
+  });
+
+  test('has the nested rows that only its last batch holds', async () => {
+    expect((await exportFiles())['appointments_materials.csv']).toMatchObject([{ Qty: '60' }]);
+  });
 });

@@ -1,28 +1,31 @@
-import { getTableName } from 'drizzle-orm';
-import { chunk, delay, sumBy } from 'es-toolkit';
+import { delay, sumBy } from 'es-toolkit';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { Db } from '@/lib/db/database';
 import { TABLE_CONFIGS } from '@/lib/sync/registry';
-import { listSyncedColumns } from '@/lib/sync/table-config';
 
 import { formatCsv, formatCsvRows } from './csv';
+import type { ExportRow } from './export-cells';
 import { loadExportContext } from './export-context';
 import { buildSheets, type Sheet } from './export-sheets';
+import { loadTableLayout, readRowBatches } from './read-table';
 
-const ROWS_PER_BATCH = 1_000;
+interface SheetFile {
+  appendRows(tableRows: ExportRow[]): void;
+  close(): void;
+}
 
-/** Formats and compresses in batches, which bounds memory and lets the screen respond in between. */
-async function addSheet(zip: Zip, { name, columns, rows }: Sheet, locale: string): Promise<void> {
+function openSheetFile(zip: Zip, { name, columns, listRows }: Sheet, locale: string): SheetFile {
   const file = new ZipDeflate(`${name}.csv`, { level: 1 });
   zip.add(file);
   file.push(strToU8(formatCsv([columns.map((column) => column.header)], locale)));
-  for (const batch of chunk(rows, ROWS_PER_BATCH)) {
-    const cells = batch.map((row) => columns.map((column) => column.getCell(row)));
-    file.push(strToU8(formatCsvRows(cells, locale)));
-    await delay(0);
-  }
-  file.push(new Uint8Array(), true);
+  return {
+    appendRows(tableRows) {
+      const cells = listRows(tableRows).map((row) => columns.map((column) => column.getCell(row)));
+      if (cells.length > 0) file.push(strToU8(formatCsvRows(cells, locale)));
+    },
+    close: () => file.push(new Uint8Array(), true),
+  };
 }
 
 function concatenateBytes(parts: Uint8Array[]): Uint8Array {
@@ -44,10 +47,14 @@ export async function buildDataArchive(db: Db, locale: string): Promise<Uint8Arr
     parts.push(part);
   });
   for (const config of TABLE_CONFIGS) {
-    const { table } = config;
-    const rows = await db.select().from(table).orderBy(table.created_at);
-    const sheets = buildSheets(getTableName(table), listSyncedColumns(config), rows, context);
-    for (const sheet of sheets) await addSheet(zip, sheet, locale);
+    const sheets = buildSheets(await loadTableLayout(db, config), context);
+    const files = sheets.map((sheet) => openSheetFile(zip, sheet, locale));
+    await readRowBatches(db, config.table, async (rows) => {
+      files.forEach((file) => file.appendRows(rows));
+      // Lets the screen respond between batches.
+      await delay(0);
+    });
+    files.forEach((file) => file.close());
   }
   zip.end();
   return concatenateBytes(parts);

@@ -1,3 +1,5 @@
+import { isNil } from 'es-toolkit';
+
 import { t } from '@/lib/i18n';
 
 import { type CsvCell, toAmountCell } from './csv';
@@ -44,21 +46,35 @@ function buildAmountCell(value: unknown, currency: string, context: ExportContex
     .join(', ');
 }
 
-/** Chooses the format from the column's name and the value's type, so a new table needs no code. */
-export function buildCell(row: ExportRow, column: string, context: ExportContext): CsvCell {
-  const value = row[column];
-  if (value === null || value === undefined) return null;
-  if (column.endsWith('_minor'))
-    return buildAmountCell(value, getCurrency(row, column, context), context);
+function buildPlainCell(value: unknown, context: ExportContext): CsvCell {
+  if (typeof value === 'string' || typeof value === 'number') return value;
   if (typeof value === 'boolean') return t(value ? 'settings.export.yes' : 'settings.export.no');
-  if (typeof value === 'number') {
-    const weekday = column === 'weekday' ? WEEKDAYS[value] : null;
-    return weekday ? t(`settings.export.weekdays.${weekday}`) : value;
-  }
-  if (typeof value === 'string') {
-    if (column.endsWith('_at')) return context.formatInstant(value);
-    return DECIMAL_COLUMN_PATTERN.test(column) ? { decimal: value } : value;
-  }
   if (Array.isArray(value)) return value.map((item) => findName(item, context) ?? item).join(', ');
   return JSON.stringify(value);
+}
+
+function buildWeekdayCell(value: unknown): CsvCell {
+  const weekday = WEEKDAYS[Number(value)];
+  return weekday ? t(`settings.export.weekdays.${weekday}`) : String(value);
+}
+
+function chooseFormat(
+  column: string,
+  context: ExportContext,
+): (value: unknown, row: ExportRow) => CsvCell {
+  if (column.endsWith('_minor')) {
+    return (value, row) => buildAmountCell(value, getCurrency(row, column, context), context);
+  }
+  if (column.endsWith('_at')) return (value) => context.formatInstant(String(value));
+  if (DECIMAL_COLUMN_PATTERN.test(column)) return (value) => ({ decimal: String(value) });
+  return column === 'weekday' ? buildWeekdayCell : (value) => buildPlainCell(value, context);
+}
+
+/** Chooses the format from the column's name and the value's type, so a new table needs no code. */
+export function createCellBuilder(
+  column: string,
+  context: ExportContext,
+): (row: ExportRow) => CsvCell {
+  const formatValue = chooseFormat(column, context);
+  return (row) => (isNil(row[column]) ? null : formatValue(row[column], row));
 }

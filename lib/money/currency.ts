@@ -16,7 +16,7 @@ export function getMinorUnitDigits(currency: string): number {
 }
 
 export function toMajorUnits(amountMinor: number, currency: string): Big {
-  return new Big(amountMinor).div(10 ** getMinorUnitDigits(currency));
+  return new Big(`${amountMinor}e-${getMinorUnitDigits(currency)}`);
 }
 
 /** Rounds half away from zero. */
