@@ -1,5 +1,7 @@
+import { range } from 'es-toolkit';
+
 import { buildInterval, insertAppointment } from '@/dev/testing/calendar-workspace';
-import { buildService, insertRow, updateRow } from '@/dev/testing/factories';
+import { buildAppointment, buildService, insertRow, updateRow } from '@/dev/testing/factories';
 import { openTestStore } from '@/dev/testing/test-store';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
@@ -58,4 +60,16 @@ test('lists upcoming appointments earliest first', async () => {
   const current = await insertAppointment(store, buildInterval('2027-02-10T10:00'));
 
   expect(await searchIds('', 'upcoming')).toEqual([current.id, later.id]);
+});
+
+test('a word that 1,000 appointments share finds the latest of them first', async () => {
+  const rows = range(1_000).map(() => buildAppointment({ note: 'Usual' }));
+  await store.write((writer) => writer.insertRows(appointments, rows));
+  const latest = await insertAppointment(store, {
+    ...buildInterval('2027-03-01T10:00'),
+    note: 'Usual',
+  });
+  await insertAppointment(store, buildInterval('2027-03-02T10:00'));
+
+  expect((await searchIds('usual'))[0]).toBe(latest.id);
 });

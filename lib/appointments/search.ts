@@ -1,8 +1,7 @@
-import { and, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, or, type SQL, sql, type Table } from 'drizzle-orm';
 import { sortBy, uniq } from 'es-toolkit';
 
 import { buildQueryTerms } from '@/lib/clients/search-index';
-import { countRowsUpTo } from '@/lib/db/count-rows';
 import type { Db } from '@/lib/db/database';
 import {
   appointmentNoteTokens,
@@ -19,7 +18,7 @@ import type { Instant } from '@/lib/time/instant';
 
 import { type AppointmentSummary, IS_OPEN, listAppointmentSummaries } from './queries';
 
-const MAX_TOKEN_COUNT = 2_000;
+const COMMON_TERM_MATCH_COUNT = 1_000;
 
 export const SEARCH_FILTERS = ['all', 'upcoming', 'awaitingOutcome'] as const;
 export type SearchFilter = (typeof SEARCH_FILTERS)[number];
@@ -32,10 +31,12 @@ export interface AppointmentSearch {
 }
 
 interface SearchTerm {
-  condition: SQL | undefined;
-  serviceCount: number;
-  /** The matching client and note tokens, each counted up to MAX_TOKEN_COUNT. */
-  tokenCount: number;
+  /** Starts from the matching ids, which is fastest for a rare term. */
+  idListCondition: SQL;
+  /** Tests each row in date order, which is fastest for a common term: the page fills early. */
+  rowCondition: SQL | undefined;
+  /** Counted up to COMMON_TERM_MATCH_COUNT. */
+  matchCount: number;
 }
 
 function matchFilter(filter: SearchFilter, now: Instant): SQL | undefined {
@@ -49,34 +50,61 @@ function matchFilter(filter: SearchFilter, now: Instant): SQL | undefined {
   }
 }
 
-/** Matches a word that starts with `term` in the client's name or phone, a service or the note. */
-async function buildSearchTerm(db: Db, term: string, services: Service[]): Promise<SearchTerm> {
-  const isClientToken = matchPrefix(clientSearchTokens.token, term);
-  const isNoteToken = matchPrefix(appointmentNoteTokens.token, term);
+/** Lists the tables in which a row can show that an appointment matches `term`. */
+function listTermSources(term: string, services: Service[]): { table: Table; condition?: SQL }[] {
   const serviceIds = services
     .filter(({ name }) => splitWords(name).some((word) => word.startsWith(term)))
     .map((service) => service.id);
-  const clientIds = db
-    .select({ id: clientSearchTokens.client_id })
-    .from(clientSearchTokens)
-    .where(isClientToken);
-  const idsByService = db
-    .select({ id: appointmentServices.appointment_id })
-    .from(appointmentServices)
-    .where(isAnyOf(appointmentServices.service_id, serviceIds));
-  const idsByNote = db
-    .select({ id: appointmentNoteTokens.appointment_id })
-    .from(appointmentNoteTokens)
-    .where(isNoteToken);
-  const condition = or(
-    inArray(appointments.client_id, clientIds),
-    inArray(appointments.id, idsByService),
-    inArray(appointments.id, idsByNote),
+  return [
+    {
+      table: clientSearchTokens,
+      condition: and(
+        eq(clientSearchTokens.client_id, appointments.client_id),
+        matchPrefix(clientSearchTokens.token, term),
+      ),
+    },
+    {
+      table: appointmentServices,
+      condition: and(
+        eq(appointmentServices.appointment_id, appointments.id),
+        isAnyOf(appointmentServices.service_id, serviceIds),
+      ),
+    },
+    {
+      table: appointmentNoteTokens,
+      condition: and(
+        eq(appointmentNoteTokens.appointment_id, appointments.id),
+        matchPrefix(appointmentNoteTokens.token, term),
+      ),
+    },
+  ];
+}
+
+/** Matches a word that starts with `term` in the client's name or phone, a service or the note. */
+async function buildSearchTerm(db: Db, term: string, services: Service[]): Promise<SearchTerm> {
+  const sources = listTermSources(term, services);
+  const rowIdLists = sources.map(
+    ({ table, condition }) =>
+      sql`select ${appointments}.rowid from ${table} cross join ${appointments} where ${condition}`,
   );
-  const tokenCount =
-    (await countRowsUpTo(db, clientSearchTokens, isClientToken, MAX_TOKEN_COUNT)) +
-    (await countRowsUpTo(db, appointmentNoteTokens, isNoteToken, MAX_TOKEN_COUNT));
-  return { condition, serviceCount: serviceIds.length, tokenCount };
+  const rowTests = sources.map(
+    ({ table, condition }) => sql`exists (select 1 from ${table} where ${condition})`,
+  );
+  const rowIds = sql.join(rowIdLists, sql` union all `);
+  return {
+    idListCondition: sql`${appointments}.rowid in (${rowIds})`,
+    rowCondition: or(...rowTests),
+    matchCount: await db.$count(sql`(${rowIds} limit ${COMMON_TERM_MATCH_COUNT})`),
+  };
+}
+
+function matchTerms(terms: SearchTerm[]): SQL | undefined {
+  const conditions = sortBy(terms, ['matchCount']).map((term, index) =>
+    index === 0 && term.matchCount < COMMON_TERM_MATCH_COUNT
+      ? term.idListCondition
+      : term.rowCondition,
+  );
+  return and(...conditions);
 }
 
 /** Every word of the query must match. Upcoming results are earliest first, others latest first. */
@@ -89,10 +117,8 @@ export async function searchAppointments(
   const terms = await Promise.all(
     uniq(buildQueryTerms(query, region)).map((term) => buildSearchTerm(db, term, services)),
   );
-  // SQLite reads the rows of the first term and tests the others on them, so the rarest goes first.
-  const termFilters = sortBy(terms, ['serviceCount', 'tokenCount']).map((term) => term.condition);
   return listAppointmentSummaries(db, {
-    filter: and(matchFilter(filter, now), ...termFilters),
+    filter: and(matchFilter(filter, now), matchTerms(terms)),
     order: filter === 'upcoming' ? 'asc' : 'desc',
     limit,
   });
