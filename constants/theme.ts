@@ -96,6 +96,7 @@ export const SIZES = {
   compactControl: 36,
   touchTarget: 44,
   button: 48,
+  windowMinWidth: 320,
   contentMaxWidth: 640,
   tabletMinWidth: 768,
 } as const;

@@ -12,6 +12,7 @@ import { createFakePorts } from './fakes';
 import { browserNetwork, getBrowserLocale } from './preview/browser-ports';
 import { DatabaseFaults } from './preview/database-faults';
 import { emulateFontScaling } from './preview/font-scaling';
+import { emulateGrowingTextInputs } from './preview/growing-text-inputs';
 import { PreviewDateTimePicker } from './preview/preview-date-time-picker';
 
 declare global {
@@ -33,6 +34,7 @@ window.configureFakePorts?.(fakePorts);
 window.databaseFaults = new DatabaseFaults();
 window.navigationRef = navigationRef;
 if (window.emulatesFontScaling) emulateFontScaling();
+emulateGrowingTextInputs();
 
 registerApp({
   ...fakePorts,

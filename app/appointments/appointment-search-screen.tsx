@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '@/components/appointments/appointment-row';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { List } from '@/components/ui/list';
 import { NoResults } from '@/components/ui/no-results';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { Row } from '@/components/ui/stack';
 import {
   useAppointmentSearch,
   useAwaitingOutcomeCount,
@@ -31,7 +31,7 @@ export function AppointmentSearchScreen(): ReactElement {
         value={query}
         onChangeText={setQuery}
       />
-      <Row gap="sm" wrap>
+      <FilterBar>
         {SEARCH_FILTERS.map((value) => (
           <Chip
             key={value}
@@ -41,7 +41,7 @@ export function AppointmentSearchScreen(): ReactElement {
             onPress={() => setFilter(value)}
           />
         ))}
-      </Row>
+      </FilterBar>
     </>
   );
   const emptyState = query.trim() ? (

@@ -6,12 +6,19 @@ import { ClientsScreen } from '@/app/clients/clients-screen';
 import { FinanceScreen } from '@/app/finance/finance-screen';
 import { NavigationEffects } from '@/app/providers/navigation-effects';
 import { MoreScreen } from '@/app/settings/more-screen';
+import { dismissSnackbar } from '@/hooks/feedback/snackbar-store';
+import { FullWidthContext } from '@/hooks/use-gutter';
 
 import { TabBar } from './tab-bar';
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  layout: ({ children }) => <NavigationEffects>{children}</NavigationEffects>,
+  layout: ({ children }) => (
+    <NavigationEffects>
+      <FullWidthContext value>{children}</FullWidthContext>
+    </NavigationEffects>
+  ),
+  screenListeners: { tabPress: dismissSnackbar },
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Calendar: CalendarScreen,

@@ -5,10 +5,10 @@ import { ChannelFilter } from '@/components/reminders/log/channel-filter';
 import { EmptyMessageLog } from '@/components/reminders/log/empty-message-log';
 import { LoggedMessageRow } from '@/components/reminders/log/logged-message-row';
 import { Chip } from '@/components/ui/chip';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { List } from '@/components/ui/list';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { Row } from '@/components/ui/stack';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { clients } from '@/lib/db/schema/clients';
 import { messages } from '@/lib/db/schema/messaging';
@@ -40,11 +40,7 @@ export function MessageLogScreen(): ReactElement {
           onChange={(channel) => setFilter({ ...filter, channel })}
         />
       }
-      toolbar={
-        <Row wrap gap="sm">
-          {statusChips}
-        </Row>
-      }
+      toolbar={<FilterBar>{statusChips}</FilterBar>}
     >
       <QueryView query={query}>
         {(rows) =>

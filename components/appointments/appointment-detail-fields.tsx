@@ -3,9 +3,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
+import { FieldRow } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
 import { useScheduleOptions } from '@/hooks/schedules/use-schedules';
 import type { AppointmentFormValues } from '@/lib/appointments/appointment-form';
@@ -19,7 +19,7 @@ export function AppointmentDetailFields(): ReactElement {
   return (
     <Section title={t('common.details')}>
       <Card>
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           <FormTextField
             fill
             control={control}
@@ -36,7 +36,7 @@ export function AppointmentDetailFields(): ReactElement {
             label={t('common.price')}
             currency={currency}
           />
-        </Row>
+        </FieldRow>
         <FormSelectField
           control={control}
           name="schedule_id"

@@ -2,11 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OverLimitBadge } from '@/components/subscription/over-limit-notice';
+import { Card } from '@/components/ui/card';
+import { ColorEdge } from '@/components/ui/color-edge';
 import { ListRow } from '@/components/ui/list-row';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+import { useCardLineLength } from '@/hooks/use-card-line-length';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
@@ -17,6 +23,9 @@ import { toWallClock } from '@/lib/time/zoned-time';
 
 import { STATUS_APPEARANCE } from './appointment-status-badge';
 import { RowTime } from './row-time';
+
+/** The characters of a line that the time and the title need beside the price. */
+const MIN_TIME_AND_TITLE_LENGTH = 24;
 
 interface AppointmentRowProps {
   appointment: AppointmentSummary;
@@ -35,6 +44,7 @@ export function AppointmentRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const getLineLength = useCardLineLength();
   const { id, status } = appointment;
   const { date, time } = toWallClock(appointment.start_at, formatter.timeZone);
   const isCurrentYear = date.startsWith(useToday().slice(0, 4));
@@ -51,33 +61,64 @@ export function AppointmentRow({
   const subtitle = showsClient ? serviceNames : appointment.note;
   const labelParts = [title, showsDate && dateText, timeText, subtitle, priceText, statusText];
 
+  const pressProps = {
+    accessibilityLabel: compact(labelParts).join(', '),
+    onPress: () => navigation.navigate('AppointmentDetail', { appointmentId: id }),
+  };
+  const color = getAppointmentColor(appointment);
+  const fitsColumns = getLineLength('rowTitle') - priceText.length >= MIN_TIME_AND_TITLE_LENGTH;
+  const [startText, startCaption] = showsDate ? [dateText, timeText] : [timeText, durationText];
+  const priceAndStatus = (
+    <>
+      <Text variant="rowTitle" tabular>
+        {priceText}
+      </Text>
+      {(status !== 'booked' || hasConfirmation) && (
+        <Text variant="badge" color={STATUS_APPEARANCE[status].color}>
+          {statusText}
+        </Text>
+      )}
+      <OverLimitBadge rowId={id} />
+    </>
+  );
+
+  if (fitsColumns) {
+    return (
+      <ListRow
+        {...pressProps}
+        title={title}
+        subtitle={subtitle}
+        edgeColor={color}
+        leading={<RowTime isDate={showsDate} text={startText} caption={startCaption} />}
+        trailing={<Column align="flex-end">{priceAndStatus}</Column>}
+      />
+    );
+  }
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      edgeColor={getAppointmentColor(appointment)}
-      leading={
-        <RowTime
-          isDate={showsDate}
-          text={showsDate ? dateText : timeText}
-          caption={showsDate ? timeText : durationText}
-        />
-      }
-      trailing={
-        <Column align="flex-end" style={{ maxWidth: '35%' }}>
-          <Text variant="rowTitle" align="right" tabular>
-            {priceText}
+    <Touchable {...pressProps}>
+      <Card style={styles.stackedCard}>
+        <ColorEdge color={color} />
+        <Text
+          variant="caption"
+          color="secondaryText"
+          tabular
+        >{`${startText} · ${startCaption}`}</Text>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {subtitle}
           </Text>
-          {(status !== 'booked' || hasConfirmation) && (
-            <Text variant="badge" align="right" color={STATUS_APPEARANCE[status].color}>
-              {statusText}
-            </Text>
-          )}
-          <OverLimitBadge rowId={id} />
-        </Column>
-      }
-      accessibilityLabel={compact(labelParts).join(', ')}
-      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
-    />
+        ) : null}
+        <Row wrap gap="xs" justify="space-between">
+          {priceAndStatus}
+        </Row>
+      </Card>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedCard: { gap: 2, paddingVertical: SPACING.md, overflow: 'hidden' },
+});

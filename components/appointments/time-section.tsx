@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
 import { useFormSlot } from '@/hooks/appointments/use-form-slot';
 import { useCalendarQuery } from '@/hooks/calendar/use-calendar-query';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -42,7 +42,7 @@ export function TimeSection({
   return (
     <Section title={t('appointments.whenSection')}>
       <Card>
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           <DateTimeField
             fill
             mode="date"
@@ -59,7 +59,7 @@ export function TimeSection({
             hasWarning={Boolean(conflict)}
             onChange={(newTime) => field.onChange(toInstant(date, newTime, timeZone))}
           />
-        </Row>
+        </FieldRow>
         {conflict && (
           <InlineNotice
             title={t('appointments.overlaps', { name: conflict.clientName })}

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useGutter } from '@/hooks/use-gutter';
 import { useToday } from '@/hooks/use-now';
 import { createStyles } from '@/hooks/use-theme';
 import { addPeriods, type CalendarView, getPeriodStart } from '@/lib/calendar/periods';
@@ -30,13 +31,14 @@ export function PeriodControls({
   const { DateTimePicker } = useDependencies();
   const { firstWeekday } = useFormatter();
   const styles = useStyles();
+  const paddingHorizontal = useGutter() - SPACING.xs;
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const showsToday =
     getPeriodStart(date, view, firstWeekday) === getPeriodStart(today, view, firstWeekday);
 
   return (
-    <Row gap="sm" style={styles.controls}>
+    <Row gap="sm" style={[styles.controls, { paddingHorizontal }]}>
       <IconButton
         variant="plain"
         icon="chevron-left"
@@ -77,7 +79,6 @@ export function PeriodControls({
 
 const useStyles = createStyles(({ colors }) => ({
   controls: {
-    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { WrappingRow } from '@/components/ui/wrapping-row';
 import { SIZES } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRelativeDate } from '@/hooks/use-relative-date';
@@ -43,17 +44,16 @@ export function MessageRow(props: MessageRowProps): ReactElement {
 
   const card = (
     <Card gap="sm">
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <IconTile icon={CHANNEL_ICONS[message.channel]} size={SIZES.compactControl} />
-        <Column fill>
+        <WrappingRow trailing={<MessageStatusBadge status={message.status} />}>
           <Text variant="rowTitle" numberOfLines={1}>
             {title}
           </Text>
           <Text variant="caption" color="secondaryText">
             {details.join(' · ')}
           </Text>
-        </Column>
-        <MessageStatusBadge status={message.status} />
+        </WrappingRow>
       </Row>
       <Text numberOfLines={onPress ? 3 : undefined}>{message.body}</Text>
       {failureText ? (

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SelectField } from '@/components/ui/select-field';
-import { Column, Row } from '@/components/ui/stack';
+import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
@@ -71,7 +72,7 @@ export function RuleFields({
           })}
         </Text>
       )}
-      <Row gap="sm" align="flex-start">
+      <FieldRow>
         <SelectField
           fill
           label={t('recurrence.endKind')}
@@ -99,7 +100,7 @@ export function RuleFields({
             onChange={(endDate) => onChange({ endDate })}
           />
         )}
-      </Row>
+      </FieldRow>
     </Column>
   );
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { DateTimeField, FormDateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { useCalendarQuery } from '@/hooks/calendar/use-calendar-query';
 import { useScheduleOptions } from '@/hooks/schedules/use-schedules';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -35,7 +35,7 @@ export function OverrideDatesSection({ isTimeOff }: { isTimeOff: boolean }): Rea
   return (
     <Section title={t('schedules.overrides.datesSection')}>
       <Card>
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           <DateTimeField
             fill
             mode="date"
@@ -51,7 +51,7 @@ export function OverrideDatesSection({ isTimeOff }: { isTimeOff: boolean }): Rea
             name="end_date"
             label={t('schedules.overrides.endDate')}
           />
-        </Row>
+        </FieldRow>
         <FormSelectField
           control={control}
           name="schedule_id"

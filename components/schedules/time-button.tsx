@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { END_OF_DAY } from '@/lib/schedules/day-hours';
 import type { WallTime } from '@/lib/time/wall-time';
 
@@ -21,6 +22,7 @@ export function TimeButton({ label, value, isInvalid, onChange }: TimeButtonProp
   const { DateTimePicker } = useDependencies();
   const fieldStyles = useFieldStyles();
   const text = useFormatter().formatWallTime(value);
+  const maxFontScale = useMaxFontScale();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -32,7 +34,7 @@ export function TimeButton({ label, value, isInvalid, onChange }: TimeButtonProp
         }}
         style={[fieldStyles.box, styles.button, isInvalid && fieldStyles.invalidBox]}
       >
-        <Text variant="input" align="center" tabular>
+        <Text variant="input" align="center" tabular maxFontSizeMultiplier={maxFontScale}>
           {text}
         </Text>
       </Touchable>

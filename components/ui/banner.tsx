@@ -7,6 +7,7 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { WrappingRow } from './wrapping-row';
 
 export interface BannerProps {
   title: string;
@@ -51,16 +52,28 @@ export function Banner({
   );
 }
 
-/** A compact notice inside a card, with its action as a pill beside the text. */
+/** A compact notice inside a card, with its action as a pill beside or below the text. */
 export function InlineNotice(props: BannerProps): ReactElement {
   const { icon = 'alert-outline', color = 'warning', action } = props;
   const theme = useTheme();
   const styles = useStyles();
   const backgroundColor = theme.getTint(theme.colors[color]);
+  const actionButton = action && (
+    <Touchable
+      accessibilityLabel={action.label}
+      onPress={action.onPress}
+      hitSlop={SPACING.xs}
+      style={styles.noticeAction}
+    >
+      <Text variant="control" color={color}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row role="alert" gap="sm" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={18} color={color} />
-      <Column fill>
+      <WrappingRow trailing={actionButton}>
         <Text variant="badge" color={color}>
           {props.title}
         </Text>
@@ -69,19 +82,7 @@ export function InlineNotice(props: BannerProps): ReactElement {
             {props.message}
           </Text>
         ) : null}
-      </Column>
-      {action && (
-        <Touchable
-          accessibilityLabel={action.label}
-          onPress={action.onPress}
-          hitSlop={SPACING.xs}
-          style={styles.noticeAction}
-        >
-          <Text variant="control" color={color}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      </WrappingRow>
     </Row>
   );
 }

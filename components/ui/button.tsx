@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
     borderRadius: RADIUS.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { resolveConfirmation, useConfirmationStore } from '@/hooks/feedback/confirmation-store';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createStyles } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -14,12 +15,14 @@ export function ConfirmationDialog(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirmation = useConfirmationStore((state) => state.confirmation);
+  const isNarrow = useIsNarrowWindow();
   if (!confirmation) return null;
 
   const { alternativeLabel } = confirmation;
+  const stacksButtons = isNarrow || Boolean(alternativeLabel);
   const cancelButton = (
     <Button
-      fill={!alternativeLabel}
+      fill={!stacksButtons}
       variant="outlined"
       label={confirmation.cancelLabel ?? t('common.cancel')}
       onPress={() => resolveConfirmation('cancel')}
@@ -27,7 +30,7 @@ export function ConfirmationDialog(): ReactElement | null {
   );
   const confirmButton = (
     <Button
-      fill={!alternativeLabel}
+      fill={!stacksButtons}
       variant={confirmation.isDestructive ? 'destructive' : 'primary'}
       label={confirmation.confirmLabel}
       onPress={() => resolveConfirmation('confirm')}
@@ -49,13 +52,15 @@ export function ConfirmationDialog(): ReactElement | null {
           <Text color="secondaryText" style={styles.message}>
             {confirmation.message}
           </Text>
-          {alternativeLabel ? (
+          {stacksButtons ? (
             <>
-              <Button
-                variant="tonal"
-                label={alternativeLabel}
-                onPress={() => resolveConfirmation('alternative')}
-              />
+              {alternativeLabel ? (
+                <Button
+                  variant="tonal"
+                  label={alternativeLabel}
+                  onPress={() => resolveConfirmation('alternative')}
+                />
+              ) : null}
               {confirmButton}
               {cancelButton}
             </>

@@ -1,17 +1,20 @@
 import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
 import { RevealFieldContext } from './form-scroll-view';
+import { Row } from './stack';
 import { Text } from './text';
+
+const MIN_FIELD_WIDTH = 120;
 
 export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
-  /** Shares the width of a Row equally. */
+  /** Shares the width of a FieldRow equally. */
   fill?: boolean;
 }
 
@@ -26,6 +29,7 @@ export function Field({
   const styles = useFieldStyles();
   const viewRef = useRef<View>(null);
   const revealField = use(RevealFieldContext);
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const message = error ?? hint;
 
   useEffect(() => {
@@ -33,7 +37,11 @@ export function Field({
   }, [error, revealField]);
 
   return (
-    <View ref={viewRef} collapsable={false} style={[styles.field, fill && styles.fill]}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      style={[styles.field, fill && [styles.fill, { flexBasis }]]}
+    >
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
@@ -51,9 +59,19 @@ export function Field({
   );
 }
 
+/** Puts `fill` fields side by side, and stacks them when large text leaves too little room. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="sm" align="flex-start">
+      {children}
+    </Row>
+  );
+}
+
 export const useFieldStyles = createStyles(({ colors }) => ({
   field: { gap: SPACING.xs },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
+
   box: {
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,

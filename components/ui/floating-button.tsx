@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useGutter } from '@/hooks/use-gutter';
 import { createStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -17,7 +18,7 @@ interface FloatingButtonProps {
 
 export function FloatingButton(props: FloatingButtonProps): ReactElement {
   return (
-    <Touchable {...props} style={useStyles().button}>
+    <Touchable {...props} style={[useStyles().button, { right: useGutter() }]}>
       <Icon name="plus" size={28} color="onPrimary" />
     </Touchable>
   );
@@ -26,7 +27,6 @@ export function FloatingButton(props: FloatingButtonProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   button: {
     position: 'absolute',
-    right: SPACING.lg,
     bottom: SPACING.lg,
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

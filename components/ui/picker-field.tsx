@@ -8,6 +8,9 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** The padding makes the box as tall as a text input's, at any font scale. */
+const VALUE_STYLE = { flex: 1, paddingVertical: 11 };
+
 export interface PickerFieldProps extends FieldProps {
   valueText: string | undefined;
   placeholder?: string;
@@ -54,7 +57,7 @@ export function PickerField({
           variant="input"
           color={valueText ? 'text' : 'secondaryText'}
           numberOfLines={2}
-          style={styles.fill}
+          style={VALUE_STYLE}
         >
           {valueText ?? placeholder}
         </Text>

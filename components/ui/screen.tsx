@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useGutter } from '@/hooks/use-gutter';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { createStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
@@ -32,6 +33,7 @@ export function Screen({ kind = 'pushed', toolbar, footer, ...props }: ScreenPro
   const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxFontScale = useMaxFontScale();
   const gutterStyle = { paddingHorizontal: useGutter() };
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -50,7 +52,8 @@ export function Screen({ kind = 'pushed', toolbar, footer, ...props }: ScreenPro
           <Text
             role="heading"
             variant={kind === 'tab' ? 'screenTitle' : 'section'}
-            numberOfLines={1}
+            numberOfLines={kind === 'tab' ? 1 : 2}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {props.title}
           </Text>

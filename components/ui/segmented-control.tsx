@@ -3,6 +3,7 @@ import { SegmentedButtons } from 'react-native-paper';
 
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 /** Labels up to this length get equal widths; a longer one gets a proportionally wider segment. */
@@ -29,6 +30,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const hasLongLabel = options.some(({ label }) => label.length > EQUAL_WIDTH_LABEL_LENGTH);
   const usesSmallLabels = useIsNarrowWindow() && hasLongLabel;
   return (
@@ -42,6 +44,7 @@ export function SegmentedControl<Value extends string>({
         checkedColor: colors.onPrimary,
         uncheckedColor: colors.secondaryText,
         hitSlop: { top: SPACING.xs, bottom: SPACING.xs },
+        labelMaxFontSizeMultiplier: maxFontScale,
         labelStyle: [styles.label, usesSmallLabels && styles.smallLabel],
         style: [
           styles.segment,

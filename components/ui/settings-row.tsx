@@ -19,14 +19,28 @@ interface RowLabelProps {
   destructive?: boolean;
 }
 
-function RowLabel({ icon, title, description, destructive }: RowLabelProps): ReactElement {
+/** `value` is at the right of the title, or below it when both do not fit on one line. */
+function RowLabel({
+  icon,
+  title,
+  description,
+  destructive,
+  value,
+}: RowLabelProps & { value?: string }): ReactElement {
   return (
     <>
       {icon && <IconTile icon={icon} color={destructive ? 'error' : 'primary'} />}
-      <Column style={styles.label}>
-        <Text variant="rowTitle" color={destructive ? 'error' : 'text'}>
-          {title}
-        </Text>
+      <Column fill>
+        <Row wrap justify="space-between" style={styles.titleLine}>
+          <Text variant="rowTitle" color={destructive ? 'error' : 'text'}>
+            {title}
+          </Text>
+          {value ? (
+            <Text color="secondaryText" numberOfLines={1}>
+              {value}
+            </Text>
+          ) : null}
+        </Row>
         {description ? (
           <Text variant="caption" color="secondaryText">
             {description}
@@ -56,12 +70,7 @@ export function SettingsRow({
       onPress={() => onPress()}
     >
       <Row gap="md" style={styles.row}>
-        <RowLabel {...label} />
-        {value ? (
-          <Text color="secondaryText" numberOfLines={1} style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+        <RowLabel {...label} value={value} />
         {showsChevron && <Icon name="chevron-right" color="secondaryText" />}
       </Row>
     </Touchable>
@@ -97,7 +106,6 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: SPACING.sm },
-  label: { flexGrow: 1, flexShrink: 1 },
+  titleLine: { columnGap: SPACING.sm, marginRight: -SPACING.sm },
   disabledSwitch: { opacity: 0.5 },
-  value: { maxWidth: '50%', marginRight: -SPACING.sm },
 });

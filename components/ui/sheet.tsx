@@ -68,7 +68,7 @@ export function Sheet({
           style={[styles.sheet, fullHeight && styles.fullHeight, insetStyle, entryStyle]}
         >
           <View style={styles.handle} />
-          <Row gap="md" style={styles.header}>
+          <Row gap="md" align={subtitle ? 'flex-start' : 'center'} style={styles.header}>
             <Column fill>
               <Text role="heading" variant="section" numberOfLines={2}>
                 {title}

@@ -4,8 +4,9 @@ import { type ColorName, SPACING } from '@/constants/theme';
 
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
-import { Column, Row } from './stack';
+import { Row } from './stack';
 import { Text } from './text';
+import { WrappingRow } from './wrapping-row';
 
 interface StatusRowProps {
   icon: IconName;
@@ -27,13 +28,12 @@ export function StatusRow({
   return (
     <Row gap="md" style={{ paddingVertical: SPACING.md }}>
       <IconTile icon={icon} color={color} />
-      <Column fill>
+      <WrappingRow trailing={children}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="secondaryText">
           {description}
         </Text>
-      </Column>
-      {children}
+      </WrappingRow>
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { answerRequest, type PendingRequest, type RequestAnswer } from '@/lib/booking/requests';
+import { toPlainSpaces } from '@/lib/messaging/plain-spaces';
 import type { MessageContext } from '@/lib/messaging/queries';
 
 import { useAnswerChannel } from './use-answer-channel';
@@ -54,7 +55,10 @@ export function useAnswerRequest(): RequestAnswering {
     if (!isSaved) return;
 
     if (client && getChannel(request) === 'hand') {
-      const initialText = t(`booking.requests.handMessages.${answer}`, { name, time });
+      const initialText = t(`booking.requests.handMessages.${answer}`, {
+        name,
+        time: toPlainSpaces(time),
+      });
       setHandMessage({ client, appointment, initialText, onDismiss: () => setHandMessage(null) });
     } else {
       showSnackbar({ text: t(`booking.requests.answered.${answer}`) });

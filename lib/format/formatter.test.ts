@@ -28,6 +28,10 @@ test.each([
   expect(normalizeSpaces(text)).toBe(expected);
 });
 
+test('joins a time and its day period with a no-break space', () => {
+  expect(formatter.formatWallTime('10:30')).toMatch(/^10:30[\u00a0\u202f]AM$/);
+});
+
 test('follows the 24-hour setting of the device over its locale', () => {
   expect(createFormatter({ ...settings, uses24HourClock: true }).formatWallTime('00:05')).toBe(
     '00:05',

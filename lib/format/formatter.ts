@@ -67,8 +67,9 @@ export function createFormatter(settings: FormatSettings): Formatter {
 
   const formatDate = (date: PlainDate, style: DateStyle = 'medium'): string =>
     getDateFormat(style).format(Date.parse(date));
+  // The no-break space keeps AM or PM on the line of its time.
   const formatWallTime = (time: WallTime): string =>
-    timeFormat.format(Date.UTC(2000, 0, 1, 0, toMinuteOfDay(time)));
+    timeFormat.format(Date.UTC(2000, 0, 1, 0, toMinuteOfDay(time))).replaceAll(' ', '\u00a0');
   const formatTime = (instant: Instant): string =>
     formatWallTime(toWallClock(instant, timeZone).time);
 

@@ -11,6 +11,7 @@ import type { Formatter } from '@/lib/format/formatter';
 import { getCurrentInstant } from '@/lib/time/instant';
 import { toWallClock } from '@/lib/time/zoned-time';
 
+import { toPlainSpaces } from './plain-spaces';
 import type { TemplateValues } from './templates';
 
 export interface MessageContext {
@@ -43,7 +44,7 @@ export async function getTemplateValues(
   return {
     client: client.name,
     date: formatter.formatDate(date, 'weekdayMonthDay'),
-    time: formatter.formatWallTime(time),
+    time: toPlainSpaces(formatter.formatWallTime(time)),
     service: service_ids
       .flatMap((id) => serviceRows.find((service) => service.id === id)?.name ?? [])
       .join(', '),

@@ -1,4 +1,5 @@
 import type { Profile } from '@/lib/db/schema/profiles';
+import { toPlainSpaces } from '@/lib/messaging/plain-spaces';
 import type { Instant } from '@/lib/time/instant';
 import { toSupportedTimeZone } from '@/lib/time/supported-time-zone';
 
@@ -14,6 +15,6 @@ export function formatStartValues(
     }).format(Date.parse(startAt));
   return {
     date: formatStart({ weekday: 'short', month: 'short', day: 'numeric' }),
-    time: formatStart({ timeStyle: 'short' }).replace('\u202f', ' '),
+    time: toPlainSpaces(formatStart({ timeStyle: 'short' })),
   };
 }

@@ -2,9 +2,12 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountLine } from '@/components/ui/amount-line';
 import { ColorDot } from '@/components/ui/color-dot';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { WrappingRow } from '@/components/ui/wrapping-row';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 
@@ -25,24 +28,25 @@ export function ServiceLines({ appointment }: { appointment: AppointmentSummary 
       {lines.map(({ id, service, priceMinor }) => (
         <Row key={id} gap="sm">
           {service && <ColorDot color={service.color} />}
-          <Row fill gap="sm" wrap>
-            <Text variant="rowTitle">{service?.name ?? t('appointments.deletedService')}</Text>
-            {service && (
-              <Text variant="caption" color="secondaryText">
-                {formatDuration(service.duration_min)}
-              </Text>
-            )}
-          </Row>
-          <Text tabular>{formatMoney(priceMinor, appointment.currency)}</Text>
+          <WrappingRow
+            trailing={<Text tabular>{formatMoney(priceMinor, appointment.currency)}</Text>}
+          >
+            <Row wrap style={{ columnGap: SPACING.sm }}>
+              <Text variant="rowTitle">{service?.name ?? t('appointments.deletedService')}</Text>
+              {service && (
+                <Text variant="caption" color="secondaryText">
+                  {formatDuration(service.duration_min)}
+                </Text>
+              )}
+            </Row>
+          </WrappingRow>
         </Row>
       ))}
       {adjustmentMinor !== 0 && (
-        <Row gap="sm" justify="space-between">
-          <Text color="secondaryText">
-            {t(adjustmentMinor < 0 ? 'appointments.discount' : 'appointments.surcharge')}
-          </Text>
-          <Text tabular>{formatMoney(adjustmentMinor, appointment.currency)}</Text>
-        </Row>
+        <AmountLine
+          label={t(adjustmentMinor < 0 ? 'appointments.discount' : 'appointments.surcharge')}
+          amount={formatMoney(adjustmentMinor, appointment.currency)}
+        />
       )}
     </>
   );

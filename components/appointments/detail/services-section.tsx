@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AddSaleButton } from '@/components/stock/add-sale-button';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 
@@ -23,9 +25,9 @@ export function ServicesSection({
       <Card>
         <ServiceLines appointment={appointment} />
         <Divider />
-        <Row gap="sm">
+        <Row wrap gap="sm">
           <AddSaleButton appointment={appointment} />
-          <Row fill gap="sm" justify="flex-end">
+          <Row wrap justify="flex-end" style={styles.total}>
             <Text color="secondaryText">{t('common.total')}</Text>
             <Text variant="section" tabular>
               {formatMoney(appointment.price_minor, appointment.currency)}
@@ -36,3 +38,5 @@ export function ServicesSection({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexGrow: 1, flexShrink: 1, columnGap: SPACING.sm } });

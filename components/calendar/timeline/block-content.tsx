@@ -13,7 +13,7 @@ import type { Interval } from '@/lib/time/instant';
 import { toWallClock } from '@/lib/time/zoned-time';
 
 /** The block sizes from which each part fits. */
-const MIN_WIDTHS = { time: 36, details: 110, trailing: 220 };
+const MIN_WIDTHS = { time: 36, details: 100, trailing: 220 };
 const MIN_HEIGHTS = { largeTitle: 22, time: 30, details: 50, note: 70 };
 
 export type BlockFrame = Record<'top' | 'left' | 'width' | 'height', number>;

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { Channel } from '@/lib/messaging/channels';
 import { sendHandMessage } from '@/lib/messaging/send-hand-message';
@@ -22,12 +23,13 @@ export function HandReminderRow(props: HandReminder & { preferredChannel: Channe
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const channel = findHandChannel(client, props.preferredChannel);
   const channelText = t(channel ? `messaging.channels.${channel}` : 'reminders.byHand.noContact');
   const rowProps = {
     title: client.name,
     subtitle: `${formatter.formatTime(appointment.start_at)} · ${channelText}`,
-    leading: <Avatar name={client.name} />,
+    leading: !isNarrow && <Avatar name={client.name} />,
   };
 
   if (!channel) {

@@ -1,6 +1,6 @@
 """Text that visitors read, in the business's time zone and locale."""
 
-from datetime import timedelta, timezone
+from datetime import datetime, timedelta, timezone
 from decimal import Decimal
 from uuid import UUID
 
@@ -9,6 +9,7 @@ from babel.core import get_global
 from sqlalchemy import select
 
 from tallyday.extensions import db
+from tallyday.messaging import formatting
 from tallyday.messaging.formatting import resolve_locale
 from tallyday.models.services import Service
 from tallyday.models.users import Profile
@@ -35,6 +36,15 @@ def format_price(price_minor: int, currency: str, profile: Profile) -> str:
     amount = Decimal(price_minor).scaleb(-get_minor_unit_digits(currency))
     locale = resolve_locale(profile.locale)
     return numbers.format_currency(amount, currency, locale=locale, decimal_quantization=False)
+
+
+def format_time(instant: datetime, profile: Profile) -> str:
+    """Return a time whose AM or PM cannot wrap to a line of its own."""
+    return formatting.format_time(instant, profile).replace(" ", "\N{NO-BREAK SPACE}")
+
+
+def format_date_time(instant: datetime, profile: Profile) -> str:
+    return f"{formatting.format_date(instant, profile)} at {format_time(instant, profile)}"
 
 
 def format_duration(duration_min: int) -> str:

@@ -19,7 +19,6 @@ from tallyday.booking.self_service import (
 )
 from tallyday.errors import ApiError
 from tallyday.extensions import limiter
-from tallyday.messaging import formatting
 
 blueprint = APIBlueprint(
     "booking_pages",
@@ -33,7 +32,7 @@ blueprint = APIBlueprint(
 
 @blueprint.context_processor
 def get_template_helpers() -> dict[str, object]:
-    return {"display": display, "formatting": formatting}
+    return {"display": display}
 
 
 @blueprint.errorhandler(ApiError)

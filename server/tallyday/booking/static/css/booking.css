@@ -70,6 +70,21 @@
   gap: 8px;
 }
 
+.summary {
+  flex-wrap: wrap;
+}
+
+.summary .row-text {
+  flex-basis: 8rem;
+}
+
+.summary strong {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .month h2 {
   flex: 1;
 }
@@ -79,6 +94,11 @@
   grid-auto-rows: minmax(60px, auto);
   grid-template-columns: repeat(7, minmax(0, 1fr));
   gap: 4px;
+}
+
+/* Seven days share the width, so their names cannot grow with the text size without limit. */
+.days .caption {
+  font-size: min(0.75rem, 3.75vw);
 }
 
 .times {
@@ -140,7 +160,7 @@
 }
 
 /* In a short window, such as beside an open keyboard, the bar would cover the form. */
-@media (min-height: 500px) {
+@media (min-height: 32em) {
   .action-bar {
     position: sticky;
     bottom: 0;

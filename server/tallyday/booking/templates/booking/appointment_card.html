@@ -5,9 +5,9 @@
   <li>
     {{ icon("calendar") }}
     <span class="row-text">
-      <strong>{{ formatting.format_date_time(appointment.start_at, profile) }}</strong>
+      <strong>{{ display.format_date_time(appointment.start_at, profile) }}</strong>
       <span class="caption">
-        Until {{ formatting.format_time(appointment.end_at, profile) }} · {{ display.describe_time_zone(profile.time_zone) }}
+        Until {{ display.format_time(appointment.end_at, profile) }} · {{ display.describe_time_zone(profile.time_zone) }}
       </span>
     </span>
   </li>

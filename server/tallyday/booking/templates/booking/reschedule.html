@@ -21,7 +21,7 @@
     <h2 class="group-label">Your current time</h2>
     <div class="row">
       <span class="row-text">
-        <strong>{{ formatting.format_date_time(booking.appointment.start_at, business.profile) }}</strong>
+        <strong>{{ display.format_date_time(booking.appointment.start_at, business.profile) }}</strong>
         <span class="caption">{{ display.format_service_names(business.user.id, booking.appointment) }}</span>
       </span>
       <a class="link" href="{{ url_for('.show_status', token=booking.token) }}">Keep it</a>

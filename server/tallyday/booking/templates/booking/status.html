@@ -46,7 +46,7 @@
   <p class="caption">
     {% if not booking.can_reschedule %}To choose another time, please get in touch directly.{% endif %}
     You can {{ "make changes" if booking.can_reschedule else "cancel" }} here until
-    {{ formatting.format_date_time(booking.appointment.start_at - business.notice_period, business.profile) }}.
+    {{ display.format_date_time(booking.appointment.start_at - business.notice_period, business.profile) }}.
   </p>
   {% else %}
   <p class="secondary">It’s too close to your appointment to change it here. Please get in touch directly.</p>

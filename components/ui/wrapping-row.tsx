@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, Row } from './stack';
+
+const MIN_TEXT_WIDTH = 120;
+
+interface WrappingRowProps {
+  /** A badge or a button. */
+  trailing: ReactNode;
+  children: ReactNode;
+}
+
+/** Fills a Row with lines of text. `trailing` moves below them when it would leave too little room. */
+export function WrappingRow({ trailing, children }: WrappingRowProps): ReactElement {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Row fill wrap gap="sm">
+      <Column style={[styles.text, { flexBasis }]}>{children}</Column>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });
