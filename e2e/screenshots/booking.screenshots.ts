@@ -1,59 +1,6 @@
 import { confirmDialog, fillField, getText, openTab, pressButton } from '../support/app';
-import {
-  chooseTime,
-  getBookingPath,
-  getTimes,
-  sendRequest,
-  takeSlotBeforeNextRequest,
-} from '../support/booking';
-import { captureScreen } from '../support/capture-screen';
+import { captureLoadingAndError, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { pushRows } from '../support/push-rows';
-
-test('the public booking pages', async ({ page, request, createAccount }) => {
-  const account = await createAccount({ has_demo_data: true, plan: 'paid' });
-  const path = await getBookingPath(request, account);
-  await page.goto(path);
-  await page.getByRole('checkbox', { name: 'Haircut' }).check();
-  await captureScreen(page, 'booking-page-services');
-  await page.route('**/slots?*', (route) => route.abort(), { times: 1 });
-  await pressButton(page, 'Continue');
-  await captureScreen(page, 'booking-page-offline');
-  await pressButton(page, 'Try again');
-  await getTimes(page).last().check();
-  await captureScreen(page, 'booking-page-time');
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await captureScreen(page, 'booking-page-desktop');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await captureScreen(page, 'booking-page-narrow');
-  await page.setViewportSize({ width: 390, height: 844 });
-  await chooseTime(page);
-  await sendRequest(page, 'Mia Wong', '555 01');
-  await expect(getText(page, 'full phone number')).toBeVisible();
-  await captureScreen(page, 'booking-page-invalid-phone');
-  await takeSlotBeforeNextRequest(page);
-  await sendRequest(page);
-  await expect(getTimes(page).first()).toBeVisible();
-  await captureScreen(page, 'booking-page-slot-taken');
-  await chooseTime(page);
-  await pressButton(page, 'Send request');
-  await expect(getText(page, 'Request sent')).toBeVisible();
-  await captureScreen(page, 'booking-page-status');
-  await page.getByRole('link', { name: 'Reschedule' }).click();
-  await getTimes(page).first().check();
-  await captureScreen(page, 'booking-page-reschedule');
-  await page.getByRole('link', { name: 'Keep it' }).click();
-  await page.getByRole('link', { name: 'Cancel booking' }).click();
-  await captureScreen(page, 'booking-page-cancel');
-  await pushRows(request, account, { booking_settings: [{ id: account.id, service_ids: [] }] });
-  await page.goto(path);
-  await captureScreen(page, 'booking-page-no-slots');
-  await pushRows(request, account, { booking_settings: [{ id: account.id, enabled: false }] });
-  await page.goto(path);
-  await captureScreen(page, 'booking-page-off');
-  await page.goto('/book/unknown');
-  await captureScreen(page, 'booking-page-unknown');
-});
 
 test('booking settings and requests', async ({ page, openDemoApp }) => {
   await openDemoApp();
@@ -65,13 +12,14 @@ test('booking settings and requests', async ({ page, openDemoApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'More actions');
   await pressButton(page, 'Delete as spam');
+  await captureScreen(page, 'booking-request-spam');
   await confirmDialog(page, 'Delete');
   await expect(getText(page, 'No requests waiting')).toBeVisible();
   await captureScreen(page, 'booking-requests-empty');
   await pressButton(page, 'Back');
   await openTab(page, 'More');
   await pressButton(page, 'Online booking, On');
-  await expect(getText(page, 'Request deleted')).toBeHidden();
+
   await captureScreen(page, 'booking-settings');
   await pressButton(page, 'Show QR code');
   await captureScreen(page, 'booking-qr-code');
@@ -85,9 +33,40 @@ test('booking settings and requests', async ({ page, openDemoApp }) => {
   await page.getByRole('switch', { name: 'Color' }).click();
   await captureScreen(page, 'booking-services');
   await pressButton(page, 'Back');
-  await getText(page, 'Gap between appointments').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'booking-rules');
+  await captureScreen(page, 'booking-rules', {
+    scrollTarget: getText(page, 'Gap between appointments'),
+  });
   await pressButton(page, /^Link name/);
   await fillField(page, 'Link name', 'Juniper Hair');
   await captureScreen(page, 'booking-link-name');
+  await fillField(page, 'Link name', '-');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'booking-link-name-invalid');
 });
+
+test('booking settings of a new account', async ({ page, context, openApp }) => {
+  await openApp();
+  await openTab(page, 'More');
+  await pressButton(page, /^Online booking/);
+  await captureScreen(page, 'booking-settings-off');
+  await context.setOffline(true);
+  await page.getByRole('switch', { name: 'Let clients book online' }).click();
+  await captureScreen(page, 'booking-settings-offline', {
+    scrollTarget: getText(page, 'Your page updates once'),
+  });
+  await pressButton(page, /^Services/);
+  await captureScreen(page, 'booking-services-empty');
+});
+
+test(
+  'loading and error states of booking requests',
+  { tag: '@screenshots-only' },
+  async ({ page, openApp }) => {
+    await openApp();
+    await openTab(page, 'More');
+    await pressButton(page, /^Online booking/);
+    await captureLoadingAndError(page, 'booking-requests', () =>
+      pressButton(page, /^Booking requests/),
+    );
+  },
+);

@@ -1,5 +1,5 @@
 import { fillField, getButton, getText, pressButton } from '../support/app';
-import { captureScreen } from '../support/capture-screen';
+import { captureLoadingAndError, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { openClientMessages, openReminderSettings } from '../support/reminders';
 
@@ -26,11 +26,14 @@ test('reminders of a new account', async ({ page, openApp }) => {
   await captureScreen(page, 'reminders-lead-time');
   await pressButton(page, 'Dismiss');
 
+  await pressButton(page, /^Reminder text/);
+  await captureScreen(page, 'reminders-text-editor');
+  await pressButton(page, 'Close');
   await pressButton(page, /^Message templates/);
   await captureScreen(page, 'reminders-templates');
   await pressButton(page, /^Booked/);
   await captureScreen(page, 'reminders-template-editor');
-  await fillField(page, 'Message', 'Hi {name} 👋 See you on {date} at {time}. Change it: {link}');
+  await fillField(page, 'Message', 'Hi {name} — see you on {date} at {time}. Change it: {link}');
   await pressButton(page, 'Save');
   await captureScreen(page, 'reminders-template-invalid');
 });
@@ -38,21 +41,28 @@ test('reminders of a new account', async ({ page, openApp }) => {
 test('reminders of the demo business', async ({ page, context, openDemoApp }) => {
   await openDemoApp({ now: '2027-01-13T14:10:00.000Z' });
   await pressButton(page, /^Leo Park/);
-  await expect(getButton(page, 'Send by hand')).toBeVisible();
-  await captureScreen(page, 'reminders-appointment-failed');
+  await captureScreen(page, 'reminders-appointment-failed', {
+    scrollTarget: getButton(page, 'Send by hand'),
+  });
+  await pressButton(page, 'Send by hand');
+  await captureScreen(page, 'reminders-hand-message');
+  await pressButton(page, 'Dismiss');
   await pressButton(page, 'Back');
-  await captureScreen(page, 'reminders-calendar-confirmed');
+
   await pressButton(page, /^Notifications/);
   await captureScreen(page, 'notifications');
   await pressButton(page, /^Client confirmed/);
-  await captureScreen(page, 'reminders-appointment-confirmed');
+  await captureScreen(page, 'reminders-appointment-confirmed', {
+    scrollTarget: getText(page, 'The client said'),
+  });
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await openReminderSettings(page);
   await captureScreen(page, 'reminders-settings');
-  await getButton(page, 'Allow notifications').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'reminders-settings-alerts');
+  await captureScreen(page, 'reminders-settings-alerts', {
+    scrollTarget: getButton(page, 'Allow notifications'),
+  });
   await pressButton(page, /^Remind by hand/);
   await captureScreen(page, 'reminders-by-hand');
   await pressButton(page, 'Back');
@@ -64,7 +74,7 @@ test('reminders of the demo business', async ({ page, context, openDemoApp }) =>
   await pressButton(page, 'Back');
 
   await openClientMessages(page, 'Ana Torres');
-  await captureScreen(page, 'reminders-client');
+  await captureScreen(page, 'reminders-client', { scrollTarget: getButton(page, 'Invite') });
   await context.setOffline(true);
   await pressButton(page, 'Invite');
   await expect(getButton(page, 'Retry')).toBeVisible();
@@ -75,3 +85,15 @@ test('reminders of the demo business', async ({ page, context, openDemoApp }) =>
   await expect(getButton(page, 'Copy link')).toBeVisible();
   await captureScreen(page, 'reminders-invite');
 });
+
+test(
+  'loading and error states of reminders',
+  { tag: '@screenshots-only' },
+  async ({ page, openApp }) => {
+    await openApp();
+    await captureLoadingAndError(page, 'notifications', () => pressButton(page, 'Notifications'));
+    await pressButton(page, 'Back');
+    await openReminderSettings(page);
+    await captureLoadingAndError(page, 'reminders-log', () => pressButton(page, 'Message log'));
+  },
+);

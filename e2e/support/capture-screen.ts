@@ -54,15 +54,12 @@ async function writeScreenshots(page: Page, name: string, showVariant: ShowVaria
   }
 }
 
-export function isWritingScreenshots() {
-  return test.info().project.name === 'screenshots';
-}
-
 /**
  * In the `screenshots` project, writes screenshots/<variant>/<name>.png for each variant. In the
  * `accessibility` project, checks the screen for WCAG violations and horizontal overflow.
  */
 export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {
+  await options.scrollTarget?.scrollIntoViewIfNeeded();
   await waitUntilIdle(page);
   if (!options.isLoading) {
     await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
@@ -78,7 +75,7 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
     await waitUntilIdle(page);
   }
 
-  if (isWritingScreenshots()) await writeScreenshots(page, name, showVariant);
+  if (test.info().project.name === 'screenshots') await writeScreenshots(page, name, showVariant);
   else await checkScreen(page, name, showVariant);
   await showVariant({ viewport });
 }
