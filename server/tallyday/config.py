@@ -27,6 +27,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         # The session row holds the refresh token's sliding expiry.
         "JWT_REFRESH_TOKEN_EXPIRES": False,
+        # Tokens travel in a header, so the CSRF claim would only add to their decoding time.
+        "JWT_COOKIE_CSRF_PROTECT": False,
         "RATELIMIT_STORAGE_URI": settings.rate_limit_storage_url,
         "OPENAPI_VERSION": "3.1.0",
         "SECURITY_SCHEMES": {

@@ -53,7 +53,12 @@ def get_current_session_id() -> UUID:
 @jwt_manager.user_lookup_loader
 def load_session_user(_header: Claims, claims: Claims) -> User | None:
     parameters = {"session_id": UUID(claims[SESSION_ID_CLAIM]), "now": get_current_time()}
-    return db.session.scalar(SESSION_USER_STATEMENT, parameters)
+    # Most pulls read nothing else. Autocommit spares them BEGIN and ROLLBACK, and psycopg would
+    # discard the prepared statement at each ROLLBACK. The commit restores the isolation level.
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    user = db.session.scalar(SESSION_USER_STATEMENT, parameters)
+    db.session.commit()
+    return user
 
 
 @jwt_manager.unauthorized_loader
