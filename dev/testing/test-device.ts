@@ -20,6 +20,7 @@ export interface TestDevice {
 }
 
 interface TestDeviceOptions {
+  databaseFiles?: DatabaseFiles;
   getDeviceTime?: () => number;
   wrapTransport?: (transport: SyncTransport) => SyncTransport;
 }
@@ -35,9 +36,13 @@ export function createTestPorts(
 export async function openTestDevice(
   server: TestServer,
   account: TestAccount,
-  { getDeviceTime, wrapTransport = (transport) => transport }: TestDeviceOptions = {},
+  {
+    databaseFiles,
+    getDeviceTime,
+    wrapTransport = (transport) => transport,
+  }: TestDeviceOptions = {},
 ): Promise<TestDevice> {
-  const ports = createTestPorts(server.url);
+  const ports = createTestPorts(server.url, databaseFiles);
   await requestSignInCode(ports, account.email);
   const { user, tokens } = await verifySignInCode(ports, account.email, account.code);
   const api = createAuthenticatedClient({

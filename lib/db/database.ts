@@ -62,6 +62,9 @@ async function migrateDatabase(database: Database, migrations: string[]): Promis
 export async function openDatabase(files: DatabaseFiles, fileName: string): Promise<Database> {
   const database = wrapConnection(await files.open(fileName));
   await database.db.run(sql`PRAGMA journal_mode = WAL`);
+  // 32 MB. A pull page changes more index pages than the default 2 MB holds.
+  await database.db.run(sql`PRAGMA cache_size = -32000`);
+  await database.db.run(sql`PRAGMA temp_store = MEMORY`);
   await migrateDatabase(database, files.migrations);
   return database;
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './database';
+import { selectJsonRows } from './json-rows';
 
 /** Inserts any number of `rows`, which have the same keys, through one JSON parameter. */
 export async function insertDerivedRows<T extends SQLiteTable>(
@@ -14,7 +15,6 @@ export async function insertDerivedRows<T extends SQLiteTable>(
   const columns = Object.keys(firstRow);
   await db.run(sql`
     insert into ${table} (${sql.raw(columns.join(', '))})
-    select ${sql.raw(columns.map((column) => `value ->> '${column}'`).join(', '))}
-    from json_each(${JSON.stringify(rows)})
+    select * from ${selectJsonRows(rows, columns)}
   `);
 }

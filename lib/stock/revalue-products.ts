@@ -1,6 +1,7 @@
 import { and, eq, gte, lt, type SQL, sql, type Table } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
+import { selectJsonRows } from '@/lib/db/json-rows';
 import { products, staleProducts, stockMovements } from '@/lib/db/schema/stock';
 
 import {
@@ -26,10 +27,13 @@ interface Replay {
 const { product_id, date, occurred_at, source_id, line_index, kind, qty_milli, value_minor } =
   stockMovements;
 
+const VALUATION_COLUMNS = [
+  'qty_change_milli',
+  'value_change_minor',
+  ...Object.keys(STOCK_STATE_COLUMNS),
+];
 const VALUATION_ASSIGNMENTS = sql.raw(
-  ['qty_change_milli', 'value_change_minor', ...Object.keys(STOCK_STATE_COLUMNS)]
-    .map((column) => `${column} = valuation.value ->> '${column}'`)
-    .join(', '),
+  VALUATION_COLUMNS.map((column) => `${column} = valuation.${column}`).join(', '),
 );
 
 /** Loads the movements after the latest one that matches `checkpointFilter`. */
@@ -68,8 +72,8 @@ async function revalueProduct(db: Db, product: StaleProduct): Promise<void> {
   const rows = movements.map(({ rowId }, index) => ({ rowId, ...valuations[index] }));
   await db.run(sql`
     update ${stockMovements} set ${VALUATION_ASSIGNMENTS}
-    from json_each(${JSON.stringify(rows)}) valuation
-    where ${stockMovements}.rowid = valuation.value ->> 'rowId'
+    from ${selectJsonRows(rows, ['rowId', ...VALUATION_COLUMNS])} valuation
+    where ${stockMovements}.rowid = valuation.rowId
   `);
 }
 

@@ -2,9 +2,10 @@ import { getTableName, type SQL, sql } from 'drizzle-orm';
 import { intersection, partition } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
+import { selectJsonRows } from '@/lib/db/json-rows';
 import { syncOps } from '@/lib/db/schema/sync';
 import { isAnyOf } from '@/lib/db/sql';
-import type { SyncedTable } from '@/lib/db/synced-columns';
+import type { SyncedRow, SyncedTable } from '@/lib/db/synced-columns';
 
 import type { ChangeSet } from './change-set';
 import { matchOpsOfRows } from './op-queue';
@@ -18,11 +19,10 @@ function joinColumns(columns: string[], buildFragment: (column: string) => strin
 }
 
 /**
- * Upserts `payloads` through one JSON parameter, which crosses to native code once per table.
  * A row with a pending delete is skipped, and a strictly newer local row takes only the
  * server-owned columns.
  */
-async function upsertPulledRows(db: Db, config: TableConfig, payloads: object[]): Promise<void> {
+async function upsertPulledRows(db: Db, config: TableConfig, payloads: SyncedRow[]): Promise<void> {
   const [firstPayload] = payloads;
   if (!firstPayload) return;
   const { table, serverOwnedColumns = [] } = config;
@@ -34,9 +34,8 @@ async function upsertPulledRows(db: Db, config: TableConfig, payloads: object[])
 
   await db.run(sql`
     insert into ${table} (${joinColumns(columns, (column) => `"${column}"`)})
-    select ${joinColumns(columns, (column) => `value ->> '${column}'`)}
-    from json_each(${JSON.stringify(payloads)})
-    where value ->> 'id' not in (
+    select * from ${selectJsonRows(payloads, columns)}
+    where id not in (
       select row_id from ${syncOps}
       where "table" = ${getTableName(table)} and op = 'delete' and error is null
     )

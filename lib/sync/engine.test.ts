@@ -33,12 +33,12 @@ beforeEach(async () => {
 });
 
 test('more rows than one push and one page hold reach another device', async () => {
-  const rows = range(1_200).map((index) => ({ name: `Client ${index}` }));
+  const rows = range(5_200).map((index) => ({ name: `Client ${index}` }));
   await phone.store.write((writer) => writer.insertRows(clients, rows));
 
   await syncDevices(phone, tablet);
 
-  expect(await tablet.store.db.$count(clients)).toBe(1_200);
+  expect(await tablet.store.db.$count(clients)).toBe(5_200);
 });
 
 test('a queue larger than the request limit is pushed in several requests', async () => {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { deleteRow, insertRow } from '@/dev/testing/factories';
 import { openTestStore, TEST_USER } from '@/dev/testing/test-store';
 import { findRow } from '@/lib/db/find-row';
@@ -5,7 +7,7 @@ import { clients } from '@/lib/db/schema/clients';
 import { syncOps, syncState } from '@/lib/db/schema/sync';
 import { addMinutes } from '@/lib/time/instant';
 
-import { applyPage } from './pull';
+import { applyPage, pullChanges } from './pull';
 import { getSyncState, initializeSyncState } from './sync-state';
 
 const NOW = '2027-01-13T10:00:00.000Z';
@@ -21,6 +23,10 @@ const findClient = () => findRow(store.db, clients, client.id);
 
 function applyChanges(changes, server_time = NOW) {
   return applyPage(store, { changes, cursor: 7, has_more: false, user: TEST_USER, server_time });
+}
+
+function buildEmptyPage(cursor, has_more) {
+  return { changes: [], cursor, has_more, user: TEST_USER, server_time: NOW };
 }
 
 function buildUpsert(values) {
@@ -83,6 +89,29 @@ test('a page that fails leaves the cursor and the rows unchanged', async () => {
   await expect(applyChanges([buildUpsert({ name: 'Remote' }), invalidChange])).rejects.toThrow();
 
   expect([(await getSyncState(store.db)).cursor, (await findClient()).name]).toEqual([0, 'Local']);
+});
+
+test('the next page is requested before the previous one is stored', async () => {
+  const events: string[] = [];
+  async function pullPage(since) {
+    events.push(`request ${since}`);
+    return buildEmptyPage(since + 1, since === 0);
+  }
+
+  await pullChanges(store, { pullPage }, () => events.push('stored'));
+
+  expect(events).toEqual(['request 0', 'request 1', 'stored', 'stored']);
+});
+
+test('a failed download keeps the pages before it', async () => {
+  async function pullPage(since) {
+    if (since > 0) throw new Error('timeout');
+    return buildEmptyPage(1, true);
+  }
+
+  await expect(pullChanges(store, { pullPage }, noop)).rejects.toThrow('timeout');
+
+  expect((await getSyncState(store.db)).cursor).toBe(1);
 });
 
 test('server_time sets the clock offset', async () => {

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, noop } from 'es-toolkit';
 
 import { syncState } from '@/lib/db/schema/sync';
 
@@ -9,10 +9,19 @@ import type { Store } from './store';
 import { getSyncState } from './sync-state';
 import type { PullResponse, SyncTransport } from './transport';
 
+interface Download {
+  page: PullResponse;
+  receivedAtMs: number;
+}
+
 /** Commits `page` and its cursor in one transaction. */
-export function applyPage(store: Store, page: PullResponse): Promise<void> {
+export function applyPage(
+  store: Store,
+  page: PullResponse,
+  receivedAtMs = store.getDeviceTime(),
+): Promise<void> {
   return store.runSyncTransaction(async (db, changeSet) => {
-    await storeClockOffset(db, page.server_time, store.getDeviceTime());
+    await storeClockOffset(db, page.server_time, receivedAtMs);
     const changesByTable = groupBy(page.changes, (change) => change.table);
     for (const [tableName, changes] of Object.entries(changesByTable)) {
       // A newer server can send tables that this version of the app lacks.
@@ -29,20 +38,27 @@ export function applyPage(store: Store, page: PullResponse): Promise<void> {
   });
 }
 
+/** Downloads each page while the previous one is stored, so at most two are in memory. */
 export async function pullChanges(
   store: Store,
   transport: SyncTransport,
   onProgress: (pulledChangeCount: number) => void,
 ): Promise<void> {
-  let { cursor } = await getSyncState(store.db);
+  async function downloadPage(since: number): Promise<Download> {
+    const page = await transport.pullPage(since);
+    return { page, receivedAtMs: store.getDeviceTime() };
+  }
+
+  const { cursor } = await getSyncState(store.db);
+  let nextDownload: Promise<Download> | null = downloadPage(cursor);
   let pulledChangeCount = 0;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await transport.pullPage(cursor);
-    await applyPage(store, page);
+  while (nextDownload) {
+    const { page, receivedAtMs }: Download = await nextDownload;
+    nextDownload = page.has_more ? downloadPage(page.cursor) : null;
+    // The next iteration throws a failure. Until then it must not count as an unhandled rejection.
+    nextDownload?.catch(noop);
+    await applyPage(store, page, receivedAtMs);
     pulledChangeCount += page.changes.length;
     onProgress(pulledChangeCount);
-    cursor = page.cursor;
-    hasMore = page.has_more;
   }
 }

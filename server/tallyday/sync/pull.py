@@ -29,7 +29,8 @@ from tallyday.sync.registry import SYNCED_TABLES
 from tallyday.sync.schemas import PullMetadata
 from tallyday.sync.synced_table import SyncedTable
 
-PAGE_SIZE = 1000
+# A device commits once per page, and each commit rewrites most pages of its indexes.
+PAGE_SIZE = 5000
 # The connection's time zone is UTC.
 INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 

@@ -43,15 +43,15 @@ def test_deleted_row_is_pulled_without_a_payload(owner):
     ]
 
 
-def test_pages_hold_at_most_1000_changes(owner):
+def test_pages_hold_at_most_5000_changes(owner):
     cursor = owner.pull_page()["cursor"]
-    for _ in range(3):
+    for _ in range(13):
         owner.push_ops(*(build_upsert("clients", build_client()) for _ in range(400)))
 
     first_page = owner.pull_page(cursor)
     second_page = owner.pull_page(first_page["cursor"])
 
-    assert (len(first_page["changes"]), first_page["has_more"]) == (1000, True)
+    assert (len(first_page["changes"]), first_page["has_more"]) == (5000, True)
     assert (len(second_page["changes"]), second_page["has_more"]) == (200, False)
 
 
