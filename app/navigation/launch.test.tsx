@@ -3,6 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 
 import { insertAppointment } from '@/dev/testing/calendar-workspace';
 import { insertRow } from '@/dev/testing/factories';
+import { insertReminderSettings } from '@/dev/testing/reminder-factories';
 import { renderApp } from '@/dev/testing/render-app';
 import { openTestWorkspace } from '@/dev/testing/test-workspace';
 import { clients } from '@/lib/db/schema/clients';
@@ -25,6 +26,7 @@ function launchWithUrl(url) {
 
 beforeEach(async () => {
   workspace = await openTestWorkspace();
+  await insertReminderSettings(workspace.store);
   client = await insertRow(workspace.store, clients, { name: 'Ana', email: 'ana@example.com' });
   appointment = await insertAppointment(workspace.store, { client_id: client.id, note: NOTE });
 });

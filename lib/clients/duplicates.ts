@@ -58,6 +58,12 @@ export class DuplicateIndex<Value extends object> {
       .find(Boolean);
   }
 
+  /** Like `findByAddress`, but also matches when neither side has an address. */
+  findExact(identity: Identity): Value | undefined {
+    if (listAddresses(identity).length > 0) return this.findByAddress(identity);
+    return this.groupsByName.get(normalizeText(identity.name))?.withoutAddress;
+  }
+
   find(identity: Identity): Value | undefined {
     const group = this.groupsByName.get(normalizeText(identity.name));
     if (!group) return undefined;

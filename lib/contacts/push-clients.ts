@@ -1,33 +1,27 @@
 import { and, eq, gte, isNull, ne, or } from 'drizzle-orm';
-import { isEqual, once } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import { ApiError } from '@/lib/api/api-error';
-import { DuplicateIndex } from '@/lib/clients/duplicates';
 import { type Client, clients } from '@/lib/db/schema/clients';
 import { type ContactLink, contactLinks, type ContactSource } from '@/lib/db/schema/contacts';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { t } from '@/lib/i18n';
-import type { AddressBook, Contact } from '@/lib/ports/address-book';
 import { getProfile } from '@/lib/profile/profile';
 import type { Instant } from '@/lib/time/instant';
 import type { Workspace } from '@/lib/workspace/types';
 
+import { createContactLinker, type PushContext } from './contact-linker';
 import { applyContactPatch, buildContactPatch } from './contact-patch';
-import { linkContacts, listLinks, updateLink } from './links';
-import { pickSharedFields, toContactValues, toSharedFields } from './shared-fields';
+import { updateLink } from './links';
+import { pickSharedFields } from './shared-fields';
 import { getAddressBook } from './sources';
-
-interface PushContext extends Pick<Workspace, 'store'> {
-  source: ContactSource;
-  addressBook: AddressBook;
-  region: string;
-}
 
 interface ChangedClient {
   client: Client;
   link: ContactLink | null;
 }
 
+/** Linked clients come first, because their edits need no lease. */
 function listChangedClients(
   { store, source }: PushContext,
   since: Instant,
@@ -45,7 +39,8 @@ function listChangedClients(
       contactLinks,
       and(eq(contactLinks.client_id, clients.id), eq(contactLinks.source, source)),
     )
-    .where(and(gte(clients.updated_at, since), or(needsContact, hasUnwrittenEdit)));
+    .where(and(gte(clients.updated_at, since), or(needsContact, hasUnwrittenEdit)))
+    .orderBy(isNull(contactLinks.client_id));
 }
 
 async function updateContact(
@@ -65,29 +60,6 @@ async function updateContact(
   });
 }
 
-async function indexUnlinkedContacts(context: PushContext): Promise<DuplicateIndex<Contact>> {
-  const links = await listLinks(context.store.db, context.source);
-  const linkedIds = new Set(links.map((link) => link.contact_id));
-  const index = new DuplicateIndex<Contact>();
-  for (const contact of await context.addressBook.listContacts()) {
-    if (!linkedIds.has(contact.id)) index.add(toSharedFields(contact, context.region), contact);
-  }
-  return index;
-}
-
-async function linkOrCreateContact(
-  { store, source, addressBook }: PushContext,
-  client: Client,
-  unlinkedContacts: DuplicateIndex<Contact>,
-): Promise<void> {
-  const values = toContactValues(client);
-  const contact = unlinkedContacts.findByAddress(client) ?? {
-    ...values,
-    id: await addressBook.createContact(values),
-  };
-  await store.write((writer) => linkContacts(writer, source, [{ client, contact }]));
-}
-
 /** Writes the clients added or edited from `since` to the address book, one at a time. */
 export async function pushClients(
   workspace: Workspace,
@@ -96,15 +68,15 @@ export async function pushClients(
 ): Promise<void> {
   const { store, closeSignal } = workspace;
   const { region } = await getProfile(store.db);
-  const context = { store, source, region, addressBook: getAddressBook(workspace, source) };
-  const getUnlinkedContacts = once(() => indexUnlinkedContacts(context));
+  const context = { ...workspace, source, region, addressBook: getAddressBook(workspace, source) };
+  const linkOrCreateContact = createContactLinker(context);
   const failedNames: string[] = [];
 
   for (const { client, link } of await listChangedClients(context, since)) {
     if (closeSignal.aborted) return;
     try {
       if (link) await updateContact(context, client, link);
-      else await linkOrCreateContact(context, client, await getUnlinkedContacts());
+      else await linkOrCreateContact(client);
     } catch (error) {
       // An outage affects every client. A refused contact, such as a read-only one, does not.
       if (error instanceof ApiError && error.status !== 400) throw error;

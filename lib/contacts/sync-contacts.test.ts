@@ -26,6 +26,8 @@ function editContact(changes: Partial<Contact>) {
 beforeEach(async () => {
   let deviceTime = Date.parse('2027-02-01T10:00:00Z');
   workspace = await openTestWorkspace({ getDeviceTime: () => (deviceTime += 1000) });
+  // Grants the contact lease.
+  jest.spyOn(workspace.api, 'post').mockResolvedValue({});
   await workspace.ports.phoneContacts.permission.request();
   editContact({});
   await importNewContacts(workspace, 'phone');

@@ -7,6 +7,7 @@ from tallyday.billing import routes as billing_routes
 from tallyday.booking import owner_routes as booking_owner_routes
 from tallyday.booking import page_routes as booking_page_routes
 from tallyday.booking import public_routes as booking_public_routes
+from tallyday.contacts import routes as contact_routes
 from tallyday.google import routes as google_routes
 from tallyday.health import routes as health_routes
 from tallyday.imports import routes as import_routes
@@ -26,6 +27,7 @@ BLUEPRINTS = [
     booking_owner_routes.blueprint,
     booking_page_routes.blueprint,
     booking_public_routes.blueprint,
+    contact_routes.blueprint,
     google_routes.blueprint,
     health_routes.blueprint,
     import_routes.blueprint,

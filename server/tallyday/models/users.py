@@ -26,6 +26,7 @@ class User(Base):
     reminders_planned_revision: Mapped[int] = mapped_column(default=0)
     next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
     restored_at: Mapped[datetime | None]
+    # The device session and source that may create contacts. See contacts/lease.py.
     contact_lease_holder: Mapped[str | None]
     contact_lease_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from pydantic import BaseModel
+
+
+class ContactLeaseRequest(BaseModel):
+    source: Literal["phone", "google"]
