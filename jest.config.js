@@ -7,7 +7,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@sentry',
   '@shopify',
-  '@formatjs',
+  'quick-lru',
   'd3-',
   'internmap',
   'react-error-boundary',
