@@ -1,5 +1,5 @@
 export interface SqliteConnection {
-  /** Runs one statement and returns its rows, each as an array of column values. */
+  /** Returns the statement's rows, each as an array of column values. Calls must not overlap. */
   runStatement(sql: string, parameters: unknown[]): Promise<unknown[][]>;
   close(): Promise<void>;
 }
