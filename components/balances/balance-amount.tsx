@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Headline } from '@/components/ui/headline';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -23,9 +24,7 @@ export function BalanceAmount({ balanceMinor, currency }: BalanceAmountProps): R
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
-      <Text variant="amount" color={BALANCE_COLORS[status]} tabular>
-        {amount}
-      </Text>
+      <Headline color={BALANCE_COLORS[status]}>{amount}</Headline>
     </Column>
   );
 }

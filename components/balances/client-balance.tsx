@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,7 +19,7 @@ interface ClientBalanceProps {
   showsStatementButton?: boolean;
 }
 
-/** The client's balance in each currency, beside the Settle button. */
+/** The client's balance in each currency, with the Settle button beside or below it. */
 export function ClientBalance({
   clientId,
   showsStatementButton,
@@ -27,8 +28,8 @@ export function ClientBalance({
   const navigation = useNavigation();
   const zeroBalance = { currency: useProfile().base_currency, balance_minor: 0 };
   return (
-    <Row gap="sm">
-      <Column fill gap="sm">
+    <Row wrap gap="sm" justify="flex-end">
+      <Column gap="sm" style={styles.balances}>
         <QueryView query={useBalances()} skeleton={<Skeleton width="60%" height={SIZES.button} />}>
           {(balancesByClient) =>
             (balancesByClient[clientId] ?? [zeroBalance]).map(({ currency, balance_minor }) => (
@@ -37,17 +38,21 @@ export function ClientBalance({
           }
         </QueryView>
       </Column>
-      {showsStatementButton && (
-        <IconButton
-          icon="text-box-outline"
-          accessibilityLabel={t('balances.statement.title')}
-          onPress={() => navigation.navigate('ClientStatement', { clientId })}
+      <Row gap="sm">
+        {showsStatementButton && (
+          <IconButton
+            icon="text-box-outline"
+            accessibilityLabel={t('balances.statement.title')}
+            onPress={() => navigation.navigate('ClientStatement', { clientId })}
+          />
+        )}
+        <Button
+          label={t('balances.settle.title')}
+          onPress={() => navigation.navigate('SettlementEditor', { clientId })}
         />
-      )}
-      <Button
-        label={t('balances.settle.title')}
-        onPress={() => navigation.navigate('SettlementEditor', { clientId })}
-      />
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ balances: { flexGrow: 1, maxWidth: '100%' } });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ColorDot } from '@/components/ui/color-dot';
+import { Headline } from '@/components/ui/headline';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { PALETTE } from '@/constants/theme';
@@ -11,8 +12,6 @@ import { useTheme } from '@/hooks/use-theme';
 import type { BarGroup } from '@/lib/charts/time-buckets';
 
 import { BarChart } from './bar-chart';
-
-const MAX_LARGE_HEADLINE_LENGTH = 13;
 
 interface BarChartCardProps {
   title: string;
@@ -41,12 +40,7 @@ export function BarChartCard({ groups, currency, ...props }: BarChartCardProps):
           <Text variant="caption" color="secondaryText">
             {props.title}
           </Text>
-          <Text
-            variant={props.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'section' : 'amount'}
-            tabular
-          >
-            {props.headline}
-          </Text>
+          <Headline>{props.headline}</Headline>
           {props.headlineDetail}
         </Column>
         <Column gap="xs" style={styles.column}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCardStyles } from '@/components/ui/card';
+import { Headline } from '@/components/ui/headline';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
@@ -40,9 +41,7 @@ export function FigureCard({ name, figure, onPress }: FigureCardProps): ReactEle
       </Row>
       <Column>
         <Text variant="control">{title}</Text>
-        <Text variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
-          {valueText}
-        </Text>
+        <Headline maxVariant="screenTitle">{valueText}</Headline>
         {detail ? (
           <Text variant="caption" color="secondaryText">
             {detail}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountLine } from '@/components/ui/amount-line';
 import { Card, Divider } from '@/components/ui/card';
+import { Headline } from '@/components/ui/headline';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -20,9 +21,7 @@ export function ServiceProfitCard({ row }: { row: ServiceProfit }): ReactElement
         <Text variant="caption" color="secondaryText">
           {t('insights.services.title')}
         </Text>
-        <Text variant="amount" tabular numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(row.profitPerHourMinor, currency)}
-        </Text>
+        <Headline>{formatMoney(row.profitPerHourMinor, currency)}</Headline>
       </Column>
       <AmountLine
         label={t('insights.figures.revenue.title')}

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 
+import { Headline } from './headline';
 import { Row } from './stack';
 import { Text } from './text';
 
@@ -15,19 +18,24 @@ interface AmountLineProps {
 
 export function AmountLine({ label, amount, color, emphasis }: AmountLineProps): ReactElement {
   return (
-    <Row
-      accessible
-      role="group"
-      aria-label={`${label}: ${amount}`}
-      gap="md"
-      justify="space-between"
-    >
+    <Row accessible role="group" aria-label={`${label}: ${amount}`} wrap style={styles.line}>
       <Text variant={emphasis ? 'rowTitle' : 'body'} color={emphasis ? 'text' : 'secondaryText'}>
         {label}
       </Text>
-      <Text variant={emphasis ?? 'body'} color={color} align="right" tabular>
-        {amount}
-      </Text>
+      {emphasis ? (
+        <Headline maxVariant={emphasis} color={color} style={styles.amount}>
+          {amount}
+        </Headline>
+      ) : (
+        <Text color={color} tabular style={styles.amount}>
+          {amount}
+        </Text>
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { columnGap: SPACING.md },
+  amount: { marginLeft: 'auto' },
+});

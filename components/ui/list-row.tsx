@@ -3,15 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACING } from '@/constants/theme';
-import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { useCardLineLength } from '@/hooks/use-card-line-length';
 
 import { useCardStyles } from './card';
+import { Headline } from './headline';
 import { Column } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** A longer amount goes below the subtitle, because beside it the digits would wrap. */
-const MAX_AMOUNT_LENGTHS = { regular: 17, narrow: 13 };
+/** A wider amount takes a line of its own, because beside the title its digits would wrap. */
+const MAX_AMOUNT_WIDTH_RATIO = 0.45;
 
 export interface ListRowProps {
   title: string;
@@ -30,14 +31,14 @@ export interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-function Amount({ align, ...props }: ListRowProps & { align?: 'right' }): ReactElement {
+function Amount({ isBelow, ...props }: ListRowProps & { isBelow: boolean }): ReactElement {
   return (
-    <Column style={[styles.lines, align && styles.amount]}>
-      <Text variant="rowTitle" color={props.amountColor} align={align} tabular>
-        {props.amount}
-      </Text>
+    <Column align="flex-end" style={[styles.lines, isBelow ? styles.amountBelow : styles.amount]}>
+      <Headline maxVariant="rowTitle" color={props.amountColor}>
+        {props.amount ?? ''}
+      </Headline>
       {props.amountCaption ? (
-        <Text variant="caption" color="secondaryText" align={align}>
+        <Text variant="caption" color="secondaryText" align="right">
           {props.amountCaption}
         </Text>
       ) : null}
@@ -48,9 +49,9 @@ function Amount({ align, ...props }: ListRowProps & { align?: 'right' }): ReactE
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, amount, amountCaption, edgeColor, onPress } = props;
   const cardStyles = useCardStyles();
-  const maxAmountLength = MAX_AMOUNT_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
+  const maxAmountLength = useCardLineLength()('rowTitle') * MAX_AMOUNT_WIDTH_RATIO;
   const isAmountBelow = (amount?.length ?? 0) > maxAmountLength;
-  const style = [!props.plain && cardStyles.card, styles.row];
+  const style = [!props.plain && cardStyles.card, styles.row, isAmountBelow && styles.wrappingRow];
   const content = (
     <>
       {edgeColor ? <View style={[styles.edge, { backgroundColor: edgeColor }]} /> : null}
@@ -64,10 +65,9 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
-        {isAmountBelow && <Amount {...props} />}
       </Column>
       {props.trailing}
-      {amount && !isAmountBelow ? <Amount {...props} align="right" /> : null}
+      {amount ? <Amount {...props} isBelow={isAmountBelow} /> : null}
     </>
   );
 
@@ -94,5 +94,7 @@ const styles = StyleSheet.create({
   },
   edge: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
   lines: { gap: 2 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
   amount: { maxWidth: '50%' },
+  amountBelow: { width: '100%' },
 });

@@ -1,9 +1,10 @@
-import { fillField, getText, openTab, pressButton } from '../support/app';
+import { confirmDialog, fillField, getButton, getText, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { openClientCard, openImportSource, runClientAction } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 
 test('clients of the demo business', async ({ page, openDemoApp }) => {
+  test.slow();
   await openDemoApp();
   await openTab(page, 'Clients');
   await expect(getText(page, 'Ana Torres')).toBeVisible();
@@ -19,20 +20,30 @@ test('clients of the demo business', async ({ page, openDemoApp }) => {
   await pressButton(page, 'WhatsApp');
   await page.getByRole('tab', { name: /^Messages/ }).click();
   await captureScreen(page, 'clients-card-messages');
-  await runClientAction(page, 'Merge with another client');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'clients-card-menu');
+  await pressButton(page, 'Merge with another client');
   await captureScreen(page, 'clients-merge');
-  await pressButton(page, 'Dismiss');
+  await page.getByRole('dialog').getByRole('textbox').fill('Ana Torres');
+  await page.getByRole('dialog').getByRole('button', { name: 'Ana Torres' }).click();
+  await captureScreen(page, 'clients-merge-confirmation');
+  await confirmDialog(page, 'Cancel');
+  await runClientAction(page, 'Delete');
+  await captureScreen(page, 'clients-delete-refused');
+  await confirmDialog(page, 'Cancel');
   await pressButton(page, 'Edit client');
   await captureScreen(page, 'clients-editor');
-  await pressButton(page, 'Close');
-  await page.getByRole('tab', { name: /^Appointments/ }).click();
-  await page.setViewportSize({ width: 320, height: 844 });
-  await captureScreen(page, 'clients-card-narrow');
+  await fillField(page, 'Name', '');
+  await fillField(page, 'Phone', '12');
+  await fillField(page, 'Email', 'farah@');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'clients-editor-invalid');
 });
 
 test('importing clients into a new account', async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Clients');
+  await captureScreen(page, 'clients-empty');
   await pressButton(page, 'Import clients');
   await captureScreen(page, 'clients-import-sources');
   await pressButton(page, 'Spreadsheet');
@@ -67,4 +78,16 @@ test('clients without the contacts permission', async ({ page, openApp }) => {
   });
   await openTab(page, 'Clients');
   await captureScreen(page, 'clients-empty-denied');
+  await openImportSource(page, 'Contact sync');
+  await captureScreen(page, 'clients-contact-sync-denied');
+});
+
+test('importing a spreadsheet offline', async ({ page, context, openApp }) => {
+  await openApp();
+  await openTab(page, 'Clients');
+  await openImportSource(page, 'Spreadsheet');
+  await context.setOffline(true);
+  await pressButton(page, 'Choose a file');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'clients-import-offline');
 });

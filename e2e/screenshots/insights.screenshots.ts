@@ -2,10 +2,7 @@ import { getButton, getText, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
-const NARROW_VIEWPORT = { width: 320, height: 568 };
-
 test('checklist and insights of a new account', async ({ page, openApp }) => {
-  await page.setViewportSize(NARROW_VIEWPORT);
   await openApp();
   await expect(getButton(page, /^Get set up/)).toBeVisible();
   await captureScreen(page, 'onboarding-calendar');
@@ -32,10 +29,10 @@ test('insights of the demo business', async ({ page, openDemoApp }) => {
   await pressButton(page, 'Insights');
   await expect(getButton(page, /^Visits/)).toBeVisible();
   await captureScreen(page, 'insights');
-  await getButton(page, /^Upcoming bookings/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'insights-figures');
-  await getButton(page, 'Due for a visit').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'insights-services');
+  await captureScreen(page, 'insights-figures', { scrollTarget: getButton(page, /^No-shows/) });
+  await captureScreen(page, 'insights-services', {
+    scrollTarget: getButton(page, 'Due for a visit'),
+  });
 
   const buttonNames = {
     'insights-service': /^Color/,
@@ -49,8 +46,4 @@ test('insights of the demo business', async ({ page, openDemoApp }) => {
     await captureScreen(page, screenshotName);
     await pressButton(page, 'Back');
   }
-
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await getButton(page, /^Hours booked/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'insights-narrow');
 });

@@ -42,8 +42,7 @@ test('photos and Drive sync', async ({ page, baseURL, openDemoApp }) => {
   await pressButton(page, 'Back');
   await captureScreen(page, 'photos-viewer');
   await pressButton(page, 'Close photo');
-  await getButton(page, /^Photo 5 of 5/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'photos-grid');
+  await captureScreen(page, 'photos-grid', { scrollTarget: getButton(page, /^Photo 5 of 5/) });
 });
 
 test('calls and the widget', async ({ page, openDemoApp }) => {

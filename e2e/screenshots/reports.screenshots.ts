@@ -35,6 +35,9 @@ test('reports and PDFs of the demo business', async ({ page, openDemoApp }) => {
   await pressButton(page, 'Expense');
   await pressButton(page, 'Expand Supplies');
   await captureReport(page, 'report-category');
+  await pressButton(page, 'Export');
+  await captureScreen(page, 'report-export');
+  await pressButton(page, 'Dismiss');
   await pressButton(page, /^Hair dye/);
   await captureScreen(page, 'report-transactions');
   await pressButton(page, 'Back');
@@ -62,6 +65,7 @@ test('reports and PDFs of the demo business', async ({ page, openDemoApp }) => {
   await getButton(page, /· Cost/)
     .first()
     .click();
+  await captureScreen(page, 'report-documents');
   await getButton(page, /\$/).first().click();
   await pressButton(page, 'Share receipt');
   await capturePdf(page, 'receipt');

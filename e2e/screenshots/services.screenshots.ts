@@ -1,5 +1,6 @@
-import { fillField, getText, openTab, pressButton } from '../support/app';
+import { confirmDialog, fillField, getButton, getText, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+import { holdDatabase, restoreDatabase } from '../support/database-faults';
 import { expect, test } from '../support/fixtures';
 
 test('services of a new account', async ({ page, openApp }) => {
@@ -13,6 +14,22 @@ test('services of a new account', async ({ page, openApp }) => {
   await captureScreen(page, 'services-editor-invalid');
   await pressButton(page, 'Close');
   await captureScreen(page, 'services-editor-discard');
+  await confirmDialog(page, 'Keep editing');
+  await fillField(page, 'Name', 'Haircut');
+  await fillField(page, 'Price', '40');
+  await fillField(page, 'Duration', '30');
+  await holdDatabase(page);
+  await pressButton(page, 'Save');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await captureScreen(page, 'services-editor-saving');
+  await restoreDatabase(page);
+  await pressButton(page, /^Haircut/);
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'services-delete');
+  await confirmDialog(page, 'Cancel');
+  await pressButton(page, 'Archive');
+  await pressButton(page, 'Show archived');
+  await captureScreen(page, 'services-archived');
 });
 
 test('services of the demo business', async ({ page, openDemoApp }) => {

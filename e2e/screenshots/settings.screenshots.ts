@@ -1,4 +1,4 @@
-import { fillField, getText, openTab, pressButton } from '../support/app';
+import { fillField, getButton, getText, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { lockApp, openProfile } from '../support/settings';
@@ -17,6 +17,7 @@ test('settings', async ({ page, context, request, openDemoApp }) => {
   await expect(getText(page, 'Manage subscription')).toBeVisible();
   await pressButton(page, 'Back');
   await captureScreen(page, 'more');
+  await captureScreen(page, 'more-app-section', { scrollTarget: getButton(page, /^Profile/) });
   await pressButton(page, /^Theme/);
   await captureScreen(page, 'settings-theme');
   await pressButton(page, 'Dismiss');

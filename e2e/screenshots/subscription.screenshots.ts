@@ -42,7 +42,9 @@ test('subscription states', async ({ page, openApp }) => {
   await captureState(page, 'Purchase cancelled', 'cancelled');
   await pressButton(page, 'Back');
   await openSubscription(page);
-  await overridePulledUser(page, { plan_expires_at: '2026-12-20T12:00:00.000Z' });
+  await overridePulledUser(page, {
+    plan_expires_at: addMinutes(new Date().toISOString(), -minutesInMonth),
+  });
   await captureState(page, 'Your plan ended', 'expired');
   await page.unrouteAll({ behavior: 'wait' });
   await triggerSync(page);
