@@ -7,6 +7,7 @@ import { ClientCard } from '@/components/clients/card/client-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { DetailSkeleton } from '@/components/ui/screen-skeletons';
 import { useRow } from '@/hooks/use-local-query';
 import { clients } from '@/lib/db/schema/clients';
 
@@ -20,7 +21,7 @@ export function ClientCardScreen({ route }: Props): ReactElement {
       title={t('clients.card.title')}
       actions={query.data && <ClientActions client={query.data} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(client) =>
           client ? (
             <ClientCard key={client.id} client={client} />

@@ -27,7 +27,9 @@ function ProfileHeader(): ReactElement {
           <Text variant="section" numberOfLines={2}>
             {business_name || t('settings.profile.unnamed')}
           </Text>
-          <Text color="secondaryText">{email}</Text>
+          <Text color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
         </Column>
       </Row>
     </Card>

@@ -6,6 +6,7 @@ import { ProductDetails } from '@/components/stock/product-details';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
+import { DetailSkeleton } from '@/components/ui/screen-skeletons';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useSetArchived } from '@/hooks/use-set-archived';
 import { products } from '@/lib/db/schema/stock';
@@ -42,7 +43,7 @@ export function ProductCardScreen({ route }: Props): ReactElement {
   );
   return (
     <Screen title={t('stock.products.title')} actions={actions}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(loadedProduct) => <ProductDetails product={loadedProduct} initialPeriod={period} />}
       </QueryView>
     </Screen>

@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AccountField } from '@/components/finance/account-field';
-import { Row } from '@/components/ui/stack';
+import { FieldRow } from '@/components/ui/field';
 import { FormAmountField } from '@/components/ui/text-field';
 import { useSuggestedAmount } from '@/hooks/balances/use-suggested-amount';
 import { useRates } from '@/hooks/rates/use-rates';
@@ -65,7 +65,7 @@ export function AmountAndAccountFields({
 
   return (
     <>
-      <Row gap="sm" align="flex-start">
+      <FieldRow>
         {!isAmountFixed && (
           <FormAmountField
             fill
@@ -81,7 +81,7 @@ export function AmountAndAccountFields({
           onChange={selectAccount}
           error={fieldState.error?.message}
         />
-      </Row>
+      </FieldRow>
       {accountCurrency !== conversion.currency && (
         <AccountAmountField {...conversion} accountCurrency={accountCurrency} />
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRow } from '@/hooks/use-local-query';
@@ -33,9 +33,11 @@ export function BalanceOutcome(props: BalanceOutcomeProps): ReactElement {
         name={status === 'debt' ? 'clock-outline' : 'check-circle-outline'}
         color={status === 'debt' ? 'warning' : 'success'}
       />
-      <Text color="secondaryText">
-        {props.isPaidInFull ? t('balances.payment.paidInFull', { outcome }) : outcome}
-      </Text>
+      <Column fill>
+        <Text color="secondaryText">
+          {props.isPaidInFull ? t('balances.payment.paidInFull', { outcome }) : outcome}
+        </Text>
+      </Column>
     </Row>
   );
 }

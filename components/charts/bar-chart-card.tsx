@@ -6,7 +6,7 @@ import { ColorDot } from '@/components/ui/color-dot';
 import { Headline } from '@/components/ui/headline';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { PALETTE } from '@/constants/theme';
+import { PALETTE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { BarGroup } from '@/lib/charts/time-buckets';
@@ -46,7 +46,7 @@ export function BarChartCard({ groups, currency, ...props }: BarChartCardProps):
         <Column gap="xs" style={styles.column}>
           {series.map(({ label, color, totalMinor }) =>
             totalMinor === undefined ? null : (
-              <Row key={label} gap="sm" justify="space-between">
+              <Row key={label} wrap justify="space-between" style={styles.legendLine}>
                 <Row gap="xs">
                   <ColorDot color={color} />
                   <Text variant="caption" color="secondaryText">
@@ -67,4 +67,7 @@ export function BarChartCard({ groups, currency, ...props }: BarChartCardProps):
   );
 }
 
-const styles = StyleSheet.create({ column: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  column: { maxWidth: '100%' },
+  legendLine: { columnGap: SPACING.sm },
+});

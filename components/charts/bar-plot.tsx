@@ -55,7 +55,14 @@ export function BarPlot({
         />
       ))}
       {layout.groupTicks.map(({ label, x }) => (
-        <SvgText key={x} {...labelProps} x={x} y={CHART_HEIGHT - SPACING.xs} textAnchor="middle">
+        <SvgText
+          key={x}
+          {...labelProps}
+          fontSize={fontSize * layout.groupLabelScale}
+          x={x}
+          y={CHART_HEIGHT - SPACING.xs}
+          textAnchor="middle"
+        >
           {label}
         </SvgText>
       ))}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { createStyles } from '@/hooks/use-theme';
 
 interface ChartTooltipProps {
@@ -16,17 +17,24 @@ interface ChartTooltipProps {
 /** Appears beside a group of bars, on the side that has more room, so it never covers them. */
 export function ChartTooltip(props: ChartTooltipProps): ReactElement {
   const { groupLeft, groupWidth, chartWidth } = props;
+  const maxFontScale = useMaxFontScale();
   const position =
     groupLeft + groupWidth / 2 < chartWidth / 2
       ? { left: groupLeft + groupWidth }
       : { right: chartWidth - groupLeft };
   return (
     <View role="tooltip" style={[useStyles().tooltip, position]}>
-      <Text variant="badge" color="surface" numberOfLines={2}>
+      <Text variant="badge" color="surface" maxFontSizeMultiplier={maxFontScale} numberOfLines={2}>
         {props.title}
       </Text>
       {props.lines.map((line) => (
-        <Text key={line} variant="caption" color="surface" tabular>
+        <Text
+          key={line}
+          variant="caption"
+          color="surface"
+          maxFontSizeMultiplier={maxFontScale}
+          tabular
+        >
           {line}
         </Text>
       ))}

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Row } from '@/components/ui/stack';
@@ -23,23 +25,23 @@ export function ClientFilterBar(props: ClientFilterBarProps): ReactElement {
   const counts = useClientCounts();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   return (
-    <Row gap="sm" align="flex-start">
-      <Row fill wrap gap="sm">
-        {CLIENT_FILTERS.map((filter, index) => (
-          <Chip
-            key={filter.labelKey}
-            label={t(filter.labelKey)}
-            count={counts?.[index]}
-            selected={filter === props.filter}
-            onPress={() => props.onFilterChange(filter)}
-          />
-        ))}
+    <FilterBar>
+      {CLIENT_FILTERS.map((filter, index) => (
+        <Chip
+          key={filter.labelKey}
+          label={t(filter.labelKey)}
+          count={counts?.[index]}
+          selected={filter === props.filter}
+          onPress={() => props.onFilterChange(filter)}
+        />
+      ))}
+      <Row style={styles.sortButton}>
+        <IconButton
+          icon={SORT_ICONS[props.sortOrder]}
+          accessibilityLabel={t('clients.sort.title')}
+          onPress={() => setIsSortSheetOpen(true)}
+        />
       </Row>
-      <IconButton
-        icon={SORT_ICONS[props.sortOrder]}
-        accessibilityLabel={t('clients.sort.title')}
-        onPress={() => setIsSortSheetOpen(true)}
-      />
       {isSortSheetOpen && (
         <OptionSheet
           title={t('clients.sort.title')}
@@ -53,6 +55,8 @@ export function ClientFilterBar(props: ClientFilterBarProps): ReactElement {
           onDismiss={() => setIsSortSheetOpen(false)}
         />
       )}
-    </Row>
+    </FilterBar>
   );
 }
+
+const styles = StyleSheet.create({ sortButton: { marginLeft: 'auto' } });

@@ -12,13 +12,17 @@ import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { WrappingRow } from '@/components/ui/wrapping-row';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { describeValue } from '@/lib/insights/figure-text';
 import type { Insights } from '@/lib/insights/insights';
 import type { ServiceProfit } from '@/lib/insights/service-profit';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
 
 import { ChangeLabel } from './change-label';
+
+const MIN_NAME_WIDTH = 84;
 
 function ServiceRow({ row, insights }: { row: ServiceProfit; insights: Insights }): ReactElement {
   const { t } = useTranslation();
@@ -45,12 +49,18 @@ function ServiceRow({ row, insights }: { row: ServiceProfit; insights: Insights 
     >
       <Row gap="sm">
         <ColorDot color={color} />
-        <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="rowTitle" tabular>
-          {valueText}
-        </Text>
+        <WrappingRow
+          minTextWidth={MIN_NAME_WIDTH}
+          trailing={
+            <Text variant="rowTitle" tabular>
+              {toPlainSpaces(valueText)}
+            </Text>
+          }
+        >
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
+        </WrappingRow>
         <Icon name="chevron-right" color="secondaryText" />
       </Row>
       <Column aria-hidden>
@@ -94,5 +104,4 @@ export function ServiceProfitSection({ insights }: { insights: Insights }): Reac
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  name: { flex: 1, minWidth: '25%' },
 });

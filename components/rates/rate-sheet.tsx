@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { FormDateTimeField } from '@/components/ui/date-time-field';
 import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
+import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
 import { useSaveForm } from '@/hooks/forms/use-save-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -23,7 +24,7 @@ export function RateSheet({ rate, onDismiss }: RateSheetProps): ReactElement {
   const { id, currency, date, usd_rate = '' } = rate;
   const { t } = useTranslation();
   const { store } = useWorkspace();
-  const { locale } = useFormatter();
+  const { formatDate, locale } = useFormatter();
   const runAction = useRunAction();
   const { form, save, isSaving } = useSaveForm({
     schema: createTypedRateSchema(locale),
@@ -36,6 +37,13 @@ export function RateSheet({ rate, onDismiss }: RateSheetProps): ReactElement {
   });
 
   async function deleteRate(rateId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('rates.typed.deleteTitle', { currency, date: formatDate(date) }),
+      message: t('common.deleteItem.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     const isDeleted = await runAction(() =>
       store.write((writer) => writer.deleteRows(typedRates, [rateId])),
     );

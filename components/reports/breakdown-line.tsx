@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DisclosureButton } from '@/components/trees/disclosure-button';
 import { getIndent } from '@/components/trees/tree-indent';
@@ -12,6 +12,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { createStyles } from '@/hooks/use-theme';
 import { formatShare } from '@/lib/charts/number-text';
 import type { BreakdownRow } from '@/lib/reports/breakdown-report';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
+
+const MIN_NAME_WIDTH = 68;
 
 interface BreakdownLineProps {
   row: BreakdownRow;
@@ -27,6 +30,7 @@ interface BreakdownLineProps {
 export function BreakdownLine({ row, color, ...props }: BreakdownLineProps): ReactElement {
   const { formatMoney, locale } = useFormatter();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const amountText = formatMoney(row.totalMinor, props.currency);
   const shareText = formatShare(row.totalMinor, props.reportTotalMinor, locale);
   const depth = row.ancestorNames.length;
@@ -49,15 +53,19 @@ export function BreakdownLine({ row, color, ...props }: BreakdownLineProps): Rea
         style={[styles.line, depth > 0 && { paddingLeft: SPACING.lg + getIndent(depth - 1) / 2 }]}
       >
         {color ? <ColorDot color={color} /> : null}
-        <Text variant={variant} numberOfLines={2} style={styles.name}>
+        <Text
+          variant={variant}
+          numberOfLines={2}
+          style={[styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }]}
+        >
           {row.name}
         </Text>
-        <Row gap="sm" style={styles.figures}>
+        <Row wrap justify="flex-end" style={styles.figures}>
           <Text variant="caption" color="secondaryText" tabular numberOfLines={1}>
             {shareText}
           </Text>
           <Text variant={variant} align="right" tabular style={styles.amount}>
-            {amountText}
+            {toPlainSpaces(amountText)}
           </Text>
         </Row>
       </Touchable>
@@ -84,7 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  name: { flex: 1, minWidth: '25%' },
-  figures: { maxWidth: '100%', marginLeft: 'auto' },
+  name: { flex: 1 },
+  figures: { maxWidth: '100%', marginLeft: 'auto', columnGap: SPACING.sm },
   amount: { minWidth: 84 },
 }));

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
+import { useCardLineLength } from '@/hooks/use-card-line-length';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { RollForward } from '@/lib/balances/roll-forward';
 import {
@@ -17,6 +18,8 @@ import {
   listRollForwardLabels,
   type RollForwardName,
 } from '@/lib/reports/roll-forward-columns';
+
+const COLUMN_COUNTS = [4, 2];
 
 interface Figure {
   label: string;
@@ -41,12 +44,17 @@ function useFigures({ name, amounts, quantityTexts = [] }: FiguresProps): Figure
   );
 }
 
-/** Four equal columns, which wrap when an amount needs more room. */
+/** Lays the figures out in as many equal columns as their longest text allows. */
 function FigureColumns({ figures }: { figures: Figure[] }): ReactElement {
+  const lineLength = useCardLineLength()('body');
+  const maxLength = Math.max(
+    ...figures.flatMap(({ label, amountText }) => [label.length, amountText.length]),
+  );
+  const columnCount = COLUMN_COUNTS.find((count) => count * maxLength <= lineLength) ?? 1;
   return (
     <Row wrap align="flex-start" style={styles.figures}>
       {figures.map(({ label, amountText, quantityText }, index) => (
-        <Column key={label} style={styles.figure}>
+        <Column key={label} style={[styles.figure, { width: `${100 / columnCount}%` }]}>
           <Text variant="caption" color="secondaryText">
             {label}
           </Text>
@@ -109,5 +117,5 @@ export function RollForwardChart({ name, amounts }: FiguresProps): ReactElement 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, gap: SPACING.xs },
   figures: { rowGap: SPACING.xs, marginRight: -SPACING.sm },
-  figure: { minWidth: '25%', paddingRight: SPACING.xs },
+  figure: { paddingRight: SPACING.xs },
 });

@@ -7,9 +7,9 @@ import { ArchiveActions } from '@/components/ui/archive-actions';
 import { Card } from '@/components/ui/card';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
 import { EditorScreen } from '@/components/ui/editor-screen';
+import { FieldRow } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
 import { PALETTE } from '@/constants/theme';
@@ -72,7 +72,7 @@ export function ServiceEditor({ title, serviceId, allServices }: ServiceEditorPr
             placeholder={t('services.namePlaceholder')}
             autoFocus={!service}
           />
-          <Row gap="sm" align="flex-start">
+          <FieldRow>
             <FormAmountField fill control={control} name="price" label={t('common.price')} />
             <FormSelectField
               fill
@@ -81,7 +81,7 @@ export function ServiceEditor({ title, serviceId, allServices }: ServiceEditorPr
               label={t('common.currency')}
               options={CURRENCY_OPTIONS}
             />
-          </Row>
+          </FieldRow>
         </Card>
       </Section>
       <Section title={t('services.calendarSection')}>

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormDateTimeField } from '@/components/ui/date-time-field';
 import { EditorScreen } from '@/components/ui/editor-screen';
+import { FieldRow } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { FormAmountField } from '@/components/ui/text-field';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
@@ -64,7 +64,7 @@ export function AdjustmentEditor(props: AdjustmentEditorProps): ReactElement {
       <SegmentedControl options={reasonOptions} value={reason} onChange={setReason} />
       <Card>
         <Text color="secondaryText">{t(`stock.adjustments.descriptions.${reason}`)}</Text>
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           <FormAmountField
             fill
             control={control}
@@ -80,7 +80,7 @@ export function AdjustmentEditor(props: AdjustmentEditorProps): ReactElement {
             mode="date"
             label={t('common.date')}
           />
-        </Row>
+        </FieldRow>
         {reason === 'opening' && (
           <FormAmountField
             control={control}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/stack';
+import { FilterBar } from '@/components/ui/filter-bar';
 import type { DocumentKind } from '@/lib/db/schema/stock';
 
 const KIND_FILTERS = [undefined, 'sale', 'purchase', 'adjustment'] as const;
@@ -16,7 +16,7 @@ interface DocumentKindChipsProps {
 export function DocumentKindChips({ value, onChange }: DocumentKindChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" wrap>
+    <FilterBar>
       {KIND_FILTERS.map((kind) => (
         <Chip
           key={kind ?? 'all'}
@@ -25,6 +25,6 @@ export function DocumentKindChips({ value, onChange }: DocumentKindChipsProps): 
           onPress={() => onChange(kind)}
         />
       ))}
-    </Row>
+    </FilterBar>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { FormAmountField } from '@/components/ui/text-field';
 import { SIZES } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import type { DocumentFormValues } from '@/lib/stock/document-form';
 import { calculateDependentText } from '@/lib/stock/line-form';
 import type { StockedProduct } from '@/lib/stock/products';
@@ -35,6 +36,7 @@ export function LineFields({
   const { t } = useTranslation();
   const { locale } = useFormatter();
   const { control, getValues, getFieldState, setValue } = useFormContext<DocumentFormValues>();
+  const isNarrow = useIsNarrowWindow();
   const path = `lines.${index}` as const;
   const [kind, qtyText] = useWatch({ control, name: ['kind', `${path}.qty`] });
   const qty = parseQuantity(qtyText, locale);
@@ -66,7 +68,7 @@ export function LineFields({
           onPress={onRemove}
         />
       </Row>
-      <Row gap="sm" align="flex-start">
+      <Row wrap={isNarrow} gap="sm" align="flex-start">
         {LINE_FIELDS.map((field) => (
           <FormAmountField
             key={field}

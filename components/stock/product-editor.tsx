@@ -6,9 +6,9 @@ import { PhotosSection } from '@/components/attachments/photos-section';
 import { Card } from '@/components/ui/card';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
 import { EditorScreen } from '@/components/ui/editor-screen';
+import { FieldRow } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
 import { usePhotoDraft } from '@/hooks/attachments/use-photo-draft';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
@@ -70,7 +70,7 @@ export function ProductEditor({
             placeholder={t('stock.products.namePlaceholder')}
             autoFocus={!product}
           />
-          <Row gap="sm" align="flex-start">
+          <FieldRow>
             <FormAmountField
               fill
               control={control}
@@ -87,7 +87,7 @@ export function ProductEditor({
               disabled={product?.hasMovements}
               hint={product?.hasMovements ? t('stock.products.currencyFixed') : undefined}
             />
-          </Row>
+          </FieldRow>
           <Controller
             control={control}
             name="icon"

@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
+import { FieldRow } from '@/components/ui/field';
 import { Row } from '@/components/ui/stack';
 import { FormAmountField, FormTextField } from '@/components/ui/text-field';
 import type { ProductFormValues } from '@/lib/stock/product-form';
@@ -33,7 +34,7 @@ export function ProductStockFields({ isNew }: { isNew: boolean }): ReactElement 
         ))}
       </Row>
       {isNew && (
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           <FormAmountField
             fill
             control={control}
@@ -49,7 +50,7 @@ export function ProductStockFields({ isNew }: { isNew: boolean }): ReactElement 
             label={t('stock.adjustments.cost')}
             currency={currency}
           />
-        </Row>
+        </FieldRow>
       )}
       <FormAmountField
         control={control}

@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Product } from '@/lib/db/schema/stock';
 import { formatUnit } from '@/lib/stock/quantity';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
 
 import { MOVEMENT_ICONS, PRODUCT_ICONS } from './stock-icons';
 
 const ICON_TILE_SIZE = 56;
-const MAX_LARGE_TITLE_LENGTH = 30;
 
 function ProductActions({ productId }: { productId: string }): ReactElement {
   const { t } = useTranslation();
@@ -46,15 +47,13 @@ function ProductActions({ productId }: { productId: string }): ReactElement {
 export function ProductSummary({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const price = formatMoney(product.sale_price_minor, product.currency);
+  const price = toPlainSpaces(formatMoney(product.sale_price_minor, product.currency));
   return (
     <Card gap="lg">
       <Row gap="md">
         <IconTile icon={PRODUCT_ICONS[product.icon]} size={ICON_TILE_SIZE} />
         <Column fill>
-          <Text variant={product.name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'screenTitle'}>
-            {product.name}
-          </Text>
+          <CardTitle role="heading">{product.name}</CardTitle>
           <Text color="secondaryText">
             {product.sale_price_minor > 0
               ? t('stock.products.pricePerUnit', { price, unit: formatUnit(product.unit, 1) })

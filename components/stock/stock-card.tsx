@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountLine } from '@/components/ui/amount-line';
 import { Card, Divider } from '@/components/ui/card';
+import { Headline } from '@/components/ui/headline';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -26,9 +27,7 @@ export function StockCard({ product }: { product: StockedProduct }): ReactElemen
           <Text variant="caption" color="secondaryText">
             {t('stock.products.stock')}
           </Text>
-          <Text variant="amount" color={warning === 'negative' ? 'error' : 'text'}>
-            {quantity}
-          </Text>
+          <Headline color={warning === 'negative' ? 'error' : 'text'}>{quantity}</Headline>
         </Column>
         {warning && <StockBadge warning={warning} />}
       </Row>

@@ -20,7 +20,7 @@ export function ProPlanCard({ isActive }: { isActive?: boolean }): ReactElement 
       end={[1, 1]}
       style={styles.card}
     >
-      <Row gap="sm" justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text role="heading" variant="screenTitle" style={styles.text}>
           {t('subscription.paidPlanName')}
         </Text>

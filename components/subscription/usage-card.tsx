@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { WrappingRow } from '@/components/ui/wrapping-row';
 import { useDocumentUsage } from '@/hooks/subscription/use-document-usage';
 import { useFormatter } from '@/hooks/use-formatter';
 import { FREE_DOCUMENT_LIMIT } from '@/lib/subscription/document-usage';
@@ -26,8 +27,8 @@ export function UsageCard({ action }: { action?: ReactNode }): ReactElement | nu
 
   return (
     <Card gap="sm">
-      <Row gap="sm">
-        <Column fill>
+      <Row>
+        <WrappingRow trailing={action}>
           <Text variant="caption" color="secondaryText">
             {isLimited
               ? t('subscription.card.freePlan', { date: formatDate(usage.resetDate, 'monthDay') })
@@ -36,8 +37,7 @@ export function UsageCard({ action }: { action?: ReactNode }): ReactElement | nu
           <Text variant="section">
             {isLimited ? t('subscription.card.limited', counts) : t('subscription.card.unlimited')}
           </Text>
-        </Column>
-        {action}
+        </WrappingRow>
       </Row>
       {isLimited && (
         <ProgressBar

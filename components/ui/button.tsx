@@ -72,6 +72,7 @@ export function Button({ variant = 'primary', ...props }: ButtonProps): ReactEle
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZES.button,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: 6,
     borderRadius: RADIUS.control,

@@ -8,6 +8,7 @@ import { Button } from './button';
 import { FormScrollView } from './form-scroll-view';
 import { type QueryState, QueryView } from './query-view';
 import { Screen } from './screen';
+import { FormSkeleton } from './screen-skeletons';
 
 interface EditorScreenProps<Values extends FieldValues, Output> {
   title: string;
@@ -45,7 +46,9 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen kind="modal" title={title}>
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

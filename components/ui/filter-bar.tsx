@@ -13,7 +13,7 @@ export function FilterBar({ children }: { children: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, marginHorizontal: -gutter }}
-      contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: gutter }}
+      contentContainerStyle={{ flexGrow: 1, gap: SPACING.sm, paddingHorizontal: gutter }}
     >
       {children}
     </ScrollView>

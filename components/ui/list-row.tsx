@@ -4,15 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACING } from '@/constants/theme';
 import { useCardLineLength } from '@/hooks/use-card-line-length';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 import { useCardStyles } from './card';
+import { ColorEdge } from './color-edge';
 import { Headline } from './headline';
-import { Column } from './stack';
+import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { WrappingRow } from './wrapping-row';
 
-/** A wider amount takes a line of its own, because beside the title its digits would wrap. */
-const MAX_AMOUNT_WIDTH_RATIO = 0.45;
+const MIN_TITLE_WIDTH = 84;
+/** A wider amount does not fit beside `leading`, so it takes a full line of its own. */
+const MAX_AMOUNT_WIDTH_RATIO = 0.7;
 
 export interface ListRowProps {
   title: string;
@@ -31,14 +35,14 @@ export interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-function Amount({ isBelow, ...props }: ListRowProps & { isBelow: boolean }): ReactElement {
+function Amount({ isFullWidth, ...props }: ListRowProps & { isFullWidth?: boolean }): ReactElement {
   return (
-    <Column align="flex-end" style={[styles.lines, isBelow ? styles.amountBelow : styles.amount]}>
+    <Column align="flex-end" style={isFullWidth ? styles.fullWidthAmount : styles.amount}>
       <Headline maxVariant="rowTitle" color={props.amountColor}>
         {props.amount ?? ''}
       </Headline>
       {props.amountCaption ? (
-        <Text variant="caption" color="secondaryText" align="right">
+        <Text variant="caption" color="secondaryText" align="right" style={styles.caption}>
           {props.amountCaption}
         </Text>
       ) : null}
@@ -52,22 +56,34 @@ export function ListRow(props: ListRowProps): ReactElement {
   const maxAmountLength = useCardLineLength()('rowTitle') * MAX_AMOUNT_WIDTH_RATIO;
   const isAmountBelow = (amount?.length ?? 0) > maxAmountLength;
   const style = [!props.plain && cardStyles.card, styles.row, isAmountBelow && styles.wrappingRow];
+  const subtitleLineCount = useIsNarrowWindow() ? 3 : 2;
+  const inlineAmount = amount && !isAmountBelow ? <Amount {...props} /> : null;
+  const trailing = (props.trailing || inlineAmount) && (
+    <Row wrap gap="sm" justify="flex-end" style={styles.trailing}>
+      {props.trailing}
+      {inlineAmount}
+    </Row>
+  );
   const content = (
     <>
-      {edgeColor ? <View style={[styles.edge, { backgroundColor: edgeColor }]} /> : null}
+      {edgeColor ? <ColorEdge color={edgeColor} /> : null}
       {props.leading}
-      <Column fill style={styles.lines}>
+      <WrappingRow trailing={trailing} minTextWidth={MIN_TITLE_WIDTH}>
         <Text variant="rowTitle" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={subtitleLineCount}
+            style={styles.caption}
+          >
             {subtitle}
           </Text>
         ) : null}
-      </Column>
-      {props.trailing}
-      {amount ? <Amount {...props} isBelow={isAmountBelow} /> : null}
+      </WrappingRow>
+      {isAmountBelow && <Amount {...props} isFullWidth />}
     </>
   );
 
@@ -92,9 +108,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     overflow: 'hidden',
   },
-  edge: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
-  lines: { gap: 2 },
+  caption: { marginTop: 2 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto' },
   wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
-  amount: { maxWidth: '50%' },
-  amountBelow: { width: '100%' },
+  amount: { maxWidth: '100%' },
+  fullWidthAmount: { width: '100%' },
 });

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { Column } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const MAX_OPTIONS_WITHOUT_SEARCH = 12;
+const MAX_OPTIONS_WITHOUT_SEARCH = 15;
 
 export interface Option<Value> {
   value: Value;
@@ -34,7 +35,7 @@ interface OptionSheetProps<Value> {
   footer?: ReactNode;
 }
 
-/** Picks one of `options`. A long list gets a search field. */
+/** Picks one of `options`. A long list gets a search field, and starts with the selection. */
 export function OptionSheet<Value>({
   title,
   options,
@@ -90,7 +91,7 @@ export function OptionSheet<Value>({
     <Sheet fullHeight title={title} onDismiss={onDismiss}>
       <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
       <SheetList
-        data={matchingOptions}
+        data={partition(matchingOptions, (option) => option.value === value).flat()}
         renderItem={({ item }) => renderOption(item)}
         ListEmptyComponent={<NoResults query={query} onClear={() => setQuery('')} />}
       />

@@ -11,7 +11,7 @@ interface GroupLabelProps {
 
 export function GroupLabel({ title, detail }: GroupLabelProps): ReactElement {
   return (
-    <Row justify="space-between" gap="sm">
+    <Row wrap justify="space-between" gap="xs">
       <Text role="heading" variant="groupLabel" color="secondaryText">
         {title}
       </Text>

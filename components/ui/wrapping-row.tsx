@@ -3,17 +3,23 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from './stack';
 
-const MIN_TEXT_WIDTH = 120;
+const DEFAULT_MIN_TEXT_WIDTH = 120;
 
 interface WrappingRowProps {
   /** A badge or a button. */
   trailing: ReactNode;
+  /** The width that the text keeps beside `trailing`, before font scaling. */
+  minTextWidth?: number;
   children: ReactNode;
 }
 
 /** Fills a Row with lines of text. `trailing` moves below them when it would leave too little room. */
-export function WrappingRow({ trailing, children }: WrappingRowProps): ReactElement {
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+export function WrappingRow({
+  trailing,
+  minTextWidth = DEFAULT_MIN_TEXT_WIDTH,
+  children,
+}: WrappingRowProps): ReactElement {
+  const flexBasis = minTextWidth * useWindowDimensions().fontScale;
   return (
     <Row fill wrap gap="sm">
       <Column style={[styles.text, { flexBasis }]}>{children}</Column>

@@ -19,7 +19,7 @@ test('clients of the demo business', async ({ page, openDemoApp }) => {
   await captureScreen(page, 'clients-message');
   await pressButton(page, 'WhatsApp');
   await page.getByRole('tab', { name: /^Messages/ }).click();
-  await captureScreen(page, 'clients-card-messages');
+  await captureScreen(page, 'clients-card-messages', { scrollTarget: getButton(page, /^Unlink/) });
   await pressButton(page, 'More actions');
   await captureScreen(page, 'clients-card-menu');
   await pressButton(page, 'Merge with another client');

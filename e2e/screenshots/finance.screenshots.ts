@@ -41,6 +41,10 @@ test('finance of a new account', async ({ page, openApp }) => {
   await pressButton(page, 'Save rate');
   await pressButton(page, /^1 USD = 512.5 KZT/);
   await captureScreen(page, 'rates-typed');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'rates-delete');
+  await confirmDialog(page, 'Delete');
+  await expect(getText(page, 'Rates you entered')).toBeHidden();
 });
 
 test('finance of the demo business', async ({ page, openDemoApp }) => {

@@ -17,7 +17,9 @@ import {
 test('photos and Drive sync', async ({ page, baseURL, openDemoApp }) => {
   const account = await openDemoApp();
   await openClientPhotos(page, 'Farah Nasser');
-  await captureScreen(page, 'photos-not-downloaded');
+  await captureScreen(page, 'photos-not-downloaded', {
+    scrollTarget: getButton(page, 'Add photos'),
+  });
   await page.evaluate(() => (window.fakePorts.imagePicker.cameraPermission.status = 'denied'));
   await pressButton(page, 'Add photos');
   await captureScreen(page, 'photos-camera-denied');
@@ -68,7 +70,7 @@ test('calls and the widget', async ({ page, openDemoApp }) => {
   await pressButton(page, /On the phone now/);
   await captureScreen(page, 'calls-editor');
   await addLibraryPhotos(page, 2);
-  await captureScreen(page, 'photos-editor');
+  await captureScreen(page, 'photos-editor', { scrollTarget: getButton(page, 'Add photos') });
 });
 
 test('revoked Drive access and an empty call log', async ({ page, baseURL, openApp }) => {

@@ -73,8 +73,9 @@ test('checkout and balances of the demo business', async ({ page, openDemoApp })
   await getButton(page, 'Pay later').waitFor();
   await captureScreen(page, 'balances-fee');
   await pressButton(page, /^Charge \$/);
-  await getText(page, 'Charged to the balance').waitFor();
-  await captureScreen(page, 'balances-fee-charged');
+  await captureScreen(page, 'balances-fee-charged', {
+    scrollTarget: getText(page, 'Charged to the balance'),
+  });
   await pressButton(page, 'Back');
   await pressButton(page, /Farah Nasser/);
   await pressButton(page, 'Complete');
@@ -82,16 +83,16 @@ test('checkout and balances of the demo business', async ({ page, openDemoApp })
   await page.getByRole('checkbox', { name: 'Tip' }).click();
   await captureScreen(page, 'balances-checkout-tip');
   await pressButton(page, /^Complete and record/);
-  await getText(page, 'Tip · Cash').waitFor();
-  await captureScreen(page, 'balances-completed');
+  await captureScreen(page, 'balances-completed', { scrollTarget: getText(page, 'Tip · Cash') });
   await pressButton(page, 'Back');
   await openTab(page, 'Clients');
   await getButton(page, /^Ben Okafor.*Owes/).waitFor();
   await captureScreen(page, 'balances-client-list');
   await pressButton(page, /^Farah Nasser/);
   await page.getByRole('tab', { name: 'Sales' }).click();
-  await getButton(page, /^Argan oil, 50 ml, Yesterday/).waitFor();
-  await captureScreen(page, 'balances-client-sales');
+  await captureScreen(page, 'balances-client-sales', {
+    scrollTarget: getButton(page, /^Argan oil, 50 ml, Yesterday/),
+  });
   await pressButton(page, 'Statement');
   await getText(page, 'Charges and payments').waitFor();
   await captureScreen(page, 'balances-statement');

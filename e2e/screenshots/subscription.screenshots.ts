@@ -37,7 +37,7 @@ test('subscription states', async ({ page, openApp }) => {
   await captureState(page, 'Can’t reach the store', 'store-unreachable');
   await configureBilling(page, { isReachable: true, nextOutcome: 'cancelled' });
   await pressButton(page, 'Retry');
-  await captureState(page, 'Save 37%', 'plans');
+  await captureScreen(page, 'subscription-plans', { scrollTarget: getText(page, 'Save 37%') });
   await pressButton(page, 'Subscribe');
   await captureState(page, 'Purchase cancelled', 'cancelled');
   await pressButton(page, 'Back');

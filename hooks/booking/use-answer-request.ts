@@ -8,8 +8,8 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { answerRequest, type PendingRequest, type RequestAnswer } from '@/lib/booking/requests';
-import { toPlainSpaces } from '@/lib/messaging/plain-spaces';
 import type { MessageContext } from '@/lib/messaging/queries';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
 
 import { useAnswerChannel } from './use-answer-channel';
 

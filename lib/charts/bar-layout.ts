@@ -29,6 +29,8 @@ export interface BarLayout {
   bars: Bar[];
   valueTicks: { label: string; y: number; isZero: boolean }[];
   groupTicks: { label: string; x: number }[];
+  /** Below 1 when every group needs its label, and the labels must shrink to fit. */
+  groupLabelScale: number;
 }
 
 interface LayoutOptions {
@@ -67,8 +69,11 @@ export function layOutBars({ groups, seriesCount, width, formatAmount }: LayoutO
 
   const axisLabels = groups.map((group) => group.axisLabel);
   const labelStep = Math.ceil(estimateLabelWidth(axisLabels) / groupWidth);
+  const showsEveryLabel = groups.length <= TICK_COUNT;
+  const fittingScale = (groupWidth + LABEL_GAP) / estimateLabelWidth(axisLabels);
+  const groupLabelScale = showsEveryLabel ? Math.min(1, fittingScale) : 1;
   const groupTicks = axisLabels
     .map((label, index) => ({ label, x: getCenterX(index) }))
-    .filter((_tick, index) => groups.length <= TICK_COUNT || index % labelStep === 0);
-  return { plotLeft, groupWidth, bars, valueTicks, groupTicks };
+    .filter((_tick, index) => showsEveryLabel || index % labelStep === 0);
+  return { plotLeft, groupWidth, bars, valueTicks, groupTicks, groupLabelScale };
 }

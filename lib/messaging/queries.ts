@@ -8,10 +8,10 @@ import { type Message, messages } from '@/lib/db/schema/messaging';
 import { services } from '@/lib/db/schema/services';
 import { isAnyOf } from '@/lib/db/sql';
 import type { Formatter } from '@/lib/format/formatter';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
 import { getCurrentInstant } from '@/lib/time/instant';
 import { toWallClock } from '@/lib/time/zoned-time';
 
-import { toPlainSpaces } from './plain-spaces';
 import type { TemplateValues } from './templates';
 
 export interface MessageContext {

@@ -1,5 +1,5 @@
 import type { Profile } from '@/lib/db/schema/profiles';
-import { toPlainSpaces } from '@/lib/messaging/plain-spaces';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
 import type { Instant } from '@/lib/time/instant';
 import { toSupportedTimeZone } from '@/lib/time/supported-time-zone';
 

@@ -6,10 +6,8 @@ import { StyleSheet } from 'react-native';
 import { AppointmentStatusBadge } from '@/components/appointments/appointment-status-badge';
 import { OverLimitBadge } from '@/components/subscription/over-limit-notice';
 import { ListRow } from '@/components/ui/list-row';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useRelativeDate } from '@/hooks/use-relative-date';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
 import type { ClientAppointment } from '@/lib/clients/history';
@@ -24,7 +22,6 @@ export function ClientAppointmentRow({
   const navigation = useNavigation();
   const { formatMoney, formatWallTime, timeZone } = useFormatter();
   const formatRelativeDate = useRelativeDate();
-  const isNarrow = useIsNarrowWindow();
   const { id, status, group } = appointment;
   const { date, time } = toWallClock(appointment.start_at, timeZone);
   const title = formatServiceNames(appointment) || t('appointments.detailTitle');
@@ -39,7 +36,8 @@ export function ClientAppointmentRow({
       subtitle={subtitle}
       edgeColor={getAppointmentColor(appointment)}
       trailing={
-        <Row wrap gap="sm" justify="flex-end" style={[styles.trailing, isNarrow && styles.stacked]}>
+        <>
+          {' '}
           <OverLimitBadge rowId={id} />
           <AppointmentStatusBadge status={status} />
           <Text
@@ -51,7 +49,7 @@ export function ClientAppointmentRow({
           >
             {price}
           </Text>
-        </Row>
+        </>
       }
       accessibilityLabel={[title, subtitle, t(`appointments.statuses.${status}`), price].join(', ')}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
@@ -60,8 +58,6 @@ export function ClientAppointmentRow({
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '58%' },
-  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   price: { minWidth: 64 },
   unchargedPrice: { textDecorationLine: 'line-through' },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -44,9 +45,7 @@ export function ClientProfile({ client }: { client: Client }): ReactElement {
       <Row gap="md">
         <Avatar name={client.name} size={AVATAR_SIZE} />
         <Column fill gap="xs">
-          <Text role="heading" variant="screenTitle" numberOfLines={3}>
-            {client.name}
-          </Text>
+          <CardTitle role="heading">{client.name}</CardTitle>
           <Text selectable variant="caption" color="secondaryText">
             {addresses.join(' · ') || t('clients.card.noContactDetails')}
           </Text>

@@ -6,13 +6,12 @@ import { createStyles } from '@/hooks/use-theme';
 
 interface ClientStatProps {
   label: string;
-  /** Undefined while it loads. */
-  value: string | number | undefined;
+  value: string;
   /** Omits the divider at the left. */
-  isFirst?: boolean;
+  isFirst: boolean;
 }
 
-export function ClientStat({ label, value = '–', isFirst }: ClientStatProps): ReactElement {
+export function ClientStat({ label, value, isFirst }: ClientStatProps): ReactElement {
   const styles = useStyles();
   return (
     <Column

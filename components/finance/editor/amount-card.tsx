@@ -6,8 +6,8 @@ import { AccountField } from '@/components/finance/account-field';
 import { Card } from '@/components/ui/card';
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
 import { FormDateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field';
 import { SelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { FormAmountField } from '@/components/ui/text-field';
 import { useTransactionForm } from '@/hooks/finance/use-transaction-form';
 import type { Account } from '@/lib/db/schema/finance';
@@ -55,7 +55,7 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }): ReactElement 
   );
   return (
     <Card>
-      <Row gap="sm" align="flex-start">
+      <FieldRow>
         <FormAmountField
           fill
           control={control}
@@ -65,8 +65,8 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }): ReactElement 
           autoFocus={autoFocus}
         />
         {isTransfer ? dateField : currencyField}
-      </Row>
-      <Row gap="sm" align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <AccountField
           fill
           label={t(isTransfer ? 'finance.fromAccount' : 'finance.account')}
@@ -75,7 +75,7 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }): ReactElement 
           error={sourceError?.message}
         />
         {isTransfer ? destinationField : dateField}
-      </Row>
+      </FieldRow>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { NodeField } from '@/components/trees/node-field';
 import { Chip } from '@/components/ui/chip';
+import { FieldRow } from '@/components/ui/field';
 import { Row } from '@/components/ui/stack';
 import { useFrequentCategories } from '@/hooks/finance/use-frequent-categories';
 import { useTransactionForm } from '@/hooks/finance/use-transaction-form';
@@ -50,10 +51,10 @@ export function SplitLabelFields({ index, showsSuggestions }: SplitLabelFieldsPr
     <>
       <NodeField treeName={kind} {...bindNode('category')} />
       {showsSuggestions && <CategoryChips kind={kind} {...bindNode('category')} />}
-      <Row gap="sm" align="flex-start">
+      <FieldRow>
         <NodeField fill treeName="project" {...bindNode('project')} />
         <NodeField fill treeName="place" {...bindNode('place')} />
-      </Row>
+      </FieldRow>
     </>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
 import type { Period } from '@/lib/finance/period';
 
 interface CustomPeriodSheetProps {
@@ -20,7 +20,7 @@ export function CustomPeriodSheet({ onDismiss, ...props }: CustomPeriodSheetProp
   const isReversed = endDate < startDate;
   return (
     <Sheet title={t('finance.periods.custom')} onDismiss={onDismiss}>
-      <Row gap="sm" align="flex-start">
+      <FieldRow>
         <DateTimeField
           fill
           mode="date"
@@ -36,7 +36,7 @@ export function CustomPeriodSheet({ onDismiss, ...props }: CustomPeriodSheetProp
           onChange={setEndDate}
           error={isReversed ? t('finance.errors.reversedPeriod') : undefined}
         />
-      </Row>
+      </FieldRow>
       <Button
         label={t('finance.applyPeriod')}
         disabled={isReversed}
