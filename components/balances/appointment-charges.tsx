@@ -23,7 +23,7 @@ function CheckoutSection({ appointment }: AppointmentChargesProps): ReactElement
     <Section title={t('balances.payment.title')}>
       <Card>
         <PaymentLines
-          hasClient
+          clientId={appointment.client_id}
           link={{ appointment_id: appointment.id }}
           chargeMinor={appointment.price_minor}
           currency={appointment.currency}

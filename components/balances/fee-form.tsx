@@ -20,11 +20,11 @@ import {
 import type { PaymentTerms } from '@/lib/balances/payment-form';
 import { findLinkedPayment } from '@/lib/balances/payments';
 import { appointments } from '@/lib/db/schema/appointments';
-import { formatAmountInput, parseAmount } from '@/lib/money/amount-text';
+import { formatAmountInput } from '@/lib/money/amount-text';
 import { prorateAmount } from '@/lib/stock/quantity';
 
+import { AppointmentPaymentFields } from './appointment-payment-fields';
 import type { ChargeFormProps } from './checkout-form';
-import { PaymentFields } from './payment-fields';
 
 const SUGGESTED_PERCENTAGES = [25, 50, 100];
 const DEFAULT_PERCENTAGE = 50;
@@ -40,20 +40,23 @@ export function FeeForm({ appointment, context, onSaved }: ChargeFormProps): Rea
   const calculateFee = (percent: number): number =>
     prorateAmount(appointment.price_minor, percent, 100);
   const formatFee = (feeMinor: number): string => formatAmountInput(feeMinor, currency, locale);
-
-  function buildTerms(feeText: string): PaymentTerms {
-    const feeMinor = parseAmount(feeText, currency, locale).amountMinor ?? 0;
-    return buildAppointmentTerms(appointment, Math.max(feeMinor, 0), context);
-  }
+  const buildTerms = (feeText: string): PaymentTerms =>
+    buildAppointmentTerms(appointment, feeText, context, locale);
 
   const fee = formatFee(appointment.fee_minor || calculateFee(DEFAULT_PERCENTAGE));
   const { form, save, isSaving } = useSaveForm({
     schema: (values: FeeFormValues) => createFeeSchema(values, buildTerms(values.fee), locale),
-    defaultValues: { fee, payment: buildPaymentValues(buildTerms(fee), context.linkedPayment) },
+    defaultValues: {
+      fee,
+      payment: buildPaymentValues(buildTerms(fee), context.linkedPayment),
+      paymentDate: context.linkedPaymentDate ?? today,
+    },
     editedRow: { table: appointments, id: appointment.id },
     readEditedValue: (db) => findLinkedPayment(db, { appointment_id: appointment.id }),
-    async onSave(input) {
-      await store.write((writer) => chargeAppointmentFee(writer, appointment.id, input, today));
+    async onSave({ paymentDate, ...input }) {
+      await store.write((writer) =>
+        chargeAppointmentFee(writer, appointment.id, input, paymentDate),
+      );
       onSaved();
     },
   });
@@ -83,7 +86,7 @@ export function FeeForm({ appointment, context, onSaved }: ChargeFormProps): Rea
           </Row>
         )}
       </Column>
-      <PaymentFields terms={terms} clientId={appointment.client_id} date={today} />
+      <AppointmentPaymentFields appointment={appointment} context={context} terms={terms} />
       <Button
         label={t('balances.fee.confirm', { amount: formatMoney(terms.totalMinor, currency) })}
         disabled={isSaving}

@@ -49,7 +49,12 @@ export function FeeSection({ appointment }: { appointment: AppointmentSummary })
     <Section title={t('balances.payment.title')}>
       <Card>
         <AmountLine emphasis="section" label={getFeeTitle(appointment.status)} amount={amount} />
-        <PaymentLines hasClient link={link} chargeMinor={fee_minor} currency={currency} />
+        <PaymentLines
+          clientId={appointment.client_id}
+          link={link}
+          chargeMinor={fee_minor}
+          currency={currency}
+        />
         <Divider />
         <Row gap="lg" justify="space-between" wrap>
           <ChargeButton

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,10 +27,17 @@ interface PaymentFieldsProps {
   terms: PaymentTerms;
   clientId: string | null;
   date: PlainDate;
+  /** Edits `date`. It is shown only while something is paid. */
+  dateField?: ReactNode;
 }
 
 /** Asks what is paid now for a charge. It needs a FormProvider whose values are a PaymentForm. */
-export function PaymentFields({ terms, clientId, date }: PaymentFieldsProps): ReactElement {
+export function PaymentFields({
+  terms,
+  clientId,
+  date,
+  dateField,
+}: PaymentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, locale } = useFormatter();
   const { control, setValue } = useFormContext<PaymentForm>();
@@ -63,6 +70,7 @@ export function PaymentFields({ terms, clientId, date }: PaymentFieldsProps): Re
         onChange={(timing) => setValue('payment.timing', timing, { shouldDirty: true })}
       />
       {values.timing === 'now' && <AmountAndAccountFields {...conversion} />}
+      {paidMinor ? dateField : null}
       {excessMinor > 0 && (
         <ExcessField
           amountText={formatMoney(excessMinor, currency)}

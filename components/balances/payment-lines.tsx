@@ -16,16 +16,18 @@ import {
 } from '@/lib/balances/payments';
 import { transactions } from '@/lib/db/schema/finance';
 
+import { CurrentBalanceLine } from './current-balance-line';
+
 interface PaymentLinesProps {
   link: PaymentLink;
   chargeMinor: number;
   currency: string;
-  hasClient: boolean;
+  clientId: string | null;
 }
 
 /** What was paid together with a charge, and what went on the client's balance. */
 export function PaymentLines(props: PaymentLinesProps): ReactElement | null {
-  const { link, chargeMinor, currency } = props;
+  const { link, chargeMinor, currency, clientId } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { data: accounts } = useAccounts();
@@ -51,15 +53,18 @@ export function PaymentLines(props: PaymentLinesProps): ReactElement | null {
       ))}
       {(unpaidMinor > 0 || linkedRows.length === 0) && (
         <AmountLine
-          label={t(props.hasClient ? 'balances.payment.onBalance' : 'balances.payment.unrecorded')}
+          label={t(clientId ? 'balances.payment.onBalance' : 'balances.payment.unrecorded')}
           amount={formatMoney(unpaidMinor, currency)}
         />
       )}
-      {unpaidMinor < 0 && props.hasClient && (
+      {unpaidMinor < 0 && clientId !== null && (
         <AmountLine
           label={t('balances.payment.towardBalance')}
           amount={formatMoney(-unpaidMinor, currency)}
         />
+      )}
+      {unpaidMinor !== 0 && clientId !== null && (
+        <CurrentBalanceLine clientId={clientId} currency={currency} />
       )}
       {mainTransaction && (
         <Row>

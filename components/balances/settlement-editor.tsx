@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteTransactionButton } from '@/components/finance/editor/delete-transaction-button';
 import { TransactionLabels } from '@/components/finance/transaction-labels';
+import { InlineNotice } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
@@ -51,6 +52,12 @@ function SettlementFields(props: SettlementFieldsProps): ReactElement {
       />
       <AmountAndAccountFields paidMinor={paidMinor} currency={currency} date={date} />
       <BalanceOutcome clientId={clientId} balanceMinor={balanceMinor} currency={currency} />
+      {direction === 'refund' && balanceMinor > 0 && (
+        <InlineNotice
+          title={t('balances.settle.refundDebt.title')}
+          message={t('balances.settle.refundDebt.message')}
+        />
+      )}
     </Card>
   );
 }

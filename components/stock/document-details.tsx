@@ -85,7 +85,7 @@ export function DocumentDetails({ document }: { document: DocumentSummary }): Re
             link={{ document_id: document.id }}
             chargeMinor={totalMinor}
             currency={currency}
-            hasClient={document.client_id !== null}
+            clientId={document.client_id}
           />
         </Card>
       </Section>

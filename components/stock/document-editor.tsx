@@ -10,8 +10,10 @@ import { Section } from '@/components/ui/section';
 import { FormTextField } from '@/components/ui/text-field';
 import { useRateDownload } from '@/hooks/rates/use-rates';
 import { type DocumentEditorOptions, useDocumentEditor } from '@/hooks/stock/use-document-editor';
+import { useProducts } from '@/hooks/stock/use-products';
 import { useFormatter } from '@/hooks/use-formatter';
 import { buildDocumentTerms } from '@/lib/stock/document-form';
+import { changeLineCurrency } from '@/lib/stock/line-form';
 
 import { LinesSection } from './lines-section';
 import { SaleClientField } from './sale-client-field';
@@ -23,7 +25,8 @@ export function DocumentEditor({
   const { t } = useTranslation();
   const { formatMoney, locale } = useFormatter();
   const editor = useDocumentEditor(options);
-  const { control } = editor.form;
+  const { data: allProducts = [] } = useProducts();
+  const { control, setValue } = editor.form;
   const [client_id, currency, date, lines] = useWatch({
     control,
     name: ['client_id', 'currency', 'date', 'lines'],
@@ -31,6 +34,15 @@ export function DocumentEditor({
   const terms = buildDocumentTerms({ client_id, currency, lines }, options.context, locale);
   const isSale = options.kind === 'sale';
   useRateDownload([currency], date);
+
+  function repriceLines(newCurrency: string): void {
+    const change = { kind: options.kind, currency: newCurrency, previousCurrency: currency };
+    const newLines = lines.map((line) => {
+      const product = allProducts.find(({ id }) => id === line.product_id);
+      return product ? changeLineCurrency(line, product, change, locale) : line;
+    });
+    setValue('lines', newLines);
+  }
 
   return (
     <EditorScreen title={title} editor={editor}>
@@ -47,7 +59,10 @@ export function DocumentEditor({
               autoCapitalize="words"
             />
           )}
-          <DateAndCurrencyFields currencyLabel={t('common.currency')} />
+          <DateAndCurrencyFields
+            currencyLabel={t('common.currency')}
+            onCurrencyChange={repriceLines}
+          />
         </Card>
       </Section>
       <LinesSection

@@ -11,7 +11,6 @@ import { dismissSnackbar, useSnackbarStore } from '@/hooks/feedback/snackbar-sto
 import { ConfirmationDialog } from './confirmation-dialog';
 import { FooterHeightContext } from './screen-footer';
 
-const SNACKBAR_DURATION_MS = 6_000;
 /** Clears the tab bar. */
 const SNACKBAR_MIN_OFFSET = 68;
 
@@ -23,7 +22,7 @@ function SnackbarHost({ footerHeight }: { footerHeight: number }): ReactElement 
       <Snackbar
         key={messageId}
         visible
-        duration={SNACKBAR_DURATION_MS}
+        duration={Infinity}
         action={message.action}
         onDismiss={dismissSnackbar}
         wrapperStyle={[

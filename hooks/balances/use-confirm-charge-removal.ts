@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { requestAnswer, requestConfirmation } from '@/hooks/feedback/confirmation-store';
@@ -44,9 +44,13 @@ export function useConfirmChargeRemoval(): (request: RemovalRequest) => Promise<
     }
     const paidMinor = sumBy(paidRows, (row) => row.amount_minor);
     const amount = formatMoney(paidMinor, paidRows[0].currency);
+    const tip = kind === 'payment' ? linkedRows.find(isTip) : undefined;
+    const tipMessage =
+      tip &&
+      t('balances.removal.includedTip', { amount: formatMoney(tip.amount_minor, tip.currency) });
     const answer = await requestAnswer({
       title,
-      message: t(`balances.removal.${kind}.message`, { amount }),
+      message: compact([t(`balances.removal.${kind}.message`, { amount }), tipMessage]).join(' '),
       confirmLabel: t(`balances.removal.${kind}.delete`),
       alternativeLabel: t(`balances.removal.${kind}.keep`),
       isDestructive: true,

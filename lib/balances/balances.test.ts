@@ -8,6 +8,7 @@ import { profiles } from '@/lib/db/schema/profiles';
 import { labelTransaction } from '@/lib/finance/label-transaction';
 
 import { listOpenBalances, matchClientsWithDebt } from './balances';
+import { checkOutAppointment } from './checkout';
 import { listLinkedTransactions } from './payments';
 import { saveSettlement } from './save-settlement';
 import { getSettlementsReport } from './settlements-report';
@@ -26,17 +27,21 @@ function sellOnCredit(totalMinor: number, overrides: { date?: string; currency?:
   return fixture.saveSale('1', totalMinor, options);
 }
 
-function settleAmount(amountMinor: number, date = '2027-02-02') {
+function settleAmount(amountMinor: number, date = '2027-02-02', transactionId?: string) {
   return fixture.store.write((writer) =>
-    saveSettlement(writer, {
-      client_id: fixture.client.id,
-      date,
-      currency: 'USD',
-      amount_minor: amountMinor,
-      account_id: fixture.account.id,
-      account_amount_minor: amountMinor,
-      note: '',
-    }),
+    saveSettlement(
+      writer,
+      {
+        client_id: fixture.client.id,
+        date,
+        currency: 'USD',
+        amount_minor: amountMinor,
+        account_id: fixture.account.id,
+        account_amount_minor: amountMinor,
+        note: '',
+      },
+      transactionId,
+    ),
   );
 }
 
@@ -138,6 +143,46 @@ describe('income', () => {
       { category_id: 'product_sales', amount_minor: 1500 },
     ]);
   });
+
+  test('what is paid beyond a sale’s total goes under services', async () => {
+    const payment = fixture.buildPayment(5000);
+
+    await fixture.saveSale('1', 2000, { client_id: fixture.client.id, payment });
+
+    expect(await fixture.store.db.select().from(transactionSplits)).toMatchObject([
+      { category_id: 'services', amount_minor: 3000 },
+      { category_id: 'product_sales', amount_minor: 2000 },
+    ]);
+  });
+});
+
+describe('correcting a settlement of 500.00 to 50.00, after a 20.00 sale on credit', () => {
+  let id: string;
+
+  beforeEach(async () => {
+    await sellOnCredit(2000);
+    ({ id } = await settleAmount(50_000));
+  });
+
+  test('still pays the whole sale', async () => {
+    const { splits } = await settleAmount(5000, '2027-02-02', id);
+
+    expect(splits).toMatchObject([
+      { category_id: 'services', amount_minor: 3000 },
+      { category_id: 'product_sales', amount_minor: 2000 },
+    ]);
+  });
+
+  test.each(['category', 'project', 'place'] as const)(
+    'keeps the %s that the owner chose',
+    async (dimension) => {
+      await fixture.store.write((writer) => labelTransaction(writer, id, dimension, 'custom'));
+
+      const { splits } = await settleAmount(5000, '2027-02-02', id);
+
+      expect(splits.map((split) => split[`${dimension}_id`])).toEqual(['custom', 'custom']);
+    },
+  );
 });
 
 describe('statement', () => {
@@ -152,6 +197,29 @@ describe('statement', () => {
       { title: 'Sale', detail: 'Shampoo', amount_minor: 2000, balanceMinor: 2000 },
       { title: 'Payment', detail: 'Cash', amount_minor: -3000, balanceMinor: -1000 },
       { title: 'Refund', detail: 'Cash', amount_minor: 1000, balanceMinor: 0 },
+    ]);
+  });
+
+  test('a prepayment precedes a later visit on the same date', async () => {
+    await settleAmount(5000, '2027-02-01');
+    await insertAppointment({ status: 'completed', ...lateEvening });
+
+    expect(await getClientStatement(fixture.store.db, fixture.client.id)).toMatchObject([
+      { title: 'Payment', balanceMinor: -5000 },
+      { title: 'Appointment', balanceMinor: -2500 },
+    ]);
+  });
+
+  test('the payment of a checkout before the start follows its visit', async () => {
+    const { store, client } = fixture;
+    const { id } = await insertAppointment(lateEvening);
+    const input = { materials: [], payment: fixture.buildPayment(2500) };
+
+    await store.write((writer) => checkOutAppointment(writer, id, input, '2027-02-01'));
+
+    expect(await getClientStatement(store.db, client.id)).toMatchObject([
+      { title: 'Appointment' },
+      { title: 'Payment' },
     ]);
   });
 

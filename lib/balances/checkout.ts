@@ -6,9 +6,12 @@ import { t } from '@/lib/i18n';
 import type { Writer } from '@/lib/sync/writer';
 import type { PlainDate } from '@/lib/time/plain-date';
 
+import { getAppointmentCharge } from './appointment-postings';
 import { listLinkedTransactions, type Payment, removePayment, savePayment } from './payments';
 
 export interface CheckoutInput {
+  /** Without it, the booked price stays. */
+  price_minor?: number;
   materials: UsedMaterial[];
   payment: Payment | null;
 }
@@ -18,19 +21,17 @@ export interface FeeInput {
   payment: Payment | null;
 }
 
-/** A new payment is dated `today`, and a corrected one keeps its date. */
 async function saveAppointmentPayment(
   writer: Writer,
-  { id, client_id, currency }: Appointment,
+  appointment: Appointment,
   payment: Payment | null,
-  today: PlainDate,
+  date: PlainDate,
 ): Promise<void> {
-  const link = { appointment_id: id };
-  const [previous] = await listLinkedTransactions(writer.db, link);
-  const date = previous?.date ?? today;
+  const { id, client_id, currency } = appointment;
+  const charge = { link: { appointment_id: id }, chargeMinor: getAppointmentCharge(appointment) };
   await savePayment(
     writer,
-    { link, type: 'settlement', defaultCategory: 'services', client_id, currency, date },
+    { ...charge, type: 'settlement', defaultCategory: 'services', client_id, currency, date },
     payment,
   );
 }
@@ -39,18 +40,18 @@ async function saveAppointmentPayment(
 export async function checkOutAppointment(
   writer: Writer,
   appointmentId: string,
-  { materials, payment }: CheckoutInput,
-  today: PlainDate,
+  { price_minor, materials, payment }: CheckoutInput,
+  paymentDate: PlainDate,
 ): Promise<void> {
-  const changes = { status: 'completed', materials } as const;
+  const changes = { status: 'completed', price_minor, materials } as const;
   const appointment = await writer.updateRow(appointments, appointmentId, changes);
-  await saveAppointmentPayment(writer, appointment, payment, today);
+  await saveAppointmentPayment(writer, appointment, payment, paymentDate);
 }
 
-/** Restores the status and materials that `appointment` had before checkout, and deletes its payment. */
+/** Restores what `appointment` had before checkout, and deletes its payment. */
 export async function undoCheckout(writer: Writer, appointment: Appointment): Promise<void> {
-  const { id, status, materials } = appointment;
-  await writer.updateRow(appointments, id, { status, materials });
+  const { id, status, price_minor, materials } = appointment;
+  await writer.updateRow(appointments, id, { status, price_minor, materials });
   await removePayment(writer, { appointment_id: id }, false);
 }
 
@@ -59,10 +60,10 @@ export async function chargeAppointmentFee(
   writer: Writer,
   appointmentId: string,
   { fee_minor, payment }: FeeInput,
-  today: PlainDate,
+  paymentDate: PlainDate,
 ): Promise<void> {
   const appointment = await writer.updateRow(appointments, appointmentId, { fee_minor });
-  await saveAppointmentPayment(writer, appointment, payment, today);
+  await saveAppointmentPayment(writer, appointment, payment, paymentDate);
 }
 
 export async function waiveAppointmentFee(

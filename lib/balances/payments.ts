@@ -2,13 +2,19 @@ import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
-import { type Category, type Transaction, transactions } from '@/lib/db/schema/finance';
+import {
+  type Category,
+  type Transaction,
+  transactions,
+  type TransactionSplit,
+} from '@/lib/db/schema/finance';
 import type { SyncOp } from '@/lib/db/schema/sync';
 import { findDefaultCategoryId } from '@/lib/finance/default-categories';
 import { saveTransaction } from '@/lib/finance/save-transaction';
 import { allocateAmount } from '@/lib/money/arithmetic';
 import type { Writer } from '@/lib/sync/writer';
 
+import { buildSettlementSplits } from './settlement-splits';
 import { buildSplit, rescaleSplits } from './splits';
 
 /** Identifies the document or appointment that a transaction was posted with. */
@@ -27,6 +33,8 @@ export interface PaymentPosting extends Pick<
   'type' | 'client_id' | 'date' | 'currency'
 > {
   link: PaymentLink;
+  /** The total of the linked document, or the linked appointment's price or fee. */
+  chargeMinor: number;
   defaultCategory: NonNullable<Category['default_for']>;
 }
 
@@ -66,6 +74,20 @@ export async function findLinkedPayment(db: Db, link: PaymentLink): Promise<Paym
   return summarizePayment(await listLinkedTransactions(db, link));
 }
 
+async function buildPostingSplits(
+  db: Db,
+  { type, client_id, currency, link, chargeMinor, defaultCategory }: PaymentPosting,
+  amount_minor: number,
+  previous: Transaction | undefined,
+): Promise<TransactionSplit[]> {
+  if (type === 'settlement' && client_id) {
+    const settlement = { ...link, client_id, currency, amount_minor, chargeMinor };
+    return buildSettlementSplits(db, settlement, previous);
+  }
+  if (previous) return rescaleSplits(previous.splits, amount_minor);
+  return [buildSplit(await findDefaultCategoryId(db, defaultCategory), amount_minor)];
+}
+
 /**
  * Leaves one transaction for `amounts` in place of `previousRows`, or none for an amount of 0. An
  * update keeps the categories, projects and places that the owner chose.
@@ -73,7 +95,7 @@ export async function findLinkedPayment(db: Db, link: PaymentLink): Promise<Paym
 async function replaceTransactions(
   writer: Writer,
   previousRows: Transaction[],
-  { link, defaultCategory, ...values }: PaymentPosting,
+  posting: PaymentPosting,
   amounts: PostedAmounts | null,
 ): Promise<void> {
   const previousIds = previousRows.map((row) => row.id);
@@ -81,11 +103,11 @@ async function replaceTransactions(
   await writer.deleteRows(transactions, previousIds.slice(1));
 
   const [previous] = previousRows;
-  const splits = previous
-    ? rescaleSplits(previous.splits, amounts.amount_minor)
-    : [buildSplit(await findDefaultCategoryId(writer.db, defaultCategory), amounts.amount_minor)];
-  const usd_rate = previous?.currency === values.currency ? previous.usd_rate : null;
-  await saveTransaction(writer, { ...values, ...link, ...amounts, splits, usd_rate }, previous?.id);
+  const { type, client_id, date, currency, link } = posting;
+  const splits = await buildPostingSplits(writer.db, posting, amounts.amount_minor, previous);
+  const usd_rate = previous?.currency === currency ? previous.usd_rate : null;
+  const values = { type, client_id, date, currency, splits, usd_rate };
+  await saveTransaction(writer, { ...values, ...link, ...amounts }, previous?.id);
 }
 
 function separateTip(payment: Payment): { main: PostedAmounts; tip: PostedAmounts } {

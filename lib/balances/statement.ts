@@ -30,6 +30,12 @@ const ENTRY_DETAIL = sql<string>`coalesce(
   ''
 )`;
 
+/** A checkout's payment follows its charge, even when it was recorded before the start. */
+const ENTRY_TIME = sql`max(${ledgerEntries.occurred_at}, coalesce(
+  (select paid.start_at from ${appointments} paid where paid.id = ${transactions.appointment_id}),
+  ''
+))`;
+
 export function getFeeTitle(status: AppointmentStatus | null): string {
   return t(status === 'no_show' ? 'balances.fee.no_show' : 'balances.fee.cancelled');
 }
@@ -42,7 +48,7 @@ function getEntryTitle(entry: LedgerEntry, status: AppointmentStatus | null): st
 
 /** Returns the client's charges and payments, oldest first. */
 export async function getClientStatement(db: Db, clientId: string): Promise<StatementEntry[]> {
-  const { source_id, client_id, date, occurred_at, kind } = ledgerEntries;
+  const { source_id, client_id, date, kind } = ledgerEntries;
   const rows = await db
     .select({
       ...getTableColumns(ledgerEntries),
@@ -55,7 +61,7 @@ export async function getClientStatement(db: Db, clientId: string): Promise<Stat
     .leftJoin(transactions, eq(transactions.id, source_id))
     .leftJoin(accounts, eq(accounts.id, transactions.account_id))
     .where(eq(client_id, clientId))
-    .orderBy(date, eq(kind, 'payment'), occurred_at);
+    .orderBy(date, ENTRY_TIME, eq(kind, 'payment'));
 
   const balancesByCurrency = new Map<string, number>();
   return rows.map(({ status, ...entry }) => {

@@ -7,13 +7,13 @@ import Sqlite from 'better-sqlite3';
 import { PROJECT_DIRECTORY } from '@/dev/scripts/server-environment';
 import { getFebruaryInsights } from '@/dev/testing/insights-fixture';
 import { createDiskDatabaseFiles } from '@/dev/testing/node-sqlite';
-import expectedFigures from '@/dev/testing/saved-databases/version-1-figures.json';
 import {
   readAccountBalances,
   readProfit,
   readSettlements,
   readTurnover,
-} from '@/dev/testing/scenario/read-reports';
+} from '@/dev/testing/read-reports';
+import expectedFigures from '@/dev/testing/saved-databases/version-1-figures.json';
 import { TEST_USER } from '@/dev/testing/test-store';
 import { searchClients } from '@/lib/clients/queries';
 import { listWeekBirthdays } from '@/lib/insights/birthdays';

@@ -1,4 +1,9 @@
-import { calculateDependentText, createLineSchema, type LineFormValues } from './line-form';
+import {
+  calculateDependentText,
+  changeLineCurrency,
+  createLineSchema,
+  type LineFormValues,
+} from './line-form';
 import { createQuantityField, formatQuantity } from './quantity';
 
 function buildLine(overrides: Partial<LineFormValues>): LineFormValues {
@@ -66,3 +71,24 @@ test.each([
 ])('a quantity is formatted as $expected', ({ qtyMilli, unit, expected }) => {
   expect(formatQuantity(qtyMilli, unit, 'en-US')).toBe(expected);
 });
+
+test.each([
+  { price: '28.00', previousCurrency: 'CAD', currency: 'USD', expected: { price: '', total: '' } },
+  {
+    price: '',
+    previousCurrency: 'USD',
+    currency: 'CAD',
+    expected: { price: '28.00', total: '56.00' },
+  },
+  { price: '20', previousCurrency: 'CAD', currency: 'USD', expected: { price: '20' } },
+])(
+  'for a product at 28.00 CAD, "$price" $previousCurrency becomes $expected in $currency',
+  ({ price, expected, ...currencies }) => {
+    const product = { currency: 'CAD', sale_price_minor: 2800 };
+    const change = { kind: 'sale', ...currencies } as const;
+
+    const line = changeLineCurrency(buildLine({ qty: '2', price }), product, change, 'en-US');
+
+    expect(line).toMatchObject(expected);
+  },
+);

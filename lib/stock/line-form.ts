@@ -27,6 +27,13 @@ export interface LineFormValues {
   typedField: 'price' | 'total';
 }
 
+type ProductPrice = Pick<Product, 'currency' | 'sale_price_minor'>;
+
+interface Trade {
+  kind: TradeKind;
+  currency: string;
+}
+
 export function buildLineFormValues(
   line: DocumentLine,
   currency: string,
@@ -43,13 +50,17 @@ export function buildLineFormValues(
 }
 
 /** A sale in the product's currency starts at its sale price. */
-export function buildNewLine(
-  product: Product,
-  { kind, currency }: { kind: TradeKind; currency: string },
+function formatDefaultPrice(
+  product: ProductPrice,
+  { kind, currency }: Trade,
   locale: string,
-): LineFormValues {
+): string {
   const hasPrice = kind === 'sale' && product.currency === currency && product.sale_price_minor > 0;
-  const price = hasPrice ? formatAmountInput(product.sale_price_minor, currency, locale) : '';
+  return hasPrice ? formatAmountInput(product.sale_price_minor, currency, locale) : '';
+}
+
+export function buildNewLine(product: Product, trade: Trade, locale: string): LineFormValues {
+  const price = formatDefaultPrice(product, trade, locale);
   return { product_id: product.id, qty: '1', price, total: price, typedField: 'price' };
 }
 
@@ -69,6 +80,19 @@ export function calculateDependentText(
   const totalMinor = parseAmount(line.total, currency, locale).amountMinor;
   if (totalMinor === null || totalMinor < 0) return '';
   return formatUnitPriceInput({ totalMinor, qtyMilli: toMilli(qty), currency }, locale);
+}
+
+/** Replaces the default price in `previousCurrency` with the one in `currency`. A typed price stays. */
+export function changeLineCurrency(
+  line: LineFormValues,
+  product: ProductPrice,
+  { kind, currency, previousCurrency }: Trade & { previousCurrency: string },
+  locale: string,
+): LineFormValues {
+  const previousPrice = formatDefaultPrice(product, { kind, currency: previousCurrency }, locale);
+  if (line.typedField === 'total' || line.price !== previousPrice) return line;
+  const price = formatDefaultPrice(product, { kind, currency }, locale);
+  return { ...line, price, total: calculateDependentText({ ...line, price }, currency, locale) };
 }
 
 export function sumTypedTotals(lines: LineFormValues[], currency: string, locale: string): number {

@@ -8,6 +8,7 @@ import { type DocumentLine, documents, type StockDocument } from '@/lib/db/schem
 import { checkDocumentLimit } from '@/lib/subscription/document-usage';
 import type { Writer } from '@/lib/sync/writer';
 
+import { sumLineTotals } from './document-total';
 import { valuePurchaseLines } from './purchase-values';
 
 export type TradeKind = 'sale' | 'purchase';
@@ -22,8 +23,21 @@ export interface DocumentInput extends Pick<
   payment: Payment | null;
 }
 
-function buildPosting({ id, kind, client_id, date, currency }: StockDocument): PaymentPosting {
-  const posting = { link: { document_id: id }, client_id, date, currency };
+function buildPosting({
+  id,
+  kind,
+  client_id,
+  date,
+  currency,
+  lines,
+}: StockDocument): PaymentPosting {
+  const posting = {
+    link: { document_id: id },
+    chargeMinor: sumLineTotals(lines),
+    client_id,
+    date,
+    currency,
+  };
   if (kind === 'purchase') return { ...posting, type: 'expense', defaultCategory: 'purchases' };
   const type = client_id ? 'settlement' : 'income';
   return { ...posting, type, defaultCategory: 'product_sales' };
