@@ -1,3 +1,4 @@
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useTranslation } from 'react-i18next';
 
 import type { Db } from '@/lib/db/database';
@@ -56,11 +57,9 @@ export function useDeleteOrArchive(
 
   return async (row) => {
     if (await hasHistory(store.db, row.id)) return offerArchive(row);
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('common.deleteItem.title', { name: row.name }),
       message: t('common.deleteItem.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     return isConfirmed && runAction(() => deleteRow(row));
   };

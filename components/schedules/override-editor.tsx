@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
@@ -41,13 +41,11 @@ export function OverrideEditor({ override }: { override: ScheduleOverride | null
   const isTimeOff = field.value.length === 0;
 
   async function deleteOverride({ id, start_date, end_date }: ScheduleOverride): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('common.deleteItem.title', {
         name: formatDateRange(start_date, end_date, formatter),
       }),
       message: t('schedules.overrides.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const isDeleted = await runAction(() =>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { showSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -14,11 +14,9 @@ export function useDeleteSpam(): (appointment: AppointmentSummary) => Promise<vo
   const runAction = useRunAction();
 
   return async ({ id, clientName }) => {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('booking.requests.spamTitle', { name: clientName }),
       message: t('booking.requests.spamMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const isDeleted = await runAction(() =>

@@ -1,3 +1,4 @@
+import { t } from '@/lib/i18n';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
@@ -35,6 +36,10 @@ export function requestAnswer(question: Question): Promise<Answer> {
 
 export async function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   return (await requestAnswer(options)) === 'confirm';
+}
+
+export function confirmDeletion(text: Pick<ConfirmationOptions, 'title' | 'message'>): Promise<boolean> {
+  return requestConfirmation({ ...text, confirmLabel: t('common.delete'), isDestructive: true });
 }
 
 export function resolveConfirmation(answer: Answer): void {

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import type { Photo } from '@/hooks/attachments/use-photos';
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useRunAction } from '@/hooks/use-run-action';
 
@@ -48,11 +48,9 @@ export function PhotoViewer({
   const moveBy = (offset: number): void => onChangePhoto(photos[index + offset]?.id ?? id);
 
   async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('attachments.delete.title'),
       message: t('attachments.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await onDelete(id);

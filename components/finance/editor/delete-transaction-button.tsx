@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRow } from '@/hooks/use-local-query';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -22,12 +22,10 @@ export function DeleteTransactionButton(props: DeleteTransactionButtonProps): Re
   const { data: transaction } = useRow(transactions, props.transactionId);
   if (!transaction) return null;
 
-  async function confirmDeletion({ id, amount_minor, currency }: Transaction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  async function confirmAndDelete({ id, amount_minor, currency }: Transaction): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('finance.deleteTitle', { amount: formatMoney(amount_minor, currency) }),
       message: t('common.deleteItem.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const isDeleted = await runAction(() =>
@@ -41,7 +39,7 @@ export function DeleteTransactionButton(props: DeleteTransactionButtonProps): Re
       variant="destructive"
       icon="trash-can-outline"
       label={t('common.delete')}
-      onPress={() => confirmDeletion(transaction)}
+      onPress={() => confirmAndDelete(transaction)}
     />
   );
 }

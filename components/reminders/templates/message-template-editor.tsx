@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/text-field';
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useRunAction } from '@/hooks/use-run-action';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -35,12 +35,10 @@ export function MessageTemplateEditor({
     onSave: (input) => saveMessageTemplate(store, input, template?.name),
   });
 
-  async function confirmDeletion(name: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  async function confirmAndDelete(name: string): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('common.deleteItem.title', { name }),
       message: t('common.deleteItem.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed && (await runAction(() => deleteMessageTemplate(store, name)))) editor.close();
   }
@@ -61,7 +59,7 @@ export function MessageTemplateEditor({
           variant="destructive"
           icon="trash-can-outline"
           label={t('common.delete')}
-          onPress={() => confirmDeletion(template.name)}
+          onPress={() => confirmAndDelete(template.name)}
         />
       )}
     </EditorScreen>
