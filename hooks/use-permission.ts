@@ -1,9 +1,8 @@
+import { useRefetchOnForeground } from './use-refetch-on-foreground';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import type { Permission, PermissionStatus } from '@/lib/ports/permission';
 
-import { useDependencies } from './use-dependencies';
 
 export interface PermissionState {
   /** Undefined until the first check has finished. */
@@ -14,12 +13,11 @@ export interface PermissionState {
 
 /** Tracks `permission` under `name`, and checks it again whenever the owner returns to the app. */
 export function usePermission(name: string, permission: Permission): PermissionState {
-  const { appLifecycle } = useDependencies();
   const queryClient = useQueryClient();
   const queryKey = ['permission', name];
   const { data, refetch } = useQuery({ queryKey, queryFn: () => permission.getStatus() });
 
-  useEffect(() => appLifecycle.subscribeToForeground(() => refetch()), [appLifecycle, refetch]);
+  useRefetchOnForeground(refetch);
 
   return {
     status: data,

@@ -1,3 +1,5 @@
+import { toWallClock } from '@/lib/time/zoned-time';
+import type { Instant } from '@/lib/time/instant';
 import { useTranslation } from 'react-i18next';
 
 import { addDays, type PlainDate } from '@/lib/time/plain-date';
@@ -18,4 +20,14 @@ export function useRelativeDate(): (date: PlainDate) => string {
   return (date) =>
     namesByDate[date] ??
     formatDate(date, date.startsWith(today.slice(0, 4)) ? 'weekdayMonthDay' : 'medium');
+}
+
+/** Returns a function that writes text such as "Tomorrow, 10:30 AM". */
+export function useRelativeDateTime(): (instant: Instant) => string {
+  const { formatWallTime, timeZone } = useFormatter();
+  const formatRelativeDate = useRelativeDate();
+  return (instant) => {
+    const { date, time } = toWallClock(instant, timeZone);
+    return `${formatRelativeDate(date)}, ${formatWallTime(time)}`;
+  };
 }

@@ -17,7 +17,7 @@ import { ACTIVE_CLIENTS_FILTER } from '@/lib/clients/filters';
 import type { ClientSortOrder } from '@/lib/clients/queries';
 import type { DeviceSetting } from '@/lib/settings/device-settings';
 
-const SORT_ORDER: DeviceSetting<ClientSortOrder> = {
+const SORT_ORDER_SETTING: DeviceSetting<ClientSortOrder> = {
   key: 'clients.sortOrder',
   defaultValue: 'name',
 };
@@ -28,7 +28,7 @@ export function ClientsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ACTIVE_CLIENTS_FILTER);
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
-  const [sortOrder, setSortOrder] = useDeviceSetting(SORT_ORDER);
+  const [sortOrder, setSortOrder] = useDeviceSetting(SORT_ORDER_SETTING);
   const { query: resultsQuery, loadMore } = useClientSearch(query, { filter, sortOrder });
   const hasClients = useClientCounts()?.some((count) => count > 0) ?? true;
   const isFiltered = query !== '' || filter !== ACTIVE_CLIENTS_FILTER;

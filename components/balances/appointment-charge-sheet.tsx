@@ -5,14 +5,12 @@ import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { RADIUS } from '@/constants/theme';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useLocalQuery } from '@/hooks/use-local-query';
-import { useRelativeDate } from '@/hooks/use-relative-date';
+import { useRelativeDateTime } from '@/hooks/use-relative-date';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { canChargeFee } from '@/lib/balances/appointment-postings';
 import { loadPaymentContext, PAYMENT_CONTEXT_TABLES } from '@/lib/balances/payment-context';
 import { getFeeTitle } from '@/lib/balances/statement';
-import { toWallClock } from '@/lib/time/zoned-time';
 
 import { CheckoutForm } from './checkout-form';
 import { FeeForm } from './fee-form';
@@ -30,21 +28,19 @@ export function AppointmentChargeSheet({
   onDismiss,
 }: AppointmentChargeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWallTime, timeZone } = useFormatter();
-  const formatRelativeDate = useRelativeDate();
+  const formatRelativeDateTime = useRelativeDateTime();
   const query = useLocalQuery({
     key: ['paymentContext', appointment.id],
     tables: PAYMENT_CONTEXT_TABLES,
     read: (db) => loadPaymentContext(db, { appointment_id: appointment.id }),
   });
-  const { date, time } = toWallClock(appointment.start_at, timeZone);
   const isFee = canChargeFee(appointment);
   const Form = isFee ? FeeForm : CheckoutForm;
 
   return (
     <Sheet
       title={isFee ? getFeeTitle(appointment.status) : t('balances.checkout.title')}
-      subtitle={`${appointment.clientName} · ${formatRelativeDate(date)}, ${formatWallTime(time)}`}
+      subtitle={`${appointment.clientName} · ${formatRelativeDateTime(appointment.start_at)}`}
       onDismiss={onDismiss}
     >
       <QueryView

@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import { useRefetchOnForeground } from '@/hooks/use-refetch-on-foreground';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetList } from '@/components/ui/sheet-list';
-import { useDependencies } from '@/hooks/use-dependencies';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useProfile } from '@/hooks/use-profile';
 import { listRecentCalls, type RecentCall } from '@/lib/calls/recent-calls';
@@ -27,14 +27,12 @@ export function RecentCallsSheet({
 }: RecentCallsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { region } = useProfile();
-  const { appLifecycle } = useDependencies();
   const query = useLocalQuery({
     key: ['recentCalls'],
     tables: [clients],
     read: (db) => listRecentCalls(db, phoneCalls, region),
   });
-  const { refetch } = query;
-  useEffect(() => appLifecycle.subscribeToForeground(() => refetch()), [appLifecycle, refetch]);
+  useRefetchOnForeground(query.refetch);
 
   return (
     <Sheet fullHeight title={t('calls.recent.title')} onDismiss={onDismiss}>

@@ -9,10 +9,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { WrappingRow } from '@/components/ui/wrapping-row';
 import { SIZES } from '@/constants/theme';
-import { useFormatter } from '@/hooks/use-formatter';
-import { useRelativeDate } from '@/hooks/use-relative-date';
+import { useRelativeDateTime } from '@/hooks/use-relative-date';
 import type { Message } from '@/lib/db/schema/messaging';
-import { toWallClock } from '@/lib/time/zoned-time';
 
 import { CHANNEL_ICONS } from './channel-icons';
 import { MessageStatusBadge } from './message-status-badge';
@@ -31,15 +29,13 @@ interface MessageRowProps {
 export function MessageRow(props: MessageRowProps): ReactElement {
   const { message, clientName, failureText, onPress } = props;
   const { t } = useTranslation();
-  const { formatWallTime, timeZone } = useFormatter();
-  const formatRelativeDate = useRelativeDate();
-  const { date, time } = toWallClock(message.created_at, timeZone);
+  const formatRelativeDateTime = useRelativeDateTime();
   const status = t(`messaging.statuses.${message.status}`);
   const [title, ...details] = compact([
     clientName,
     t(`messaging.channels.${message.channel}`),
     message.auto && !clientName && t('messaging.automatic'),
-    `${formatRelativeDate(date)}, ${formatWallTime(time)}`,
+    formatRelativeDateTime(message.created_at),
   ]);
 
   const card = (

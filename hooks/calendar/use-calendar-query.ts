@@ -1,5 +1,5 @@
+import { useRefetchOnForeground } from '@/hooks/use-refetch-on-foreground';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -20,7 +20,6 @@ export function useCalendarQuery<Data>(
   { enabled = true } = {},
 ): UseQueryResult<Data> {
   const workspace = useWorkspace();
-  const { appLifecycle } = workspace.ports;
   const [selection] = useDeviceSetting(PERSONAL_CALENDARS_SETTING);
   const query = useLocalQuery({
     key: ['calendar', ...key, selection],
@@ -29,7 +28,6 @@ export function useCalendarQuery<Data>(
     enabled,
     keepsPreviousData: true,
   });
-  const { refetch } = query;
-  useEffect(() => appLifecycle.subscribeToForeground(() => refetch()), [appLifecycle, refetch]);
+  useRefetchOnForeground(query.refetch);
   return query;
 }
