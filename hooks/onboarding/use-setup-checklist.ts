@@ -14,7 +14,7 @@ import {
 } from '@/lib/onboarding/setup-steps';
 import type { DeviceSetting } from '@/lib/settings/device-settings';
 
-const IS_DISMISSED: DeviceSetting<boolean> = { key: 'onboarding.isDismissed', defaultValue: false };
+const IS_DISMISSED_SETTING: DeviceSetting<boolean> = { key: 'onboarding.isDismissed', defaultValue: false };
 
 export interface SetupChecklist {
   completedSteps: SetupStep[];
@@ -24,7 +24,7 @@ export interface SetupChecklist {
 /** Returns null once the checklist is dismissed or complete, or the account is no longer new. */
 export function useSetupChecklist(): SetupChecklist | null {
   const { t } = useTranslation();
-  const [isDismissed, setIsDismissed] = useDeviceSetting(IS_DISMISSED);
+  const [isDismissed, setIsDismissed] = useDeviceSetting(IS_DISMISSED_SETTING);
   const isEnabled = isNewAccount(useProfile(), useToday()) && !isDismissed;
   const { data: completedSteps } = useLocalQuery({
     key: ['onboarding', 'completedSteps'],

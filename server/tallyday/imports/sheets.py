@@ -12,7 +12,7 @@ from itertools import islice
 from typing import cast, get_args
 from zipfile import ZipFile
 
-import charset_normalizer
+import chardet
 from openpyxl import load_workbook
 
 from tallyday.errors import ApiError
@@ -42,20 +42,24 @@ def open_sheets(content: bytes, encoding: Encoding | None) -> tuple[list[Sheet],
     """Return each worksheet of an XLSX file, or one reading of a CSV file per delimiter."""
     if content.startswith(ZIP_SIGNATURE):
         return open_worksheets(content), None
-    text, encoding = decode_text(content, encoding)
+    encoding = encoding or detect_encoding(content)
+    text = content.decode(encoding, errors="replace").removeprefix("\N{BYTE ORDER MARK}")
     delimiters = [delimiter for delimiter in DELIMITERS if delimiter in text] or [","]
     return [read_rows(read_csv(text, delimiter)) for delimiter in delimiters], encoding
 
 
-def decode_text(content: bytes, encoding: Encoding | None) -> tuple[str, Encoding]:
-    if encoding:
-        return content.decode(encoding, errors="replace"), encoding
-    match = charset_normalizer.from_bytes(content, cp_isolation=list(get_args(Encoding))).best()
-    if match is None:
+def detect_encoding(content: bytes) -> Encoding:
+    codec_name = chardet.detect(
+        content,
+        max_bytes=len(content) or 1,
+        include_encodings=get_args(Encoding),
+        compat_names=False,
+    )["encoding"]
+    if codec_name is None:
         raise ApiError(
             422, "unreadable_file", "file is neither XLSX nor text in a supported encoding"
         )
-    return str(match), cast(Encoding, match.encoding)
+    return cast(Encoding, codec_name.replace("-", "_"))
 
 
 def read_csv(text: str, delimiter: str) -> Iterator[list[str]]:

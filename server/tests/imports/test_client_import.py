@@ -59,6 +59,23 @@ def test_encoding_is_detected(owner, encoding):
     assert (preview["encoding"], preview["clients"][0]["name"]) == (encoding, "Анна Петрова")
 
 
+@pytest.mark.parametrize("name", ["Ян", "憨劲焊边憨劲焊边憨劲", "Zoë Müller"])
+@pytest.mark.parametrize("ascii_row_count", [0, 2_000])
+def test_valid_utf_8_is_read_as_utf_8(owner, name, ascii_row_count):
+    ascii_rows = f"{'Ana ' * 40},\n" * ascii_row_count
+
+    clients = read_clients(owner, f"Name,Phone\n{ascii_rows}{name},2025550101")
+
+    assert clients[-1]["name"] == name
+
+
+@pytest.mark.parametrize("fields", [{}, {"encoding": "utf_8"}])
+def test_byte_order_mark_before_a_quoted_cell_is_ignored(owner, fields):
+    [client] = read_clients(owner, '"Torres, Ana",202 555 0101'.encode("utf-8-sig"), **fields)
+
+    assert client["name"] == "Torres, Ana"
+
+
 def test_chosen_encoding_overrides_detection(owner):
     [client] = read_clients(owner, "Name\nЯн".encode("cp1251"), encoding="cp1252")
 
@@ -189,6 +206,7 @@ def test_unknown_column_with_values_is_reported(owner):
         pytest.param(b"", "missing_name_column", id="empty"),
         pytest.param("Item,Price\nShampoo,12", "missing_name_column", id="price list"),
         pytest.param("Phone,Notes\n2025550101,Shade 6N", "missing_name_column", id="no names"),
+        pytest.param(bytes(range(256)) * 4, "unreadable_file", id="binary"),
         pytest.param(b"PK\x03\x04damaged", "unreadable_file", id="damaged workbook"),
         pytest.param(
             'Name,Note\nAna,"open quote\nBen,\nCleo,', "unreadable_file", id="unclosed quote"
