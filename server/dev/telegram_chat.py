@@ -1,4 +1,4 @@
-"""Plays a person in Telegram, by posting the updates that Telegram would to the webhook."""
+"""Simulates a person in Telegram, by posting the updates that Telegram would to the webhook."""
 
 import secrets
 from typing import Any

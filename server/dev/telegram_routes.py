@@ -29,7 +29,7 @@ def call_bot_method(token: str, method: str) -> dict[str, Any]:
 
 
 @blueprint.post("/actions")
-def play_action() -> Response:
+def simulate_action() -> Response:
     """Act as the chat `chat_id`, or as a new chat when the form has none."""
     form = request.form
     chat = TelegramChat(form.get("chat_id") or str(secrets.randbits(30)))

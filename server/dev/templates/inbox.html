@@ -24,7 +24,7 @@
     <article>
       <small><b>Telegram invite</b> from {{ invite.email }}</small>
       <h2>For {{ invite.name or ("one booking" if invite.appointment_id else "the owner") }}</h2>
-      <form method="post" action="{{ url_for('dev_telegram.play_action') }}">
+      <form method="post" action="{{ url_for('dev_telegram.simulate_action') }}">
         <button name="text" value="/start {{ invite.token }}">Press Start</button>
       </form>
     </article>
@@ -35,7 +35,7 @@
       {% if message.subject %}<h2>{{ message.subject }}</h2>{% endif %}
       <p>{{ message.body | urlize }}</p>
       {% if message.channel == "telegram" %}
-      <form method="post" action="{{ url_for('dev_telegram.play_action') }}">
+      <form method="post" action="{{ url_for('dev_telegram.simulate_action') }}">
         <input type="hidden" name="chat_id" value="{{ message.recipient }}" />
         {% for button in message.buttons %}
         <button name="callback_data" value="{{ button.callback_data }}">{{ button.text }}</button>

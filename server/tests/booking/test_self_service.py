@@ -52,11 +52,21 @@ def test_changes_are_refused_inside_notice_period(page):
     assert page.reschedule_booking(path, "16:00").status_code == 409
 
 
-def test_reschedule_may_overlap_own_time_and_needs_approval(page):
+def test_reschedule_may_overlap_own_time(page):
+    page.reschedule_booking(page.get_link_path(page.add_appointment()), "10:15")
+
+    assert page.get_appointment()["end_at"] == build_instant("10:45")
+
+
+def test_reschedule_needs_approval(page):
     path = page.get_link_path(page.add_appointment())
 
     assert page.reschedule_booking(path, "10:15").json["status"] == "pending_online"
-    assert page.get_appointment()["end_at"] == build_instant("10:45")
+
+
+def test_reschedule_notifies_owner(page):
+    page.reschedule_booking(page.get_link_path(page.add_appointment()), "10:15")
+
     assert page.list_notification_kinds() == ["client_rescheduled"]
 
 

@@ -5,11 +5,16 @@ from tests.support.booking import build_instant
 from tests.support.factories import build_client, build_service
 
 
-def test_request_creates_pending_appointment_and_notifies_owner(page):
+def test_request_creates_pending_appointment(page):
     response = page.submit_request()
 
     assert (response.status_code, response.json["status"]) == (201, "pending_online")
     assert page.get_appointment()["status"] == "pending_online"
+
+
+def test_request_notifies_owner(page):
+    page.submit_request()
+
     assert page.list_notification_kinds() == ["booking_requested"]
 
 

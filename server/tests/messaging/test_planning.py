@@ -22,7 +22,7 @@ def test_reminder_waits_for_the_lead_time(business, linked_client):
 
 
 def test_reminder_is_sent_at_the_lead_time(business, linked_client, bot_api, advance_time):
-    appointment = business.book_appointment(linked_client, hours_ahead=25)
+    business.book_appointment(linked_client, hours_ahead=25)
     run_periodic_tasks()
 
     advance_time(hours=1)
@@ -31,7 +31,21 @@ def test_reminder_is_sent_at_the_lead_time(business, linked_client, bot_api, adv
     [call] = bot_api.list_calls()
     assert call["chat_id"] == CLIENT_CHAT.id
     assert call["text"] == "Hi Ana, a reminder of your appointment on Tue, Feb 2 at 9:00 AM."
+
+
+def test_sent_reminder_is_logged(business, linked_client):
+    business.book_appointment(linked_client)
+
+    run_periodic_tasks()
+
     assert business.list_message_states() == [SENT]
+
+
+def test_sent_reminder_sets_the_reminder_status(business, linked_client):
+    appointment = business.book_appointment(linked_client)
+
+    run_periodic_tasks()
+
     assert business.get_value("appointments", appointment, "reminder_status") == "sent"
 
 
