@@ -3,7 +3,6 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Permission, PermissionStatus } from '@/lib/ports/permission';
 
-
 export interface PermissionState {
   /** Undefined until the first check has finished. */
   status: PermissionStatus | undefined;

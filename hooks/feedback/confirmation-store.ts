@@ -38,7 +38,9 @@ export async function requestConfirmation(options: ConfirmationOptions): Promise
   return (await requestAnswer(options)) === 'confirm';
 }
 
-export function confirmDeletion(text: Pick<ConfirmationOptions, 'title' | 'message'>): Promise<boolean> {
+export function confirmDeletion(
+  text: Pick<ConfirmationOptions, 'title' | 'message'>,
+): Promise<boolean> {
   return requestConfirmation({ ...text, confirmLabel: t('common.delete'), isDestructive: true });
 }
 

@@ -14,7 +14,10 @@ import {
 } from '@/lib/onboarding/setup-steps';
 import type { DeviceSetting } from '@/lib/settings/device-settings';
 
-const IS_DISMISSED_SETTING: DeviceSetting<boolean> = { key: 'onboarding.isDismissed', defaultValue: false };
+const IS_DISMISSED_SETTING: DeviceSetting<boolean> = {
+  key: 'onboarding.isDismissed',
+  defaultValue: false,
+};
 
 export interface SetupChecklist {
   completedSteps: SetupStep[];

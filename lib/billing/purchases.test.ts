@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { buildAppointment, insertRow } from '@/dev/testing/factories';
 import { openTestDevice } from '@/dev/testing/test-device';
 import { startTestServer, type TestAccount, type TestServer } from '@/dev/testing/test-server';
-import { openTestWorkspace } from '@/dev/testing/test-workspace';
+import { openTestWorkspace, type TestWorkspace } from '@/dev/testing/test-workspace';
 import { ApiError } from '@/lib/api/api-error';
 import { appointments } from '@/lib/db/schema/appointments';
 import { listOverLimitRows, retryOverLimitRows } from '@/lib/subscription/over-limit';
@@ -118,27 +118,34 @@ test('a purchase of another account is refused and not retried', async () => {
   expect(device.deviceSettings.getValue(PURCHASE_QUEUE_SETTING)).toEqual([]);
 });
 
-test('of two offline documents at 19, one is refused, and it syncs after an upgrade', async () => {
-  const account = await server.createAccount();
-  const phone = await openDevice(account);
-  const rows = range(19).map(() => buildAppointment());
-  await phone.store.write((writer) => writer.insertRows(appointments, rows));
-  await phone.syncEngine.runSync();
-  const tablet = await openDevice(account);
-  await insertRow(phone.store, appointments, buildAppointment());
-  const { id } = await insertRow(tablet.store, appointments, buildAppointment());
+describe('two devices that each add the 20th document offline', () => {
+  let phone: TestWorkspace, tablet: TestWorkspace, refusedId: string;
 
-  await phone.syncEngine.runSync();
-  await tablet.syncEngine.runSync();
+  beforeEach(async () => {
+    const account = await server.createAccount();
+    phone = await openDevice(account);
+    const rows = range(19).map(() => buildAppointment());
+    await phone.store.write((writer) => writer.insertRows(appointments, rows));
+    await phone.syncEngine.runSync();
+    tablet = await openDevice(account);
+    await insertRow(phone.store, appointments, buildAppointment());
+    refusedId = (await insertRow(tablet.store, appointments, buildAppointment())).id;
+    await phone.syncEngine.runSync();
+    await tablet.syncEngine.runSync();
+  });
 
-  expect(await listOverLimitRows(phone.store.db)).toEqual([]);
-  expect((await listOverLimitRows(tablet.store.db)).map((row) => row.id)).toEqual([id]);
+  test('only the document that syncs second is refused', async () => {
+    expect(await listOverLimitRows(phone.store.db)).toEqual([]);
+    expect(await listOverLimitRows(tablet.store.db)).toMatchObject([{ id: refusedId }]);
+  });
 
-  await buyPlan(phone, PRODUCT_ID);
-  await tablet.syncEngine.runSync();
-  await retryOverLimitRows(tablet.store);
-  await tablet.syncEngine.runSync();
-  await phone.syncEngine.runSync();
+  test('the refused document syncs after an upgrade', async () => {
+    await buyPlan(phone, PRODUCT_ID);
+    await tablet.syncEngine.runSync();
+    await retryOverLimitRows(tablet.store);
+    await tablet.syncEngine.runSync();
+    await phone.syncEngine.runSync();
 
-  expect(await phone.store.db.$count(appointments)).toBe(21);
+    expect(await phone.store.db.$count(appointments)).toBe(21);
+  });
 });
