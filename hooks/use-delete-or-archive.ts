@@ -1,11 +1,10 @@
-import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useTranslation } from 'react-i18next';
 
+import { confirmDeletion, requestConfirmation } from '@/hooks/feedback/confirmation-store';
 import type { Db } from '@/lib/db/database';
 import type { ArchivableTable } from '@/lib/db/synced-columns';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 
-import { requestConfirmation } from './feedback/confirmation-store';
 import { showSnackbar } from './feedback/snackbar-store';
 import { useRunAction } from './use-run-action';
 import { useSetArchived } from './use-set-archived';

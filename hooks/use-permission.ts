@@ -1,7 +1,8 @@
-import { useRefetchOnForeground } from './use-refetch-on-foreground';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Permission, PermissionStatus } from '@/lib/ports/permission';
+
+import { useRefetchOnForeground } from './use-refetch-on-foreground';
 
 export interface PermissionState {
   /** Undefined until the first check has finished. */

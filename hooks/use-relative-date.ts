@@ -1,8 +1,8 @@
-import { toWallClock } from '@/lib/time/zoned-time';
-import type { Instant } from '@/lib/time/instant';
 import { useTranslation } from 'react-i18next';
 
-import { addDays, type PlainDate } from '@/lib/time/plain-date';
+import type { Instant } from '@/lib/time/instant';
+import { addDays, isSameYear, type PlainDate } from '@/lib/time/plain-date';
+import { toWallClock } from '@/lib/time/zoned-time';
 
 import { useFormatter } from './use-formatter';
 import { useToday } from './use-now';
@@ -18,8 +18,7 @@ export function useRelativeDate(): (date: PlainDate) => string {
     [addDays(today, -1)]: t('common.yesterday'),
   };
   return (date) =>
-    namesByDate[date] ??
-    formatDate(date, date.startsWith(today.slice(0, 4)) ? 'weekdayMonthDay' : 'medium');
+    namesByDate[date] ?? formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'medium');
 }
 
 /** Returns a function that writes text such as "Tomorrow, 10:30 AM". */

@@ -19,6 +19,7 @@ import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
 import { isConfirmed } from '@/lib/reminders/confirmation';
 import { getDurationMin } from '@/lib/time/instant';
+import { isSameYear } from '@/lib/time/plain-date';
 import { toWallClock } from '@/lib/time/zoned-time';
 
 import { STATUS_APPEARANCE } from './appointment-status-badge';
@@ -47,7 +48,7 @@ export function AppointmentRow({
   const getLineLength = useCardLineLength();
   const { id, status } = appointment;
   const { date, time } = toWallClock(appointment.start_at, formatter.timeZone);
-  const isCurrentYear = date.startsWith(useToday().slice(0, 4));
+  const isCurrentYear = isSameYear(date, useToday());
   const dateText = formatter.formatDate(date, isCurrentYear ? 'monthDay' : 'medium');
   const timeText = formatter.formatWallTime(time);
   const durationText = formatter.formatDuration(getDurationMin(appointment));

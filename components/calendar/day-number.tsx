@@ -5,8 +5,7 @@ import { Text } from '@/components/ui/text';
 import { type ColorName, RADIUS } from '@/constants/theme';
 import { GRID_MAX_FONT_SCALE } from '@/constants/timeline';
 import { createStyles } from '@/hooks/use-theme';
-import { getDayOfMonth } from '@/lib/calendar/periods';
-import type { PlainDate } from '@/lib/time/plain-date';
+import { getDayOfMonth, type PlainDate } from '@/lib/time/plain-date';
 
 interface DayNumberProps {
   date: PlainDate;

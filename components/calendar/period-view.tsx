@@ -7,7 +7,7 @@ import { useAppointmentCounts } from '@/hooks/calendar/use-calendar-days';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import { addPeriods, type CalendarView } from '@/lib/calendar/periods';
-import { getWeekStart, type PlainDate } from '@/lib/time/plain-date';
+import { getWeekStart, getYear, type PlainDate } from '@/lib/time/plain-date';
 
 import { MonthView } from './month/month-view';
 import { SwipeArea } from './swipe-area';
@@ -61,7 +61,7 @@ function PeriodContent({ view, date, scheduleId, onNavigate }: PeriodViewProps):
         <MonthView date={date} scheduleId={scheduleId} onSelect={openMonth} onOpenDay={openDay} />
       );
     case 'year':
-      return <YearView year={date.slice(0, 4)} scheduleId={scheduleId} onOpenMonth={openMonth} />;
+      return <YearView year={getYear(date)} scheduleId={scheduleId} onOpenMonth={openMonth} />;
   }
 }
 

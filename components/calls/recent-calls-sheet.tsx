@@ -1,4 +1,3 @@
-import { useRefetchOnForeground } from '@/hooks/use-refetch-on-foreground';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SheetList } from '@/components/ui/sheet-list';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useProfile } from '@/hooks/use-profile';
+import { useRefetchOnForeground } from '@/hooks/use-refetch-on-foreground';
 import { listRecentCalls, type RecentCall } from '@/lib/calls/recent-calls';
 import { clients } from '@/lib/db/schema/clients';
 import type { PhoneCalls } from '@/lib/ports/phone-calls';

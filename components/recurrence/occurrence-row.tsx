@@ -11,6 +11,7 @@ import { SIZES } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import type { SlotCheck } from '@/lib/appointments/slot-warnings';
+import { isSameYear } from '@/lib/time/plain-date';
 
 interface OccurrenceRowProps {
   occurrence: SlotCheck;
@@ -26,7 +27,7 @@ export function OccurrenceRow({
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { date, conflict, warnings } = occurrence;
-  const isCurrentYear = date.startsWith(useToday().slice(0, 4));
+  const isCurrentYear = isSameYear(date, useToday());
   const dateText = formatDate(date, isCurrentYear ? 'weekdayMonthDay' : 'full');
   const conflictText = conflict && t('appointments.overlaps', { name: conflict.clientName });
   const problemText = compact([conflictText, ...warnings]).join(' · ');

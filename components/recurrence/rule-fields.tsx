@@ -10,13 +10,12 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
-import { getDayOfMonth } from '@/lib/calendar/periods';
 import {
   type RecurrenceErrors,
   type RecurrenceFormValues,
   resolveDefaults,
 } from '@/lib/recurrence/recurrence-form';
-import type { PlainDate } from '@/lib/time/plain-date';
+import { getDayOfMonth, type PlainDate } from '@/lib/time/plain-date';
 
 import { WeekdayField } from './weekday-field';
 

@@ -22,6 +22,7 @@ import {
 } from '@/lib/db/schema/schedules';
 import { formatHours } from '@/lib/schedules/hours-text';
 import { listOverrides } from '@/lib/schedules/queries';
+import { getYear } from '@/lib/time/plain-date';
 
 function OverrideRow({
   override,
@@ -35,12 +36,12 @@ function OverrideRow({
   const formatter = useFormatter();
   const today = useToday();
   const datesText = formatDateRange(override.start_date, override.end_date, formatter);
-  const endYear = override.end_date.slice(0, 4);
+  const endYear = getYear(override.end_date);
   const hoursText = formatHours(override.working_intervals, formatter);
   return (
     <ListRow
       leading={<IconTile icon={hoursText ? 'clock-edit-outline' : 'beach'} color="warning" />}
-      title={today.startsWith(endYear) ? datesText : `${datesText}, ${endYear}`}
+      title={endYear === getYear(today) ? datesText : `${datesText}, ${endYear}`}
       subtitle={`${hoursText || t('schedules.overrides.timeOff')} · ${schedule.name}`}
       trailing={<Icon name="chevron-right" color="secondaryText" />}
       onPress={() => navigation.navigate('OverrideEditor', { overrideId: override.id })}

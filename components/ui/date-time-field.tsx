@@ -4,6 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
+import { isSameYear } from '@/lib/time/plain-date';
 
 import type { FieldProps } from './field';
 import { PickerField } from './picker-field';
@@ -26,8 +27,7 @@ export function DateTimeField({
   const { DateTimePicker } = useDependencies();
   const { formatDate, formatWallTime } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
-  const currentYear = useToday().slice(0, 4);
-  const dateStyle = value.startsWith(currentYear) ? 'weekdayMonthDay' : 'medium';
+  const dateStyle = isSameYear(value, useToday()) ? 'weekdayMonthDay' : 'medium';
   return (
     <>
       <PickerField

@@ -1,8 +1,8 @@
-import { useRefetchOnForeground } from '@/hooks/use-refetch-on-foreground';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useLocalQuery } from '@/hooks/use-local-query';
+import { useRefetchOnForeground } from '@/hooks/use-refetch-on-foreground';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { APPOINTMENT_SUMMARY_TABLES } from '@/lib/appointments/queries';
 import { profiles } from '@/lib/db/schema/profiles';

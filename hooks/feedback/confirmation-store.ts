@@ -1,6 +1,7 @@
-import { t } from '@/lib/i18n';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+
+import { t } from '@/lib/i18n';
 
 export interface ConfirmationOptions {
   title: string;

@@ -1,8 +1,6 @@
 import type { Formatter } from '@/lib/format/formatter';
-import { getMonthStart, type PlainDate } from '@/lib/time/plain-date';
+import { getDayOfMonth, getMonthStart, type PlainDate } from '@/lib/time/plain-date';
 import type { WallTime } from '@/lib/time/wall-time';
-
-import { getDayOfMonth } from './periods';
 
 const LAST_NUMBER = /\d+(?=\D*$)/;
 

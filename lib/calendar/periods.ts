@@ -6,6 +6,7 @@ import {
   getMonthStart,
   getWeekday,
   getWeekStart,
+  getYearStart,
   listDates,
   type PlainDate,
 } from '@/lib/time/plain-date';
@@ -39,7 +40,7 @@ export function getPeriodStart(
     case 'month':
       return getMonthStart(date);
     case 'year':
-      return `${date.slice(0, 4)}-01-01`;
+      return getYearStart(date);
   }
 }
 
@@ -63,8 +64,4 @@ export function buildMonthGrid(date: PlainDate, firstWeekday: number): (PlainDat
   const cellCount = Math.ceil((leadingCount + dates.length) / 7) * 7;
   const cells = range(cellCount).map((index) => dates[index - leadingCount] ?? null);
   return chunk(cells, 7);
-}
-
-export function getDayOfMonth(date: PlainDate): number {
-  return Number(date.slice(8));
 }

@@ -2,7 +2,15 @@ import { groupBy, sumBy } from 'es-toolkit';
 
 import { ALL_TIME, type Period } from '@/lib/finance/period';
 import type { Formatter } from '@/lib/format/formatter';
-import { addDays, addMonths, getMonthStart, type PlainDate } from '@/lib/time/plain-date';
+import {
+  addDays,
+  addMonths,
+  getDayOfMonth,
+  getMonthStart,
+  getYear,
+  getYearStart,
+  type PlainDate,
+} from '@/lib/time/plain-date';
 
 const MAX_DAILY_BUCKET_COUNT = 45;
 const MAX_MONTHLY_BUCKET_COUNT = 24;
@@ -33,7 +41,7 @@ const DAY: BucketUnit = {
   getNextStart: (start) => addDays(start, 1),
   formatLabel: (start, { formatDate }) => formatDate(start, 'monthDay'),
   formatAxisLabel: (start, { formatDate }, index) =>
-    index === 0 ? formatDate(start, 'monthDay') : String(Number(start.slice(8))),
+    index === 0 ? formatDate(start, 'monthDay') : String(getDayOfMonth(start)),
 };
 
 const MONTH: BucketUnit = {
@@ -44,10 +52,10 @@ const MONTH: BucketUnit = {
 };
 
 const YEAR: BucketUnit = {
-  getStart: (date) => `${date.slice(0, 4)}-01-01`,
+  getStart: getYearStart,
   getNextStart: (start) => addMonths(start, 12),
-  formatLabel: (start) => start.slice(0, 4),
-  formatAxisLabel: (start) => start.slice(0, 4),
+  formatLabel: getYear,
+  formatAxisLabel: getYear,
 };
 
 function chooseUnit({ startDate, endDate }: Period): BucketUnit {

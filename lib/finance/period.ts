@@ -5,6 +5,7 @@ import {
   addMonths,
   getMonthStart,
   getWeekStart,
+  isSameYear,
   type PlainDate,
 } from '@/lib/time/plain-date';
 
@@ -66,6 +67,6 @@ export function resolvePeriod(
 export function formatPeriod({ startDate, endDate }: Period, { formatDate }: Formatter): string {
   if (startDate === ALL_TIME.startDate) return t('finance.periods.allTime');
   if (startDate === endDate) return formatDate(startDate);
-  const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'monthDay' : 'medium';
+  const startStyle = isSameYear(startDate, endDate) ? 'monthDay' : 'medium';
   return `${formatDate(startDate, startStyle)} – ${formatDate(endDate)}`;
 }

@@ -44,6 +44,23 @@ export function getMonthStart(date: PlainDate): PlainDate {
   return `${date.slice(0, 7)}-01`;
 }
 
+export function getDayOfMonth(date: PlainDate): number {
+  return Number(date.slice(8));
+}
+
+/** Returns `YYYY`. */
+export function getYear(date: PlainDate): string {
+  return date.slice(0, 4);
+}
+
+export function getYearStart(date: PlainDate): PlainDate {
+  return `${getYear(date)}-01-01`;
+}
+
+export function isSameYear(first: PlainDate, second: PlainDate): boolean {
+  return getYear(first) === getYear(second);
+}
+
 export function listDates(startDate: PlainDate, dayCount: number): PlainDate[] {
   return range(dayCount).map((offset) => addDays(startDate, offset));
 }
