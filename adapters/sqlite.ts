@@ -19,31 +19,40 @@ function finalizeStatement(statement: SQLiteStatement): Promise<void> {
 
 async function openConnection(fileName: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName);
-  const statements = new QuickLRU<string, SQLiteStatement>({
+  const idleStatements = new QuickLRU<string, SQLiteStatement>({
     maxSize: STATEMENT_CACHE_SIZE,
     onEviction: (_sql, statement) => void finalizeStatement(statement),
   });
 
-  async function prepareStatement(sql: string): Promise<SQLiteStatement> {
-    const statement = await database.prepareAsync(sql);
-    statements.set(sql, statement);
-    return statement;
+  /** A statement has one cursor, so it leaves the cache while it runs. */
+  async function acquireStatement(sql: string): Promise<SQLiteStatement> {
+    const statement = idleStatements.peek(sql);
+    idleStatements.delete(sql);
+    return statement ?? database.prepareAsync(sql);
+  }
+
+  async function releaseStatement(sql: string, statement: SQLiteStatement): Promise<void> {
+    if (idleStatements.has(sql)) await finalizeStatement(statement);
+    else idleStatements.set(sql, statement);
   }
 
   return {
     async runStatement(sql, parameters) {
-      const statement = statements.get(sql) ?? (await prepareStatement(sql));
+      const statement = await acquireStatement(sql);
       try {
-        const result = await statement.executeForRawResultAsync(parameters as SQLiteBindValue[]);
-        return await result.getAllAsync();
+        const result = await statement.executeForRawResultAsync<unknown[]>(
+          parameters as SQLiteBindValue[],
+        );
+        const rows = await result.getAllAsync();
+        await releaseStatement(sql, statement);
+        return rows;
       } catch (error) {
-        statements.delete(sql);
         await finalizeStatement(statement);
         throw error;
       }
     },
     async close() {
-      await Promise.all([...statements.values()].map(finalizeStatement));
+      await Promise.all([...idleStatements.values()].map(finalizeStatement));
       await database.closeAsync();
     },
   };

@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import type { DatabaseFiles, SqliteConnection } from '@/lib/ports/sqlite';
 
 interface Fault {
@@ -13,12 +11,12 @@ export class DatabaseFaults {
   /** Excludes held statements. */
   runningStatementCount = 0;
   private fault: Fault | null = null;
-  private releaseHeldStatement: () => void = noop;
+  private readonly releaseCallbacks: (() => void)[] = [];
 
   /** Replaces the current fault. A held statement continues under the new one. */
   setFault(fault: Fault | null): void {
     this.fault = fault;
-    this.releaseHeldStatement();
+    this.releaseCallbacks.splice(0).forEach((release) => release());
   }
 
   wrapFiles(files: DatabaseFiles): DatabaseFiles {
@@ -33,9 +31,8 @@ export class DatabaseFaults {
     return {
       ...connection,
       runStatement: async (sql, ...rest) => {
-        // The database's mutex allows one statement at a time, so at most one is held.
         while (this.hasFault('hold', sql)) {
-          await new Promise<void>((resolve) => (this.releaseHeldStatement = resolve));
+          await new Promise<void>((resolve) => this.releaseCallbacks.push(resolve));
         }
         if (this.hasFault('fail', sql)) throw new Error(`Injected failure of: ${sql}`);
         this.runningStatementCount++;

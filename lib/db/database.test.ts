@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sql } from 'drizzle-orm';
 
 import { createDiskDatabaseFiles } from '@/dev/testing/node-sqlite';
@@ -43,4 +45,38 @@ test('a read does not see the rows of an open transaction', async () => {
 
   await expect(transaction).rejects.toThrow('interrupted');
   expect(await concurrentRead).toHaveLength(0);
+});
+
+/** Records when each statement starts and ends, on a connection that answers asynchronously. */
+async function openRecordingDatabase() {
+  const events = [];
+  const connection = await files.open('test.db');
+  async function runStatement(statement, parameters) {
+    events.push(`start ${statement}`);
+    await setImmediate();
+    events.push(`end ${statement}`);
+    return connection.runStatement(statement, parameters);
+  }
+  const open = async () => ({ ...connection, runStatement });
+  const database = await openDatabase({ ...files, migrations: [], open }, 'test.db');
+  events.length = 0;
+  return { database, events };
+}
+
+test('a read does not wait for another read', async () => {
+  const { database, events } = await openRecordingDatabase();
+
+  await Promise.all([database.db.values(sql`select 1`), database.db.values(sql`select 2`)]);
+
+  expect(events.slice(0, 2)).toEqual(['start select 1', 'start select 2']);
+});
+
+test('a transaction waits for a running read', async () => {
+  const { database, events } = await openRecordingDatabase();
+
+  const read = database.db.values(sql`select 1`).execute();
+  await setImmediate();
+  await Promise.all([read, database.runTransaction(async () => {})]);
+
+  expect(events.slice(0, 3)).toEqual(['start select 1', 'end select 1', 'start begin']);
 });

@@ -1,10 +1,12 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import { noop } from 'es-toolkit';
 
 import type { DatabaseFiles, SqliteConnection } from '@/lib/ports/sqlite';
+
+const MAX_CONCURRENT_READ_COUNT = 16;
 
 export type Db = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
@@ -16,8 +18,13 @@ export interface Database {
 }
 
 function wrapConnection(connection: SqliteConnection): Database {
-  // One mutex keeps reads from running inside another caller's open transaction.
-  const mutex = new Mutex();
+  // Reads overlap each other, but never a write or another caller's open transaction.
+  const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
+  const runShared = <Result>(callback: () => Promise<Result>): Promise<Result> =>
+    semaphore.runExclusive(callback, { weight: 1 });
+  const runExclusive = <Result>(callback: () => Promise<Result>): Promise<Result> =>
+    semaphore.runExclusive(callback, { weight: MAX_CONCURRENT_READ_COUNT });
+
   const runStatement: RemoteCallback = async (statement, parameters, method) => {
     const rows = await connection.runStatement(statement, parameters);
     return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
@@ -39,9 +46,12 @@ function wrapConnection(connection: SqliteConnection): Database {
   }
 
   return {
-    db: drizzle((...statement) => mutex.runExclusive(() => runStatement(...statement))),
-    runTransaction: (callback) => mutex.runExclusive(() => runTransaction(callback)),
-    close: () => mutex.runExclusive(() => connection.close()),
+    db: drizzle((statement, parameters, method) => {
+      const runLocked = method === 'run' ? runExclusive : runShared;
+      return runLocked(() => runStatement(statement, parameters, method));
+    }),
+    runTransaction: (callback) => runExclusive(() => runTransaction(callback)),
+    close: () => runExclusive(() => connection.close()),
   };
 }
 

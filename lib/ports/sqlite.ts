@@ -1,5 +1,5 @@
 export interface SqliteConnection {
-  /** Returns the statement's rows, each as an array of column values. Calls must not overlap. */
+  /** Returns the statement's rows, each as an array of column values. Calls may overlap. */
   runStatement(sql: string, parameters: unknown[]): Promise<unknown[][]>;
   close(): Promise<void>;
 }
