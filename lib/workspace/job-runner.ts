@@ -4,6 +4,9 @@ import { getSyncState } from '@/lib/sync/sync-state';
 
 import type { Workspace, WorkspaceJob } from './types';
 
+/** Lets the screen answer a change before the jobs compete with it for the thread. */
+const JOB_DELAY_MS = 400;
+
 export interface JobRunner {
   runJob(): Promise<void>;
   /** Resolves after the active run has ended. */
@@ -25,20 +28,29 @@ export function startJobRunner(workspace: Workspace, job: WorkspaceJob): JobRunn
     }
   });
 
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function scheduleJob(): void {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void runJob();
+    }, JOB_DELAY_MS);
+  }
+
   const subscriptions = [
     store.subscribe(({ tables }) => {
-      if (isAwaitingFirstSync || job.tables.some((table) => tables.has(table))) void runJob();
+      if (isAwaitingFirstSync || job.tables.some((table) => tables.has(table))) scheduleJob();
     }),
     workspace.deviceSettings.values.subscribe((values, previousValues) => {
       if (job.settings?.some(({ key }) => values[key] !== previousValues[key])) void runJob();
     }),
-    ports.appLifecycle.subscribeToForeground(runJob),
+    ports.appLifecycle.subscribeToForeground(scheduleJob),
   ];
-  void runJob();
+  scheduleJob();
 
   return {
     runJob,
     stop() {
+      clearTimeout(timer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       return runJob();
     },
