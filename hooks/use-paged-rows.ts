@@ -23,17 +23,18 @@ export interface PagedRows<Row> {
 export function usePagedRows<Row>({ key, tables, read }: PagedRowsOptions<Row>): PagedRows<Row> {
   const keyText = JSON.stringify(key);
   const [paging, setPaging] = useState({ keyText, limit: PAGE_SIZE });
-  const limit = paging.keyText === keyText ? paging.limit : PAGE_SIZE;
+  if (paging.keyText !== keyText) setPaging({ keyText, limit: PAGE_SIZE });
+  const { limit } = paging;
   const query = useLocalQuery({
     key: [...key, limit],
     tables,
     read: (db) => read(db, limit),
     keepsPreviousData: true,
   });
-  return {
-    query,
-    loadMore() {
-      if (query.data?.length === limit) setPaging({ keyText, limit: limit + PAGE_SIZE });
-    },
+  // loadMore does not depend on the key, so a search keystroke does not render the old rows again.
+  const isPageFull = query.data?.length === limit;
+  const loadMore = (): void => {
+    if (isPageFull) setPaging((current) => ({ ...current, limit: limit + PAGE_SIZE }));
   };
+  return { query, loadMore };
 }

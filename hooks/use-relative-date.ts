@@ -12,13 +12,14 @@ export function useRelativeDate(): (date: PlainDate) => string {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const namesByDate = {
-    [today]: t('common.today'),
-    [addDays(today, 1)]: t('common.tomorrow'),
-    [addDays(today, -1)]: t('common.yesterday'),
-  };
+  const namesByDate = new Map([
+    [today, t('common.today')],
+    [addDays(today, 1), t('common.tomorrow')],
+    [addDays(today, -1), t('common.yesterday')],
+  ]);
   return (date) =>
-    namesByDate[date] ?? formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'medium');
+    namesByDate.get(date) ??
+    formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'medium');
 }
 
 /** Returns a function that writes text such as "Tomorrow, 10:30 AM". */

@@ -54,6 +54,7 @@ export async function listAppointmentSummaries(
     .where(filter)
     .orderBy(order === 'asc' ? asc(appointments.start_at) : desc(appointments.start_at));
   const rows = await (limit === undefined ? statement : statement.limit(limit));
+  if (rows.length === 0) return [];
   const serviceIds = uniq(rows.flatMap((row) => row.service_ids));
   const serviceRows = await db.select().from(services).where(isAnyOf(services.id, serviceIds));
   const servicesById = keyBy(serviceRows, (service) => service.id);

@@ -40,10 +40,13 @@ export interface CalendarDay extends Interval {
 
 export async function listCalendarDays(db: Db, range: CalendarRange): Promise<CalendarDay[]> {
   const { startDate, dayCount, scheduleId } = range;
-  const { time_zone } = await getProfile(db);
   const endDate = addDays(startDate, dayCount - 1);
-  const overrides = await listOverrides(db, startDate, endDate);
-  const schedules = (await listSchedules(db)).filter(
+  const [{ time_zone }, overrides, allSchedules] = await Promise.all([
+    getProfile(db),
+    listOverrides(db, startDate, endDate),
+    listSchedules(db),
+  ]);
+  const schedules = allSchedules.filter(
     ({ id, archived }) => !archived && (!scheduleId || id === scheduleId),
   );
   const summaries = await listAppointmentSummaries(db, {

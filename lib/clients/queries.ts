@@ -33,19 +33,9 @@ export interface ClientSearch {
 
 const { token, client_id } = clientSearchTokens;
 
-async function listRarePrefixes(db: Db, prefixes: string[]): Promise<string[]> {
-  const rarePrefixes: string[] = [];
-  for (const prefix of prefixes) {
-    const hasPrefix = matchPrefix(token, prefix);
-    const tokenCount = await countRowsUpTo(
-      db,
-      clientSearchTokens,
-      hasPrefix,
-      COMMON_PREFIX_TOKEN_COUNT,
-    );
-    if (tokenCount < COMMON_PREFIX_TOKEN_COUNT) rarePrefixes.push(prefix);
-  }
-  return rarePrefixes;
+function countTokens(db: Db, prefix: string): Promise<number> {
+  const hasPrefix = matchPrefix(token, prefix);
+  return countRowsUpTo(db, clientSearchTokens, hasPrefix, COMMON_PREFIX_TOKEN_COUNT);
 }
 
 /**
@@ -55,7 +45,10 @@ async function listRarePrefixes(db: Db, prefixes: string[]): Promise<string[]> {
 async function matchSearch(db: Db, search: ClientSearch): Promise<SQL | undefined> {
   const { condition } = search.filter ?? ACTIVE_CLIENTS_FILTER;
   const prefixes = buildQueryTerms(search.query, search.region);
-  const rarePrefixes = await listRarePrefixes(db, prefixes);
+  const tokenCounts = await Promise.all(prefixes.map((prefix) => countTokens(db, prefix)));
+  const rarePrefixes = prefixes.filter(
+    (_, index) => tokenCounts[index] !== COMMON_PREFIX_TOKEN_COUNT,
+  );
   const selectClientIds = (prefix: string, clientFilter?: SQL): SQL =>
     db
       .select({ client_id })
@@ -70,7 +63,9 @@ async function matchSearch(db: Db, search: ClientSearch): Promise<SQL | undefine
 
   const idLists = rarePrefixes.map((prefix) => selectClientIds(prefix));
   const candidateIds = sql`(${sql.join(idLists, sql` intersect `)})`;
-  const hasFewCandidates = (await db.$count(candidateIds)) <= MAX_SORTED_CLIENT_COUNT;
+  const hasFewCandidates =
+    Math.min(...tokenCounts) <= MAX_SORTED_CLIENT_COUNT ||
+    (await db.$count(candidateIds)) <= MAX_SORTED_CLIENT_COUNT;
   // With the unary plus, SQLite reads and sorts the candidates instead of scanning the sort index.
   const clientFilter = condition && hasFewCandidates ? sql`+(${condition})` : condition;
   return and(inArray(clients.id, candidateIds), clientFilter, ...commonFilters);

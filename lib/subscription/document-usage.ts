@@ -72,8 +72,9 @@ export async function getDocumentUsage(db: Db, now: Instant): Promise<DocumentUs
 
 /** Throws DocumentLimitError unless this month has room for `newDocumentCount` more documents. */
 export async function checkDocumentLimit(writer: Writer, newDocumentCount = 1): Promise<void> {
-  const { isLimited, documentCount } = await getDocumentUsage(writer.db, writer.now);
-  if (isLimited && documentCount + newDocumentCount > FREE_DOCUMENT_LIMIT) {
+  if (hasPaidPlan((await getSyncState(writer.db)).user, writer.now)) return;
+  const { documentCount } = await getDocumentUsage(writer.db, writer.now);
+  if (documentCount + newDocumentCount > FREE_DOCUMENT_LIMIT) {
     throw new DocumentLimitError();
   }
 }

@@ -12,8 +12,9 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useCalendarDays, usePersonalEvents } from '@/hooks/calendar/use-calendar-days';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
+import type { CalendarRange } from '@/lib/calendar/calendar-days';
 import { buildMonthGrid, listMonthDates, listWeekDates } from '@/lib/calendar/periods';
-import { getMonthStart, type PlainDate } from '@/lib/time/plain-date';
+import { addMonths, getMonthStart, type PlainDate } from '@/lib/time/plain-date';
 
 import { DayAgenda } from './day-agenda';
 import { MonthCell } from './month-cell';
@@ -26,14 +27,24 @@ interface MonthViewProps {
   onOpenDay: (date: PlainDate) => void;
 }
 
+function getMonthRange(date: PlainDate, scheduleId?: string): CalendarRange {
+  return { startDate: getMonthStart(date), dayCount: listMonthDates(date).length, scheduleId };
+}
+
+/** Keeps the adjacent months in the query cache, so that a swipe needs one render and no query. */
+function AdjacentMonthLoader({
+  date,
+  scheduleId,
+}: Pick<MonthViewProps, 'date' | 'scheduleId'>): null {
+  useCalendarDays(getMonthRange(addMonths(date, -1), scheduleId));
+  useCalendarDays(getMonthRange(addMonths(date, 1), scheduleId));
+  return null;
+}
+
 export function MonthView({ date, scheduleId, onSelect, onOpenDay }: MonthViewProps): ReactElement {
   const { firstWeekday, formatDate } = useFormatter();
   const today = useToday();
-  const range = {
-    startDate: getMonthStart(date),
-    dayCount: listMonthDates(date).length,
-    scheduleId,
-  };
+  const range = getMonthRange(date, scheduleId);
   const { data: days = [], error, refetch } = useCalendarDays(range);
   const events = usePersonalEvents(range);
   const daysByDate = keyBy(days, (day) => day.date);
@@ -76,6 +87,7 @@ export function MonthView({ date, scheduleId, onSelect, onOpenDay }: MonthViewPr
       ) : (
         <Skeleton width="100%" height={96} radius={RADIUS.card} />
       )}
+      {selectedDay && <AdjacentMonthLoader date={date} scheduleId={scheduleId} />}
     </CalendarScrollView>
   );
 }
