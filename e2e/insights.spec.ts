@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { range } from 'es-toolkit';
+
 import {
   fillField,
   getButton,
@@ -21,6 +23,22 @@ import {
   pickProduct,
   recordPurchase,
 } from './support/stock';
+
+const SCHEDULE = { id: randomUUID(), name: 'Studio', weekly_hours: [], slot_step_min: 15 };
+
+function buildAppointment(client_id: string, date: string, status = 'completed') {
+  return {
+    client_id,
+    schedule_id: SCHEDULE.id,
+    status,
+    start_at: `${date}T15:00:00.000Z`,
+    end_at: `${date}T16:00:00.000Z`,
+    service_ids: [],
+    service_prices_minor: {},
+    price_minor: 4000,
+    currency: 'USD',
+  };
+}
 
 test('a completed service shows its profit per hour after materials, and opens its visit', async ({
   page,
@@ -55,21 +73,10 @@ test('a completed service shows its profit per hour after materials, and opens i
 
 test.describe('with a regular client, a no-show and a birthday', () => {
   test.beforeEach(async ({ page, request, createAccount }) => {
-    const [anaId, benId, schedule_id] = [randomUUID(), randomUUID(), randomUUID()];
-    const buildAppointment = (client_id: string, date: string, status = 'completed') => ({
-      client_id,
-      schedule_id,
-      status,
-      start_at: `${date}T15:00:00.000Z`,
-      end_at: `${date}T16:00:00.000Z`,
-      service_ids: [],
-      service_prices_minor: {},
-      price_minor: 4000,
-      currency: 'USD',
-    });
+    const [anaId, benId] = [randomUUID(), randomUUID()];
     const account = await createAccount();
     await pushRows(request, account, {
-      work_schedules: [{ id: schedule_id, name: 'Studio', weekly_hours: [], slot_step_min: 15 }],
+      work_schedules: [SCHEDULE],
       clients: [
         { id: anaId, name: 'Ana', phones: ['+12025550110'] },
         { id: benId, name: 'Ben', birthday: '--01-15' },
@@ -119,4 +126,31 @@ test.describe('with a regular client, a no-show and a birthday', () => {
 
     await expect(page.getByRole('dialog', { name: 'Ben' })).toBeVisible();
   });
+});
+
+test('scrolling the due list loads the clients beyond its first page', async ({
+  page,
+  request,
+  createAccount,
+}) => {
+  const clients = range(10, 62).map((number) => ({ id: randomUUID(), name: `Client ${number}` }));
+  const appointments = clients.flatMap((client, index) =>
+    ['2026-09-01', '2026-10-01', '2026-11-01'].map((date) => ({
+      ...buildAppointment(client.id, date),
+      // A month for each client keeps the account within the free document limit.
+      created_at: new Date(Date.UTC(2020, index, 15)).toISOString(),
+    })),
+  );
+  const account = await createAccount();
+  await pushRows(request, account, { work_schedules: [SCHEDULE], clients, appointments });
+  await page.clock.setSystemTime(FIXED_NOW);
+  await signIn(page, account);
+  await openTab(page, 'Clients');
+  await pressButton(page, 'Due for a visit');
+  await getButton(page, 'Book Client 10').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(getButton(page, 'Book Client 61')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });

@@ -1,7 +1,9 @@
 import {
   confirmDialog,
+  fillField,
   getButton,
   getText,
+  openTab,
   pickDateOrTime,
   pressButton,
   saveEditor,
@@ -31,6 +33,39 @@ test('books a weekly series without the date that is taken', async ({ page }) =>
   await expect(getText(page, '4/20')).toBeVisible();
   await pressButton(page, /^Ana, 2:00/);
   await expect(getText(page, '2 more visits, until Feb 3, 2027')).toBeVisible();
+});
+
+test('the preview marks a date in time off', async ({ page }) => {
+  await saveEditor(page);
+  await openTab(page, 'More');
+  await pressButton(page, /^Work schedules/);
+  await pressButton(page, 'Add time off or special hours');
+  await pickDateOrTime(page, 'Last day', '2027-01-20');
+  await saveEditor(page);
+  await pressButton(page, 'Back');
+  await fillAppointment(page, 'Ana', '16:00');
+
+  await enableRepeat(page, 3);
+
+  await expect(
+    page.getByRole('checkbox', { name: 'Wed, Jan 20, During your time off' }),
+  ).toBeVisible();
+});
+
+test('a monthly series moves to the new day of each month', async ({ page }) => {
+  await enableRepeat(page, 3);
+  await pressButton(page, 'Monthly');
+  await saveEditor(page);
+  await pressButton(page, 'Search appointments');
+  await pressButton(page, /^Ana, Feb 13/);
+
+  await pressButton(page, 'Edit appointment');
+  await pickDateOrTime(page, 'Date', '2027-03-02');
+  await pressButton(page, 'Save');
+  await confirmDialog(page, 'This and following');
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, /^Ana, (Mar|Apr) 2,/)).toHaveCount(2);
 });
 
 test.describe('in a series of three', () => {
@@ -69,6 +104,20 @@ test.describe('in a series of three', () => {
     await pressButton(page, 'Back');
 
     await expect(getButton(page, /^Ana, .*Cancelled$/)).toHaveText([/Jan 20/]);
+  });
+
+  test('a cancelled visit can be charged a fee', async ({ page }) => {
+    await pressButton(page, 'Cancel appointment');
+    await confirmDialog(page, 'Only this one');
+
+    await pressButton(page, 'Charge a fee');
+    await fillField(page, 'Fee, or a share of the price', '15.00');
+    await pressButton(page, 'Charge $15.00');
+
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await openTab(page, 'Clients');
+    await expect(getButton(page, /^Ana.*\$15\.00, Owes/)).toBeVisible();
   });
 
   test('deletes this and following', async ({ page }) => {

@@ -80,6 +80,16 @@ test('one tap opens a hand reminder with the client’s link', async ({ page, re
     ]);
 });
 
+test('a second lead time is kept beside the first', async ({ page, openApp }) => {
+  await openApp();
+  await openReminderSettings(page);
+
+  await chooseLeadTime(page, 'Second reminder', '2 hours before');
+
+  await expect(getButton(page, 'Reminder, 1 day before')).toBeVisible();
+  await expect(getButton(page, 'Second reminder, 2 hours before')).toBeVisible();
+});
+
 test('an alert that launches the app opens its appointment, which says when reminders go', async ({
   page,
   request,

@@ -72,6 +72,15 @@ test('an edit that does not set status omits it from the payload', async () => {
   expect((await listOps())[0].payload).not.toHaveProperty('status');
 });
 
+test('an edit cannot clear a series frequency that this device has not pulled yet', async () => {
+  const appointment = await insertRow(store, appointments, buildAppointment());
+  await store.db.delete(syncOps);
+
+  await updateRow(store, appointments, appointment.id, { note: 'Edited' });
+
+  expect((await listOps())[0].payload).not.toHaveProperty('series_frequency');
+});
+
 test('an edit keeps the status that the replaced op set', async () => {
   const appointment = await insertRow(store, appointments, buildAppointment());
   await store.db.delete(syncOps);
