@@ -1,11 +1,16 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { describeError, isUnexpectedError } from '@/lib/errors/describe-error';
 import { DocumentLimitError } from '@/lib/subscription/document-usage';
 
-import { showSnackbar } from './feedback/snackbar-store';
+import {
+  dismissSnackbar,
+  showSnackbar,
+  type SnackbarMessage,
+  useSnackbarStore,
+} from './feedback/snackbar-store';
 import { useDependencies } from './use-dependencies';
 
 /**
@@ -16,7 +21,9 @@ export function useRunAction(): (action: () => Promise<unknown>) => Promise<bool
   const { reportError } = useDependencies();
   // Unlike useNavigation, this allows a caller outside the navigator, such as the app lock.
   const navigation = use(NavigationContainerRefContext);
+  const lastFailure = useRef<SnackbarMessage>(undefined);
   return async (action) => {
+    if (useSnackbarStore.getState().message === lastFailure.current) dismissSnackbar();
     try {
       await action();
       return true;
@@ -27,7 +34,8 @@ export function useRunAction(): (action: () => Promise<unknown>) => Promise<bool
         return false;
       }
       if (isUnexpectedError(error)) reportError(error);
-      showSnackbar({ text: describeError(error) });
+      lastFailure.current = { text: describeError(error) };
+      showSnackbar(lastFailure.current);
       return false;
     }
   };

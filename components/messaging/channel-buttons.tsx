@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES } from '@/constants/theme';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import type { Client } from '@/lib/db/schema/clients';
 import { type Channel, CHANNELS, findChannelAddress } from '@/lib/messaging/channels';
 
@@ -20,6 +21,7 @@ interface ChannelButtonsProps {
 /** A channel without an address is grey but enabled, so that pressing it explains the cause. */
 export function ChannelButtons({ client, disabled, onSelect }: ChannelButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const maxFontScale = useMaxFontScale();
   return (
     <Row wrap justify="space-between" gap="xs">
       {CHANNELS.map((channel) => {
@@ -34,7 +36,7 @@ export function ChannelButtons({ client, disabled, onSelect }: ChannelButtonsPro
           >
             <Column align="center" gap="xs">
               <IconTile icon={CHANNEL_ICONS[channel]} color={color} size={SIZES.button} />
-              <Text variant="badge" color={color}>
+              <Text variant="badge" color={color} maxFontSizeMultiplier={maxFontScale}>
                 {label}
               </Text>
             </Column>

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SIZES } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import type { SlotCheck } from '@/lib/appointments/slot-warnings';
@@ -65,4 +65,6 @@ export function OccurrenceRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: SIZES.touchTarget } });
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.xs },
+});

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { resolveConfirmation, useConfirmationStore } from '@/hooks/feedback/confirmation-store';
+import { dismissSnackbar } from '@/hooks/feedback/snackbar-store';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createStyles } from '@/hooks/use-theme';
 
@@ -11,11 +13,19 @@ import { Button } from './button';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
+/** Beyond this share of the window's height, the text scrolls and the buttons stay in view. */
+const MAX_HEIGHT_RATIO = 0.8;
+
 export function ConfirmationDialog(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirmation = useConfirmationStore((state) => state.confirmation);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isNarrow = useIsNarrowWindow();
+  // A snackbar would cover the dialog's buttons.
+  useEffect(() => {
+    if (confirmation) dismissSnackbar();
+  }, [confirmation]);
   if (!confirmation) return null;
 
   const { alternativeLabel } = confirmation;
@@ -45,13 +55,17 @@ export function ConfirmationDialog(): ReactElement | null {
         overlayAccessibilityLabel={t('common.dismiss')}
         contentContainerStyle={styles.dialog}
       >
-        <Column role="alertdialog" aria-label={confirmation.title} gap="sm">
-          <Text role="heading" variant="section">
-            {confirmation.title}
-          </Text>
-          <Text color="secondaryText" style={styles.message}>
-            {confirmation.message}
-          </Text>
+        <Column role="alertdialog" aria-label={confirmation.title} gap="sm" style={{ maxHeight }}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.text}
+            contentContainerStyle={styles.lines}
+          >
+            <Text role="heading" variant="section">
+              {confirmation.title}
+            </Text>
+            <Text color="secondaryText">{confirmation.message}</Text>
+          </ScrollView>
           {stacksButtons ? (
             <>
               {alternativeLabel ? (
@@ -85,5 +99,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  message: { marginBottom: SPACING.md },
+
+  text: { flexGrow: 0, marginBottom: SPACING.md },
+  lines: { gap: SPACING.sm },
 }));

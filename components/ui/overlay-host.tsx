@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -44,6 +44,8 @@ function SnackbarHost({ footerHeight }: { footerHeight: number }): ReactElement 
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
+  // A snackbar follows the owner back from an editor, but not forward to a new screen.
+  useEffect(dismissSnackbar, []);
   return (
     <GestureHandlerRootView>
       <Portal.Host>

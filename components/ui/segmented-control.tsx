@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
   const hasLongLabel = options.some(({ label }) => label.length > EQUAL_WIDTH_LABEL_LENGTH);
+  const hasNarrowSegments = options.length > 2;
   const usesSmallLabels = useIsNarrowWindow() && hasLongLabel;
   return (
     <SegmentedButtons
@@ -44,7 +45,7 @@ export function SegmentedControl<Value extends string>({
         checkedColor: colors.onPrimary,
         uncheckedColor: colors.secondaryText,
         hitSlop: { top: SPACING.xs, bottom: SPACING.xs },
-        labelMaxFontSizeMultiplier: maxFontScale,
+        labelMaxFontSizeMultiplier: hasNarrowSegments ? maxFontScale : undefined,
         labelStyle: [styles.label, usesSmallLabels && styles.smallLabel],
         style: [
           styles.segment,

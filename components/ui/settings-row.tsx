@@ -19,7 +19,7 @@ interface RowLabelProps {
   destructive?: boolean;
 }
 
-/** `value` is at the right of the title, or below it when both do not fit on one line. */
+/** Without a description, `value` moves below the title when both do not fit on one line. */
 function RowLabel({
   icon,
   title,
@@ -30,23 +30,23 @@ function RowLabel({
   return (
     <>
       {icon && <IconTile icon={icon} color={destructive ? 'error' : 'primary'} />}
-      <Column fill>
-        <Row wrap justify="space-between" style={styles.titleLine}>
+      <Row fill wrap={!description} justify="space-between" style={styles.text}>
+        <Column style={styles.lines}>
           <Text variant="rowTitle" color={destructive ? 'error' : 'text'}>
             {title}
           </Text>
-          {value ? (
-            <Text color="secondaryText" numberOfLines={1}>
-              {value}
+          {description ? (
+            <Text variant="caption" color="secondaryText">
+              {description}
             </Text>
           ) : null}
-        </Row>
-        {description ? (
-          <Text variant="caption" color="secondaryText">
-            {description}
+        </Column>
+        {value ? (
+          <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+            {value}
           </Text>
         ) : null}
-      </Column>
+      </Row>
     </>
   );
 }
@@ -106,6 +106,8 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: SPACING.sm },
-  titleLine: { columnGap: SPACING.sm, marginRight: -SPACING.sm },
+  text: { columnGap: SPACING.sm, marginRight: -SPACING.sm },
+  lines: { flexShrink: 1 },
+  value: { flexShrink: 0, maxWidth: '100%' },
   disabledSwitch: { opacity: 0.5 },
 });

@@ -73,5 +73,5 @@ export function MonthCell({
 const styles = StyleSheet.create({
   cell: { height: SIZES.touchTarget, alignItems: 'center', gap: 3 },
   marks: { flexDirection: 'row', gap: 2 },
-  mark: { width: 6, height: 6, borderRadius: RADIUS.full },
+  mark: { width: 5, height: 5, borderRadius: RADIUS.full },
 });

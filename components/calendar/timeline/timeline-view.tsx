@@ -78,5 +78,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   skeleton: { padding: SPACING.lg, paddingLeft: LABEL_GUTTER_WIDTH },
-  emptyNotice: { padding: SPACING.sm, backgroundColor: colors.surfaceVariant },
+  emptyNotice: {
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.surfaceVariant,
+  },
 }));
