@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/lib/ports/background';
 import type { DatabaseFiles } from '@/lib/ports/sqlite';
 
 import { ChangeSet } from './change-set';
-import { getSyncState, initializeSyncState } from './sync-state';
+import { estimateServerTime, getSyncState, initializeSyncState } from './sync-state';
 import { Writer } from './writer';
 
 export interface StoreChange {
@@ -64,8 +64,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
     getDeviceTime,
     write: (callback) =>
       commit('write', async (db, changes) => {
-        const { clock_offset_ms } = await getSyncState(db);
-        const now = new Date(getDeviceTime() + clock_offset_ms).toISOString();
+        const now = estimateServerTime(await getSyncState(db), getDeviceTime());
         const result = await callback(new Writer(db, changes, now, generateId));
         await changes.refreshDerivedRows(db);
         await changes.finalizeDerivedRows(db);

@@ -55,6 +55,14 @@ test('updated_at includes the clock offset', async () => {
   expect(client.updated_at).toBe('2027-01-13T10:01:00.000Z');
 });
 
+test('a clock that is set back dates a row at the last sync', async () => {
+  await store.db.update(syncState).set({ last_synced_at: '2027-02-01T08:00:00.000Z' });
+
+  const client = await insertRow(store, clients, { name: 'Ana' });
+
+  expect(client.created_at).toBe('2027-02-01T08:00:00.000Z');
+});
+
 test('updated_at increases when the clock does not', async () => {
   const client = await insertRow(store, clients, { name: 'Ana' });
 
