@@ -71,10 +71,10 @@ async function openFaultyDevice<Step extends HistoryStep>(
   const device = await openTestDevice(server, account, {
     getDeviceTime: () => Date.now() + clockSkewMs,
     wrapTransport: (transport) => ({
-      pullPage: (since) => sendRequest('Pull', () => transport.pullPage(since)),
-      pushOps: (ops) =>
+      pullPage: (since, epoch) => sendRequest('Pull', () => transport.pullPage(since, epoch)),
+      pushOps: (ops, epoch) =>
         sendRequest('Push', async () => {
-          const response = await transport.pushOps(ops);
+          const response = await transport.pushOps(ops, epoch);
           onAcknowledge?.(ops);
           return response;
         }),

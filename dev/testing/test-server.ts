@@ -24,6 +24,7 @@ export interface AccountOptions {
 
 export interface TestServer {
   url: string;
+  databaseUrl: string;
   createAccount(options?: AccountOptions): Promise<TestAccount>;
   stop(): Promise<void>;
 }
@@ -44,11 +45,14 @@ export async function startTestServer(
   );
   const exit = once(child, 'exit');
   const [firstLine] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);
-  const url = /http:\S+/.exec(String(firstLine))?.[0];
-  if (!url) throw new Error('dev.temporary_server did not print its URL; see its output above');
+  const [url, databaseUrl] = String(firstLine).match(/\S+:\/\/\S+/g) ?? [];
+  if (!url || !databaseUrl) {
+    throw new Error('dev.temporary_server did not print its URLs; see its output above');
+  }
 
   return {
     url,
+    databaseUrl,
     async createAccount(options) {
       const body = { time_zone: 'America/New_York', ...options };
       return (await axios.post<TestAccount>(`${url}/dev/accounts`, body)).data;

@@ -4,6 +4,7 @@ interface ErrorBody {
   error?: string;
   detail?: string;
   server_time?: string;
+  epoch?: number;
 }
 
 /** A failed request. `code` is the server's error code, or `network` or `timeout`. */

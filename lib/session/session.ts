@@ -9,8 +9,11 @@ import { openWorkspace, type WorkspaceHandle } from '@/lib/workspace/open-worksp
 import {
   type Credentials,
   deleteCredentials,
+  deleteRefusedToken,
   loadCredentials,
+  loadRefusedToken,
   saveCredentials,
+  saveRefusedToken,
   saveTokens,
 } from './credentials';
 import { revokeSession, verifySignInCode } from './sign-in';
@@ -65,6 +68,7 @@ export function createSession(ports: Ports): Session {
     if (current.status !== 'signedIn' || !isActive(credentials)) return;
     if (reason === 'accountDeleted') return signOut();
     state.setState({ ...current, status: 'expired' }, true);
+    await saveRefusedToken(ports, credentials);
     await deleteCredentials(ports);
     await current.handle.suspend();
   }
@@ -77,8 +81,10 @@ export function createSession(ports: Ports): Session {
   }
 
   async function signIn(email: string, code: string): Promise<void> {
-    const credentials = await verifySignInCode(ports, email, code);
+    const refusedToken = await loadRefusedToken(ports, email);
+    const credentials = await verifySignInCode(ports, email, code, refusedToken);
     await saveCredentials(ports, credentials);
+    if (refusedToken) await deleteRefusedToken(ports);
     const previous = state.getState();
     if (previous.status === 'expired') await previous.handle.close();
     await startSession(credentials);

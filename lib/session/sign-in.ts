@@ -17,11 +17,13 @@ export async function verifySignInCode(
   ports: Ports,
   email: string,
   code: string,
+  refusedToken: string | null = null,
 ): Promise<Credentials> {
   const { timeZone, locale, region, currency } = ports.getDeviceLocale();
   const body: ApiSchemas['VerifyRequest'] = {
     email,
     code,
+    refused_token: refusedToken,
     device_name: ports.deviceName,
     time_zone: timeZone,
     utc_offset_min: -new Date().getTimezoneOffset(),

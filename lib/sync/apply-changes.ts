@@ -3,7 +3,7 @@ import { intersection, partition } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { selectJsonRows } from '@/lib/db/json-rows';
-import { syncOps } from '@/lib/db/schema/sync';
+import { syncOps, tombstones } from '@/lib/db/schema/sync';
 import { isAnyOf } from '@/lib/db/sql';
 import type { SyncedRow, SyncedTable } from '@/lib/db/synced-columns';
 
@@ -46,6 +46,11 @@ async function upsertPulledRows(db: Db, config: TableConfig, payloads: SyncedRow
 async function deletePulledRows(db: Db, table: SyncedTable, rowIds: string[]): Promise<void> {
   await db.delete(table).where(isAnyOf(table.id, rowIds));
   await db.delete(syncOps).where(matchOpsOfRows(table, rowIds));
+  // An existing tombstone is kept, because it can name the target of a merge.
+  await db.run(sql`
+    insert or ignore into ${tombstones} ("table", row_id)
+    select ${getTableName(table)}, value from json_each(${JSON.stringify(rowIds)})
+  `);
 }
 
 export async function applyTableChanges(

@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isConnectionError } from '@/lib/api/api-error';
+import { hasErrorCode, isConnectionError } from '@/lib/api/api-error';
 import { coalesceCalls } from '@/lib/async/coalesce-calls';
 
 import { pullChanges } from './pull';
 import { pushPendingOps } from './push';
+import { startRecovery } from './recovery';
 import { discardRejectedOp } from './rejected-ops';
 import type { Store } from './store';
 import type { SyncTransport } from './transport';
@@ -34,10 +35,20 @@ export function createSyncEngine(store: Store, transport: SyncTransport): SyncEn
   }));
 
   async function pushAndPull(): Promise<void> {
+    await pushPendingOps(store, transport);
+    await pullChanges(store, transport, (count) => status.setState({ pulledChangeCount: count }));
+  }
+
+  async function recoverIfRestored(error: unknown): Promise<void> {
+    if (!hasErrorCode(error, 'server_restored') || error.body.epoch === undefined) throw error;
+    await startRecovery(store, error.body.epoch);
+    await pushAndPull();
+  }
+
+  async function runSync(): Promise<void> {
     status.setState({ isSyncing: true, pulledChangeCount: 0 });
     try {
-      await pushPendingOps(store, transport);
-      await pullChanges(store, transport, (count) => status.setState({ pulledChangeCount: count }));
+      await pushAndPull().catch(recoverIfRestored);
       status.setState({ isSyncing: false, failure: null });
     } catch (error) {
       const failure = isConnectionError(error) ? 'offline' : 'error';
@@ -48,7 +59,7 @@ export function createSyncEngine(store: Store, transport: SyncTransport): SyncEn
 
   return {
     status,
-    runSync: coalesceCalls(pushAndPull, mutex),
+    runSync: coalesceCalls(runSync, mutex),
     discardRejectedOp: (opId) => mutex.runExclusive(() => discardRejectedOp(store, opId)),
     waitUntilIdle: () => mutex.waitForUnlock(),
   };

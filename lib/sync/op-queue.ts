@@ -1,8 +1,8 @@
-import { and, count, eq, getTableName, type SQL } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { and, count, eq, getTableName, type SQL, sql } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
-import { type SyncOp, syncOps } from '@/lib/db/schema/sync';
+import { type SyncOp, syncOps, tombstones } from '@/lib/db/schema/sync';
 import { isAnyOf } from '@/lib/db/sql';
 import type { SyncedRow, SyncedTable } from '@/lib/db/synced-columns';
 import type { Instant } from '@/lib/time/instant';
@@ -21,7 +21,7 @@ export function matchOpsOfRows(table: SyncedTable, rowIds: string[]): SQL | unde
 }
 
 /** A replacement has a new id, so the response to a push in flight cannot acknowledge it. */
-async function replaceOps(db: Db, table: SyncedTable, ops: NewOp[]): Promise<void> {
+export async function replaceOps(db: Db, table: SyncedTable, ops: NewOp[]): Promise<void> {
   const rowIds = ops.map((op) => op.row_id);
   await db.delete(syncOps).where(matchOpsOfRows(table, rowIds));
   await db.insert(syncOps).values(ops.map((op) => ({ ...op, table: getTableName(table) })));
@@ -54,6 +54,17 @@ export async function enqueueUpdate(
   await replaceOps(db, table, [buildUpsert(table, row, omittedColumns)]);
 }
 
+async function storeDeletes(db: Db, table: SyncedTable, ops: NewOp[]): Promise<void> {
+  await replaceOps(db, table, ops);
+  await db
+    .insert(tombstones)
+    .values(ops.map(({ row_id, payload }) => ({ table: getTableName(table), row_id, payload })))
+    .onConflictDoUpdate({
+      target: [tombstones.table, tombstones.row_id],
+      set: { payload: sql`excluded.payload` },
+    });
+}
+
 export function enqueueDeletes(
   db: Db,
   table: SyncedTable,
@@ -66,7 +77,7 @@ export function enqueueDeletes(
     payload: null,
     created_at: now,
   }));
-  return replaceOps(db, table, ops);
+  return storeDeletes(db, table, ops);
 }
 
 /** A merge is a delete whose payload names the row that remains. */
@@ -76,8 +87,9 @@ export function enqueueMerge(
   row: SyncedRow,
   targetId: string,
 ): Promise<void> {
-  const upsert = buildUpsert(table, { ...row, merged_into_id: targetId });
-  return replaceOps(db, table, [{ ...upsert, op: 'delete' }]);
+  const payload = { ...pick(row, ['id', 'created_at', 'updated_at']), merged_into_id: targetId };
+  const op: NewOp = { row_id: row.id, op: 'delete', payload, created_at: row.updated_at };
+  return storeDeletes(db, table, [op]);
 }
 
 export async function countOps(db: Db): Promise<OpCounts> {

@@ -44,12 +44,13 @@ export async function pullChanges(
   transport: SyncTransport,
   onProgress: (pulledChangeCount: number) => void,
 ): Promise<void> {
+  const { cursor, epoch } = await getSyncState(store.db);
+
   async function downloadPage(since: number): Promise<Download> {
-    const page = await transport.pullPage(since);
+    const page = await transport.pullPage(since, epoch);
     return { page, receivedAtMs: store.getDeviceTime() };
   }
 
-  const { cursor } = await getSyncState(store.db);
   let nextDownload: Promise<Download> | null = downloadPage(cursor);
   let pulledChangeCount = 0;
   while (nextDownload) {

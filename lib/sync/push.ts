@@ -8,6 +8,7 @@ import { isAnyOf } from '@/lib/db/sql';
 
 import { restampFutureOps, storeClockOffset } from './clock-skew';
 import type { Store } from './store';
+import { getSyncState } from './sync-state';
 import type { PushedOp, PushResponse, SyncTransport } from './transport';
 
 const MAX_OPS_PER_PUSH = 500;
@@ -47,8 +48,9 @@ function storePushResponse(store: Store, batch: PushedOp[], response: PushRespon
 }
 
 async function pushBatch(store: Store, transport: SyncTransport, batch: PushedOp[]): Promise<void> {
+  const { epoch } = await getSyncState(store.db);
   try {
-    await storePushResponse(store, batch, await transport.pushOps(batch));
+    await storePushResponse(store, batch, await transport.pushOps(batch, epoch));
   } catch (error) {
     if (!hasErrorCode(error, 'clock_skew') || !error.body.server_time) throw error;
     const restampedOpCount = await restampFutureOps(store, error.body.server_time);

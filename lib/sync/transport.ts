@@ -6,9 +6,10 @@ export type PushedOp = ApiSchemas['PushRequest.SyncOp'];
 export type PushResponse = ApiSchemas['PushResponse'];
 export type PullResponse = ApiSchemas['PullResponse'];
 
+/** Both calls reject with `server_restored` when `epoch` is not the server's. */
 export interface SyncTransport {
-  pushOps(ops: PushedOp[]): Promise<PushResponse>;
-  pullPage(since: number): Promise<PullResponse>;
+  pushOps(ops: PushedOp[], epoch: number): Promise<PushResponse>;
+  pullPage(since: number, epoch: number): Promise<PullResponse>;
 }
 
 /** A full batch on a slow mobile connection outlasts the default timeout. */
@@ -17,11 +18,12 @@ const SYNC_TIMEOUT_MS = 60_000;
 export function createHttpTransport(api: AxiosInstance, signal?: AbortSignal): SyncTransport {
   const config = { timeout: SYNC_TIMEOUT_MS, signal };
   return {
-    async pushOps(ops) {
-      return (await api.post<PushResponse>('/sync/push', { ops }, config)).data;
+    async pushOps(ops, epoch) {
+      return (await api.post<PushResponse>('/sync/push', { ops, epoch }, config)).data;
     },
-    async pullPage(since) {
-      return (await api.get<PullResponse>('/sync/pull', { ...config, params: { since } })).data;
+    async pullPage(since, epoch) {
+      const params = { since, epoch };
+      return (await api.get<PullResponse>('/sync/pull', { ...config, params })).data;
     },
   };
 }

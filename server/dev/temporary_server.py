@@ -47,7 +47,7 @@ def run_server(preview_directory: Path | None, with_worker: bool) -> None:
             declare_queues(app)
             environment = {"DATABASE_URL": database_url, "PUBLIC_BASE_URL": base_url}
             stack.enter_context(run_worker("dev.wsgi:celery", WORKER_OPTIONS, environment))
-        click.echo(f"Listening on {base_url}")
+        click.echo(f"Listening on {base_url} with {database_url.replace('+psycopg', '', 1)}")
         make_server(HOST, 0, app, threaded=True, fd=listener.fileno()).serve_forever()
 
 

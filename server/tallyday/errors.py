@@ -31,7 +31,7 @@ class ErrorResponse(BaseModel):
 class ApiError(Exception):
     """A refusal with a stable `code` that the app maps to the owner's words."""
 
-    def __init__(self, status_code: int, code: str, detail: str, **extra_fields: str) -> None:
+    def __init__(self, status_code: int, code: str, detail: str, **extra_fields: str | int) -> None:
         super().__init__(detail)
         self.status_code = status_code
         self.body = {"error": code, "detail": detail, **extra_fields}

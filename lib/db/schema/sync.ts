@@ -33,6 +33,7 @@ export const syncOps = sqliteTable(
 export const syncState = sqliteTable('sync_state', {
   id: integer().primaryKey(),
   cursor: integer().notNull().default(0),
+  /** Changes each time the server is restored from a backup. */
   epoch: integer().notNull().default(0),
   clock_offset_ms: integer().notNull().default(0),
   /** The synced tables and columns that existed while `cursor` advanced. */
@@ -41,12 +42,13 @@ export const syncState = sqliteTable('sync_state', {
   last_synced_at: text(),
 });
 
-/** Local only: the synced rows that were deleted. */
+/** Local only: the synced rows that were deleted, to push again after a server restore. */
 export const tombstones = sqliteTable(
   'tombstones',
   {
     table: text().notNull(),
     row_id: text().notNull(),
+    /** The delete op's payload, which only a merge has. */
     payload: text({ mode: 'json' }).$type<SyncedRow>(),
   },
   (table) => [primaryKey({ columns: [table.table, table.row_id] })],

@@ -1,5 +1,7 @@
 """A new user's rows. The server creates them, so two devices never duplicate them."""
 
+from uuid import UUID, uuid5
+
 from tallyday.accounts.schemas import RegionalSettings
 from tallyday.accounts.time_zones import resolve_time_zone
 from tallyday.models.booking import BookingSettings
@@ -7,7 +9,8 @@ from tallyday.models.finance import Account, Category
 from tallyday.models.messaging import ReminderSettings
 from tallyday.models.schedules import WorkSchedule
 from tallyday.models.users import Profile
-from tallyday.sync.writer import UserWriter
+from tallyday.sync.synced_table import Row
+from tallyday.sync.writer import Model
 
 DEFAULT_SCHEDULE = {
     "name": "Main",
@@ -30,21 +33,27 @@ STARTER_CATEGORIES = [
 ]
 
 
-def create_default_rows(writer: UserWriter, regional_settings: RegionalSettings) -> None:
+def build_default_rows(
+    user_id: UUID, regional_settings: RegionalSettings
+) -> dict[Model, list[Row]]:
+    """The ids derive from `user_id`, so an account that is created again repeats no row."""
     currency = regional_settings.currency or "USD"
     profile = {
-        "id": writer.user.id,
+        "id": user_id,
         "time_zone": resolve_time_zone(regional_settings),
         "region": regional_settings.region or "US",
         "locale": regional_settings.locale or "en-US",
         "base_currency": currency,
     }
-    writer.insert_row(Profile, profile)
-    writer.insert_row(ReminderSettings, {"id": writer.user.id})
-    schedule = writer.insert_row(WorkSchedule, DEFAULT_SCHEDULE)
-    writer.insert_row(BookingSettings, {"id": writer.user.id, "schedule_id": schedule["id"]})
-    writer.insert_row(Account, {"name": "Cash", "currency": currency})
-    writer.insert_rows(
-        Category,
-        [{**category, "sort_order": index} for index, category in enumerate(STARTER_CATEGORIES)],
-    )
+    schedule_id = uuid5(user_id, "schedule")
+    return {
+        Profile: [profile],
+        ReminderSettings: [{"id": user_id}],
+        WorkSchedule: [{**DEFAULT_SCHEDULE, "id": schedule_id}],
+        BookingSettings: [{"id": user_id, "schedule_id": schedule_id}],
+        Account: [{"id": uuid5(user_id, "account"), "name": "Cash", "currency": currency}],
+        Category: [
+            {**category, "id": uuid5(user_id, category["name"]), "sort_order": index}
+            for index, category in enumerate(STARTER_CATEGORIES)
+        ],
+    }

@@ -4,7 +4,7 @@ from sqlalchemy import delete
 
 from tallyday.auth.codes import consume_code
 from tallyday.extensions import db
-from tallyday.models.users import SignInCode, User
+from tallyday.models.users import DeletedAccount, SignInCode, User
 
 
 def delete_account(user: User, code: str) -> None:
@@ -12,4 +12,5 @@ def delete_account(user: User, code: str) -> None:
     db.session.execute(delete(SignInCode).filter_by(email=user.email))
     # Every table with a user's data has a cascading foreign key.
     db.session.execute(delete(User).filter_by(id=user.id))
+    db.session.add(DeletedAccount(id=user.id))
     db.session.commit()

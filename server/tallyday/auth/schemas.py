@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BaseModel, EmailStr, Field
 
 from tallyday.accounts.schemas import RegionalSettings, UserResponse
-from tallyday.field_types import Instant, ShortText
+from tallyday.field_types import Instant, LongText, ShortText
 
 # EmailStr strips surrounding whitespace.
 NormalizedEmail = Annotated[EmailStr, AfterValidator(str.lower)]
@@ -19,6 +19,11 @@ class VerifyRequest(RegionalSettings):
     email: NormalizedEmail
     code: SignInCodeText
     device_name: ShortText | None = None
+    refused_token: LongText | None = Field(
+        default=None,
+        description="The refresh token of this email that the server last refused. "
+        "If a restore lost its account, the account is created again with the same id",
+    )
 
 
 class DeletionRequest(BaseModel):

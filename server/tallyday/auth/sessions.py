@@ -6,6 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token
 from sqlalchemy import delete, select, update
 
+from tallyday.accounts.lost_accounts import find_lost_account
 from tallyday.accounts.schemas import UserResponse
 from tallyday.accounts.service import find_or_create_user
 from tallyday.auth.codes import consume_code
@@ -26,7 +27,8 @@ SESSION_LIFETIME = timedelta(days=90)
 
 def create_session(request: VerifyRequest) -> VerifyResponse:
     consume_code(request.email, request.code, "sign_in")
-    user = find_or_create_user(request.email, request)
+    lost_account = find_lost_account(request.refused_token) if request.refused_token else None
+    user = find_or_create_user(request.email, request, lost_account)
     session = DeviceSession(
         user_id=user.id,
         device_name=request.device_name,

@@ -12,7 +12,7 @@ from sqlalchemy import bindparam, select
 from tallyday.clock import get_current_time
 from tallyday.errors import ErrorResult
 from tallyday.extensions import db
-from tallyday.models.users import DeviceSession, User
+from tallyday.models.users import DeletedAccount, DeviceSession, User
 
 SESSION_ID_CLAIM = "sid"
 # Every private request runs this statement, so it is built once.
@@ -74,6 +74,7 @@ def render_expired_token(_header: Claims, _claims: Claims) -> ErrorResult:
 
 @jwt_manager.user_lookup_error_loader
 def render_ended_session(_header: Claims, claims: Claims) -> ErrorResult:
-    if db.session.get(User, UUID(claims["sub"])) is None:
-        return {"error": "account_deleted", "detail": "the token's user no longer exists"}, 401
+    # This error erases the device's data, which is the only copy when a restore lost the account.
+    if db.session.get(DeletedAccount, UUID(claims["sub"])):
+        return {"error": "account_deleted", "detail": "the token's user was deleted"}, 401
     return {"error": "unauthorized", "detail": "session is revoked or expired"}, 401

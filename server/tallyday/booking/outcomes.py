@@ -3,7 +3,7 @@
 from tallyday.booking.business import load_business
 from tallyday.booking.links import ensure_self_service_url
 from tallyday.clock import get_current_time
-from tallyday.messaging.booking_updates import enqueue_booking_update
+from tallyday.messaging.booking_updates import enqueue_booking_update, find_latest_update_body
 from tallyday.messaging.formatting import format_date_time
 from tallyday.models.booking import BookingRequest
 from tallyday.models.clients import Client
@@ -53,4 +53,7 @@ def enqueue_outcome(writer: UserWriter, appointment: Row, message: tuple[str, st
         start=format_date_time(appointment["start_at"], profile),
         url=ensure_self_service_url(writer, appointment["id"]),
     )
+    may_be_recovered = writer.user.is_restored_after(appointment["updated_at"])
+    if may_be_recovered and find_latest_update_body(writer.user.id, appointment["id"]) == body:
+        return
     enqueue_booking_update(writer, appointment, subject, body, find_email(writer, appointment))

@@ -1,11 +1,16 @@
 """Automatic messages that tell a client what became of their booking."""
 
 from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
 
 from tallyday.clock import get_current_time
 from tallyday.context import get_settings
+from tallyday.extensions import db
 from tallyday.messaging.outbox import OutgoingMessage, Route, enqueue_messages
 from tallyday.models.clients import Client
+from tallyday.models.messaging import Message
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter
 
@@ -18,6 +23,15 @@ def find_update_route(writer: UserWriter, appointment: Row, email: str | None) -
     if chat_id and get_settings().has_telegram:
         return Route("telegram", chat_id)
     return Route("email", email) if email else None
+
+
+def find_latest_update_body(user_id: UUID, appointment_id: UUID) -> str | None:
+    return db.session.scalar(
+        select(Message.body)
+        .filter_by(user_id=user_id, appointment_id=appointment_id, kind="booking_update")
+        .order_by(Message.created_at.desc())
+        .limit(1)
+    )
 
 
 def enqueue_booking_update(

@@ -11,6 +11,7 @@ from tallyday.extensions import db
 from tallyday.messaging.outbox import enqueue_messages
 from tallyday.messaging.reminder_status import load_current_reminders, refresh_reminder_statuses
 from tallyday.messaging.reminder_text import ReminderRenderer, build_reminder
+from tallyday.messaging.restore_hold import find_hold_end, is_reminder_held
 from tallyday.messaging.targets import ReminderTarget, list_targets
 from tallyday.models.appointments import Appointment
 from tallyday.models.messaging import Message
@@ -33,34 +34,40 @@ def plan_user_reminders(user_id: UUID) -> None:
         settings = load_reminder_settings(user_id)
         lead_times = [timedelta(minutes=minutes) for minutes in settings.lead_times_min]
 
-        targets = list_due_targets(user_id, lead_times, now)
+        targets = list_due_targets(writer.user, lead_times, now)
         queued_ids = enqueue_reminders(writer, targets) if targets else set()
         refresh_reminder_statuses(writer, queued_ids | find_changed_appointments(writer.user, now))
 
-        writer.user.next_reminder_at = find_next_reminder_time(user_id, lead_times, now)
+        writer.user.next_reminder_at = find_next_reminder_time(writer.user, lead_times, now)
         writer.user.reminders_planned_revision = writer.user.revision
 
 
 def is_reminder_due(
-    start_at: datetime, lead_times: list[timedelta], reminder: Message | None, now: datetime
+    user: User,
+    start_at: datetime,
+    lead_times: list[timedelta],
+    reminder: Message | None,
+    now: datetime,
 ) -> bool:
     """Return whether a lead time has passed, and did so after `reminder` was queued."""
     return any(
-        due_at <= now and (reminder is None or reminder.created_at < due_at)
+        due_at <= now
+        and (reminder is None or reminder.created_at < due_at)
+        and not is_reminder_held(user, due_at, now)
         for due_at in (start_at - lead_time for lead_time in lead_times)
     )
 
 
 def list_due_targets(
-    user_id: UUID, lead_times: list[timedelta], now: datetime
+    user: User, lead_times: list[timedelta], now: datetime
 ) -> list[ReminderTarget]:
-    targets = list_targets(user_id, after=now + MIN_NOTICE, until=now + max(lead_times))
-    reminders = load_current_reminders(user_id, [target.appointment.id for target in targets])
+    targets = list_targets(user.id, after=now + MIN_NOTICE, until=now + max(lead_times))
+    reminders = load_current_reminders(user.id, [target.appointment.id for target in targets])
     return [
         target
         for target in targets
         if is_reminder_due(
-            target.appointment.start_at, lead_times, reminders.get(target.appointment.id), now
+            user, target.appointment.start_at, lead_times, reminders.get(target.appointment.id), now
         )
     ]
 
@@ -87,13 +94,14 @@ def find_changed_appointments(user: User, now: datetime) -> set[UUID]:
 
 
 def find_next_reminder_time(
-    user_id: UUID, lead_times: list[timedelta], now: datetime
+    user: User, lead_times: list[timedelta], now: datetime
 ) -> datetime | None:
-    due_times = []
+    hold_end = find_hold_end(user, now)
+    due_times = [hold_end] if hold_end else []
     for lead_time in lead_times:
         start_at = db.session.scalar(
             select(func.min(Appointment.start_at)).where(
-                Appointment.user_id == user_id, Appointment.start_at > now + lead_time
+                Appointment.user_id == user.id, Appointment.start_at > now + lead_time
             )
         )
         if start_at is not None:

@@ -25,6 +25,7 @@ class User(Base):
     # Reminders are planned again when `revision` passes the first or the second has come.
     reminders_planned_revision: Mapped[int] = mapped_column(default=0)
     next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
+    # When the account was last restored from a backup.
     restored_at: Mapped[datetime | None]
     # The device session and source that may create contacts. See contacts/lease.py.
     contact_lease_holder: Mapped[str | None]
@@ -40,6 +41,10 @@ class User(Base):
         is_expired = self.plan_expires_at is not None and self.plan_expires_at <= get_current_time()
         return self.plan == "paid" and not is_expired
 
+    def is_restored_after(self, instant: datetime) -> bool:
+        """Return whether a restore may have lost what happened at `instant`."""
+        return self.restored_at is not None and instant < self.restored_at
+
 
 Index(
     "ix_users_unplanned", User.id, postgresql_where=User.revision > User.reminders_planned_revision
@@ -47,7 +52,7 @@ Index(
 
 
 class DeletedAccount(Base):
-    """The id of a user who deleted their account."""
+    """The id of a user who deleted their account, as opposed to one that a restore lost."""
 
     __tablename__ = "deleted_accounts"
 

@@ -2,7 +2,9 @@ import click
 from apiflask import APIBlueprint
 from sqlalchemy import update
 
+from tallyday.clock import get_current_time
 from tallyday.extensions import db
+from tallyday.messaging.restore_hold import hold_pending_deliveries
 from tallyday.models.users import User
 
 # More revisions than any user allocates between a backup and its restore.
@@ -13,7 +15,9 @@ blueprint = APIBlueprint("sync_commands", __name__, cli_group="sync", enable_ope
 
 @blueprint.cli.command("advance-revisions")
 def advance_revisions() -> None:
-    """Run after restoring a backup, so that new revisions exceed every device's cursor."""
-    db.session.execute(update(User).values(revision=User.revision + REVISION_GAP))
+    """Run after restoring a backup, so that devices push back what it lacks."""
+    now = get_current_time()
+    db.session.execute(update(User).values(revision=User.revision + REVISION_GAP, restored_at=now))
+    hold_pending_deliveries(now)
     db.session.commit()
-    click.echo(f"Advanced every user's revision by {REVISION_GAP}.")
+    click.echo("Marked every account as restored. Devices push their rows at their next sync.")

@@ -46,10 +46,12 @@ class DocumentQuota:
     def time_zone(self) -> ZoneInfo:
         return ZoneInfo(load_profile(self.user.id).time_zone)
 
+    def is_exempt(self, created_at: datetime) -> bool:
+        """A document from before a restore may have been accepted under a plan that was lost."""
+        return self.user.has_paid_plan or self.user.is_restored_after(created_at)
+
     def reserve_document(self, created_at: datetime) -> bool:
         """Count one more document in the month of `created_at`, unless that month is full."""
-        if self.user.has_paid_plan:
-            return True
         local_time = created_at.astimezone(self.time_zone)
         month_start = datetime(local_time.year, local_time.month, 1, tzinfo=self.time_zone)
         if month_start not in self.counts_by_month:

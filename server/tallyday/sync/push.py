@@ -18,6 +18,7 @@ from tallyday.sync.client_deletion import delete_or_archive_clients
 from tallyday.sync.client_merges import merge_client
 from tallyday.sync.duplicate_payments import delete_duplicate_payments
 from tallyday.sync.ops import OpRejectedError, Upsert, parse_op
+from tallyday.sync.recovery import recover_server_rows
 from tallyday.sync.schemas import PushResponse, RejectedOp, SyncOp
 from tallyday.sync.upserts import apply_upserts
 from tallyday.sync.writer import Model, UserWriter, open_user_writer
@@ -55,6 +56,7 @@ def push_ops(user_id: UUID, ops: list[SyncOp]) -> PushResponse:
             writer.delete_rows(model, row_ids)
         if Appointment in deleted_ids:
             delete_booking_requests(writer, deleted_ids[Appointment])
+        recover_server_rows(writer, upserts)
         rejections += apply_upserts_and_merges(writer, upserts, merge_target_ids)
         delete_duplicate_payments(writer, upserts)
         if deleted_client_ids:

@@ -2,6 +2,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from tallyday.auth.tokens import get_current_user, require_access_token
+from tallyday.sync.epoch import check_epoch
 from tallyday.sync.pull import render_pull_page
 from tallyday.sync.push import push_ops
 from tallyday.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -14,7 +15,9 @@ blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)
 def push_changes(body: PushRequest) -> PushResponse:
-    return push_ops(get_current_user().id, body.ops)
+    user = get_current_user()
+    check_epoch(user, body.epoch)
+    return push_ops(user.id, body.ops)
 
 
 @blueprint.get("/pull")
@@ -22,4 +25,6 @@ def push_changes(body: PushRequest) -> PushResponse:
 @blueprint.input(PullQuery, location="query", arg_name="query")
 @blueprint.output(PullResponse)
 def pull_changes(query: PullQuery) -> Response:
-    return Response(render_pull_page(get_current_user(), query.since), mimetype="application/json")
+    user = get_current_user()
+    check_epoch(user, query.epoch)
+    return Response(render_pull_page(user, query.since), mimetype="application/json")

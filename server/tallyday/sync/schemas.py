@@ -1,4 +1,4 @@
-from typing import TYPE_CHECKING, Any, Literal, Union
+from typing import TYPE_CHECKING, Annotated, Any, Literal, Union
 from uuid import UUID
 
 from pydantic import BaseModel, Field, SkipValidation
@@ -9,6 +9,11 @@ from tallyday.sync.registry import SYNCED_TABLES
 from tallyday.sync.rows.base import SyncedRow
 
 MAX_OPS_PER_PUSH = 500
+
+Epoch = Annotated[
+    int | None,
+    Field(description="0, or that of the last 409 server_restored. Unchecked when omitted"),
+]
 
 if TYPE_CHECKING:
     AnyRow = SyncedRow
@@ -30,6 +35,7 @@ class SyncOp(BaseModel):
 
 class PushRequest(BaseModel):
     ops: list[SyncOp] = Field(max_length=MAX_OPS_PER_PUSH)
+    epoch: Epoch = None
 
 
 class RejectedOp(BaseModel):
@@ -47,6 +53,7 @@ class PushResponse(BaseModel):
 
 class PullQuery(BaseModel):
     since: int = Field(ge=0, lt=2**53, description="A revision; 0 fetches everything")
+    epoch: Epoch = None
 
 
 class Change(BaseModel):

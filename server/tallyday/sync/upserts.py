@@ -7,6 +7,7 @@ from pydantic import ValidationError
 
 from tallyday.booking.appointment_merge import get_preserved_values
 from tallyday.booking.pushed_appointments import handle_pushed_appointments
+from tallyday.clock import get_current_time
 from tallyday.errors import describe_validation_error
 from tallyday.models.appointments import Appointment
 from tallyday.sync.client_merges import redirect_merged_clients
@@ -35,9 +36,12 @@ class TableBatch:
             return
         row = merge_row(current_row, upsert)
         is_new_document = current_row is None and is_limited_document(upsert.table.model, row)
-        if is_new_document and not quota.reserve_document(row["created_at"]):
-            detail = f"the month of created_at already has {FREE_DOCUMENT_LIMIT} documents"
-            raise OpRejectedError("over_limit", detail)
+        if is_new_document and not quota.is_exempt(row["created_at"]):
+            # A clock that is set ahead must not use the quota of a later month.
+            row["created_at"] = min(row["created_at"], get_current_time())
+            if not quota.reserve_document(row["created_at"]):
+                detail = f"the month of created_at already has {FREE_DOCUMENT_LIMIT} documents"
+                raise OpRejectedError("over_limit", detail)
         self.current_rows[upsert.row_id] = self.changed_rows[upsert.row_id] = row
 
 

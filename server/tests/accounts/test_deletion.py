@@ -7,7 +7,7 @@ from tallyday.extensions import db
 from tests.support.account_deletion import delete_account, request_deletion_code
 from tests.support.owner import request_code, sign_in_owner, verify_code
 
-TABLES_WITHOUT_USER_DATA = {"exchange_rates"}
+TABLES_WITHOUT_USER_DATA = {"deleted_accounts", "exchange_rates"}
 
 
 def list_tables_with_rows():

@@ -4,6 +4,7 @@ from tallyday.models.appointments import Appointment
 from tests.support.booking import build_instant
 from tests.support.factories import build_client, build_delete, build_edit
 from tests.support.reminders import deliver_messages
+from tests.support.restore import mark_restored
 
 
 def set_status(page, status):
@@ -22,6 +23,21 @@ def test_answer_is_sent_to_typed_email(page, status, expected_text):
     [message] = page.owner.pull_rows("messages")
     assert message["channel"] == "email"
     assert expected_text in message["body"]
+
+
+def test_answer_recovered_after_a_restore_is_not_sent_again(app, page, time_machine):
+    page.book_slot(email="ana@example.com")
+    set_status(page, "booked")
+    page.update_row(Appointment, page.get_appointment()["id"], status="pending_online")
+    time_machine.shift(60)
+    recovered_op = build_edit("appointments", page.get_appointment(), status="booked")
+    time_machine.shift(60)
+    mark_restored(app)
+
+    page.owner.push_ops(recovered_op)
+
+    assert page.get_appointment()["status"] == "booked"
+    assert len(page.owner.pull_rows("messages")) == 1
 
 
 def test_answer_prefers_telegram(page):

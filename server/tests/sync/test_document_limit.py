@@ -13,6 +13,7 @@ from tests.support.factories import (
     build_document,
     build_edit,
     build_upsert,
+    format_time_from_now,
 )
 from tests.support.owner import sign_in_owner
 
@@ -58,6 +59,12 @@ def test_delete_frees_room(owner):
     owner.push_ops(build_delete("appointments", rows[0]))
 
     assert push_appointment(owner) == []
+
+
+def test_document_dated_in_a_later_month_counts_in_the_current_one(owner):
+    create_appointments(owner, 20, created_at=format_time_from_now(days=40))
+
+    assert push_appointment(owner) == ["over_limit"]
 
 
 def test_month_starts_at_midnight_in_the_time_zone_of_the_profile(app):

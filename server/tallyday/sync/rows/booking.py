@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool, model_validator
 
-from tallyday.field_types import EmbeddedInstant, Phone
+from tallyday.field_types import EmbeddedInstant, Phone, ShortText
 from tallyday.sync.rows.base import StoredSchema, SyncedRow
 
 OpenStatus = Literal["booked", "pending_online"]
@@ -26,7 +26,7 @@ class BookingSettingsRow(SyncedRow):
 class BookingRequestRow(SyncedRow):
     request_id: UUID
     phone: Phone
-    email: str | None
+    email: ShortText | None
     initial_status: OpenStatus
     created_client_id: UUID | None = Field(description="null when an existing client matched")
 

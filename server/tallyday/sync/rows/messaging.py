@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StrictBool
 
-from tallyday.field_types import WITHOUT_NUL_PATTERN, Instant, LongText, Name
+from tallyday.field_types import WITHOUT_NUL_PATTERN, Instant, LongText, Name, ShortText
 from tallyday.messaging.templates import validate_template
 from tallyday.sync.rows.base import StoredSchema, SyncedRow
 
@@ -28,7 +28,7 @@ class MessageRow(SyncedRow):
     body: LongText
     auto: bool = False
     status: Literal["queued", "sent", "delivered", "failed", "opened_external"] = "opened_external"
-    error: str | None = None
+    error: ShortText | None = None
     kind: Literal["reminder", "booking_update"] | None = None
     appointment_start_at: Instant | None = Field(
         default=None, description="The start that an automatic message announces"

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from tallyday.field_types import Instant
+from tallyday.field_types import Instant, ShortText
 from tallyday.sync.rows.base import SyncedRow
 from tallyday.sync.rows.messaging import Channel
 
@@ -22,11 +22,11 @@ class NotificationRow(SyncedRow):
 
     kind: NotificationKind
     appointment_id: UUID
-    client_name: str | None
+    client_name: ShortText | None
     start_at: Instant
     previous_start_at: Instant | None = None
     channel: Channel | None = None
-    error: str | None = None
+    error: ShortText | None = None
     read_at: Instant | None = None
 
 
