@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
+import { memoize } from 'es-toolkit';
 
 import { PROJECT_DIRECTORY } from '@/dev/scripts/server-environment';
 import type { DatabaseFiles, SqliteConnection } from '@/lib/ports/sqlite';
@@ -16,9 +17,10 @@ const migrations = readdirSync(MIGRATIONS_DIRECTORY)
 
 function openConnection(filePath: string): SqliteConnection {
   const database = new Sqlite(filePath);
+  const prepareStatement = memoize((sql: string) => database.prepare(sql));
   return {
     async runStatement(sql, parameters) {
-      const statement = database.prepare(sql);
+      const statement = prepareStatement(sql);
       if (statement.reader) return statement.raw().all(...parameters) as unknown[][];
       statement.run(...parameters);
       return [];

@@ -85,7 +85,10 @@ def read_page_rows(user: User, since: int) -> Sequence[Row[*tuple[Any, ...]]]:
     if since >= user.revision:
         return []
     db.session.execute(PLANNER_SETTINGS)
-    return db.session.execute(PAGE_STATEMENT, {"user_id": user.id, "since": since}).all()
+    rows = db.session.execute(PAGE_STATEMENT, {"user_id": user.id, "since": since}).all()
+    # Unlike the rollback that ends a request, a commit keeps psycopg's prepared statements.
+    db.session.commit()
+    return rows
 
 
 def render_pull_page(user: User, since: int) -> str:
