@@ -1,3 +1,4 @@
+const assert = require('node:assert/strict');
 const path = require('node:path');
 
 const { version } = require('./package.json');
@@ -23,6 +24,8 @@ module.exports = function createAppConfig({ projectRoot }) {
   // Expo resolves paths from projectRoot, which is dev/ for a development build.
   const resolvePath = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
   const hasCallFeatures = process.env.CALL_FEATURES !== 'off';
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  assert.match(buildNumber, /^[1-9]\d*$/, 'BUILD_NUMBER must be a positive integer');
 
   return {
     name: 'Tallyday',
@@ -35,11 +38,13 @@ module.exports = function createAppConfig({ projectRoot }) {
     icon: resolvePath('assets/icon.png'),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: Number(buildNumber),
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/adaptive-icon.png'),
@@ -55,13 +60,18 @@ module.exports = function createAppConfig({ projectRoot }) {
       'expo-background-task',
       [
         'expo-build-properties',
-        // Gradle resolves the repository's path from android/app.
-        { android: { extraMavenRepos: [path.join('../..', resolvePath(NOTIFEE_REPOSITORY))] } },
+        {
+          // Gradle resolves the repository's path from android/app.
+          android: { extraMavenRepos: [path.join('../..', resolvePath(NOTIFEE_REPOSITORY))] },
+          // An app built with Xcode 27 stops at launch without the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
       ],
       [
         'expo-calendar',
         {
-          calendarPermission: 'Tallyday shows your personal events beside your appointments.',
+          calendarPermission:
+            'Tallyday shows your personal events beside your appointments. With online booking on, it sends their times, but not their titles, to its server so that clients cannot book them.',
           remindersPermission: false,
         },
       ],
@@ -82,7 +92,7 @@ module.exports = function createAppConfig({ projectRoot }) {
         'expo-contacts',
         {
           contactsPermission:
-            'Tallyday imports the contacts you choose as clients and keeps them up to date.',
+            'Tallyday saves the contacts you choose to your account as clients, keeps them up to date, and can add new clients to your contacts.',
         },
       ],
       // A right-to-left system language would mirror the English screens and invert their drags.

@@ -1,8 +1,11 @@
 /** Checks the Android project that `expo prebuild` generated under the given project root. */
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { difference } from 'es-toolkit';
+
+import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
 
 import { listMergedPermissions, readManifests } from './android-permissions';
 import { listAndroidLibraries } from './autolinking';
@@ -45,12 +48,24 @@ async function getActionsByReceiver(appDirectory: string): Promise<Record<string
   );
 }
 
+function checkResources(appDirectory: string): void {
+  const readResource = (file: string): string =>
+    readFileSync(path.join(appDirectory, 'src/main/res', file), 'utf8');
+  const buildAccentPattern = ({ colors }: Theme): RegExp =>
+    new RegExp(`"colorAccent">${colors.primary}<`);
+  assert.match(readResource('values/styles.xml'), /"colorAccent">@color\/colorAccent</);
+  assert.match(readResource('values/colors.xml'), buildAccentPattern(LIGHT_THEME));
+  assert.match(readResource('values-night/colors.xml'), buildAccentPattern(DARK_THEME));
+  assert.match(readResource('values/strings.xml'), /"ExpoLocalization_supportsRTL".*>false</);
+}
+
 async function checkAndroidProject(projectRoot: string): Promise<void> {
   const hasCallFeatures = process.env.CALL_FEATURES !== 'off';
   const appDirectory = path.join(projectRoot, 'android/app');
   const libraries = listAndroidLibraries(projectRoot);
   const libraryNames = libraries.map(({ name }) => name);
   assert.deepEqual(difference(REQUIRED_LIBRARIES, libraryNames), []);
+  checkResources(appDirectory);
 
   assert.deepEqual(await getActionsByReceiver(appDirectory), {
     ...WIDGET_RECEIVER,
@@ -64,7 +79,7 @@ async function checkAndroidProject(projectRoot: string): Promise<void> {
     [...BASE_PERMISSIONS, ...(hasCallFeatures ? CALL_PERMISSIONS : [])].sort(),
   );
   console.log(
-    `${appDirectory}: the modules, receivers and ${permissions.length} permissions match`,
+    `${appDirectory}: the modules, resources, receivers and ${permissions.length} permissions match`,
   );
 }
 

@@ -36,6 +36,7 @@ assert.doesNotMatch(
   /Allow \$\(PRODUCT_NAME\)/,
   'A usage description has its default text',
 );
+assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
 
 assert.match(readProjectFile('ExpoWidgetsTarget/index.swift'), /\bAgenda\(\)/);
 assert.match(readProjectFile('Tallyday.xcodeproj/project.pbxproj'), /ExpoWidgetsTarget\.appex/);
