@@ -17,6 +17,7 @@ import { OverLimitNotice } from '@/components/subscription/over-limit-notice';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenContent } from '@/components/ui/screen';
+import { DetailSkeleton } from '@/components/ui/screen-skeletons';
 import { useAppointment } from '@/hooks/appointments/use-appointment';
 
 type Props = StaticScreenProps<{ appointmentId: string }>;
@@ -29,7 +30,7 @@ export function AppointmentDetailScreen({ route }: Props): ReactElement {
   if (!appointment) {
     return (
       <Screen title={t('appointments.detailTitle')}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
           {() => (
             <EmptyState
               icon="calendar-remove-outline"

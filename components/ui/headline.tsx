@@ -18,5 +18,12 @@ export function Headline({ maxVariant = 'amount', ...props }: HeadlineProps): Re
   const variant = VARIANTS.slice(VARIANTS.indexOf(maxVariant)).find(
     (name) => props.children.length <= getLineLength(name),
   );
-  return <Text {...props} variant={variant ?? 'badge'} tabular />;
+  return (
+    <Text
+      {...props}
+      variant={variant ?? 'badge'}
+      tabular
+      style={[{ maxWidth: '100%' }, props.style]}
+    />
+  );
 }

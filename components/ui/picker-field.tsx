@@ -8,8 +8,8 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** The padding makes the box as tall as a text input's, at any font scale. */
-const VALUE_STYLE = { flex: 1, paddingVertical: 11 };
+/** The margin makes the box as tall as a text input's, at any font scale. */
+const VALUE_STYLE = { flex: 1, minWidth: 0, marginVertical: 11 };
 
 export interface PickerFieldProps extends FieldProps {
   valueText: string | undefined;

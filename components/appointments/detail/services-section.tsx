@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AddSaleButton } from '@/components/stock/add-sale-button';
 import { Card, Divider } from '@/components/ui/card';
+import { Headline } from '@/components/ui/headline';
 import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -29,9 +30,9 @@ export function ServicesSection({
           <AddSaleButton appointment={appointment} />
           <Row wrap justify="flex-end" style={styles.total}>
             <Text color="secondaryText">{t('common.total')}</Text>
-            <Text variant="section" tabular>
+            <Headline maxVariant="section">
               {formatMoney(appointment.price_minor, appointment.currency)}
-            </Text>
+            </Headline>
           </Row>
         </Row>
       </Card>

@@ -98,7 +98,11 @@ export function BlockContent({
             {isSingleLine && <BlockText>{`\u2002${details}`}</BlockText>}
           </BlockText>
         </Column>
-        {isWide && trailing}
+        {isWide && (
+          <Row gap="xs" style={styles.trailing}>
+            {trailing}
+          </Row>
+        )}
       </Row>
       {!isSingleLine && <BlockText>{details}</BlockText>}
       {note && height >= MIN_HEIGHTS.note ? (
@@ -116,6 +120,7 @@ const styles = StyleSheet.create({
   narrow: { width: MIN_WIDTHS.details, paddingLeft: 3, paddingTop: 1 },
   narrowTall: { paddingTop: 3 },
   wide: { flex: 1, paddingHorizontal: SPACING.sm },
+  trailing: { maxWidth: '50%' },
   singleLine: { justifyContent: 'center' },
   multiline: { paddingTop: 6, gap: 2 },
 });

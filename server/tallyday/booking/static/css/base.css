@@ -71,7 +71,7 @@ main {
 }
 
 h1 {
-  font-size: 1.375rem;
+  font-size: clamp(1rem, 6.5vw, 1.375rem);
   line-height: 1.25;
   letter-spacing: -0.02em;
 }

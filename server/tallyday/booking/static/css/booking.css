@@ -176,7 +176,7 @@
 }
 
 .price {
-  font-size: 1.125rem;
+  font-size: clamp(1rem, 5vw, 1.125rem);
   font-weight: 700;
 }
 

@@ -56,6 +56,7 @@ label:has(:focus-visible) {
   min-height: 44px;
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
