@@ -11,14 +11,16 @@ import { RowGroup } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenContent } from '@/components/ui/screen';
 import { SettingsRow, SwitchRow } from '@/components/ui/settings-row';
-import { useBookingSettings, useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
+import { useBookingSettings } from '@/hooks/booking/use-booking-settings';
 import { usePendingRequestCount } from '@/hooks/booking/use-pending-requests';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { bookingSettings } from '@/lib/db/schema/booking';
 
 export function BookingSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const updateSettings = useUpdateBookingSettings();
+  const updateSettings = useUpdateSettings(bookingSettings);
   const requestCount = usePendingRequestCount();
   const slug = useSyncState().data?.user.booking_slug;
 

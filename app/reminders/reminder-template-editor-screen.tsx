@@ -5,17 +5,21 @@ import { TemplateFields } from '@/components/reminders/templates/template-fields
 import { EditorLoader, EditorScreen } from '@/components/ui/editor-screen';
 import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useReminderSettings } from '@/hooks/reminders/use-reminder-settings';
-import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder-settings';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { reminderSettings } from '@/lib/db/schema/messaging';
 import { getReminderSettings } from '@/lib/reminders/reminder-settings';
 import { reminderTemplateSchema } from '@/lib/reminders/template-form';
 
 function ReminderTemplateEditor({ title, text }: { title: string; text: string }): ReactElement {
-  const updateSettings = useUpdateReminderSettings();
+  const { store } = useWorkspace();
   const editor = useEditorForm({
     schema: reminderTemplateSchema,
     defaultValues: { text },
     readEditedValue: async (db) => (await getReminderSettings(db)).reminder_template,
-    onSave: (input) => updateSettings({ reminder_template: input.text }),
+    onSave: (input) =>
+      store.write((writer) =>
+        writer.updateRow(reminderSettings, store.userId, { reminder_template: input.text }),
+      ),
   });
   return (
     <EditorScreen title={title} editor={editor}>

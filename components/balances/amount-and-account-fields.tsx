@@ -11,7 +11,7 @@ import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { PaymentForm } from '@/lib/balances/payment-form';
 import type { Account } from '@/lib/db/schema/finance';
-import { LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
+import { LAST_ACCOUNT_ID_SETTING } from '@/lib/finance/accounts';
 import { formatAmountInput } from '@/lib/money/amount-text';
 import { createConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
@@ -54,7 +54,7 @@ export function AmountAndAccountFields({
   const { control, setValue } = useFormContext<PaymentForm>();
   const { field, fieldState } = useController({ control, name: 'payment.account_id' });
   const accountCurrency = useWatch({ control, name: 'payment.account_currency' });
-  const [, setLastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID);
+  const [, setLastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID_SETTING);
 
   function selectAccount(account: Account): void {
     if (account.currency !== accountCurrency) setValue('payment.account_amount', '');

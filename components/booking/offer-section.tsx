@@ -6,16 +6,16 @@ import { RowGroup } from '@/components/ui/card';
 import { OptionRow } from '@/components/ui/option-row';
 import { Section } from '@/components/ui/section';
 import { SettingsRow, SwitchRow } from '@/components/ui/settings-row';
-import { useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
 import { useSchedules } from '@/hooks/schedules/use-schedules';
 import { useServices } from '@/hooks/services/use-services';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { listOfferedServiceIds } from '@/lib/booking/settings';
-import type { BookingSettings } from '@/lib/db/schema/booking';
+import { type BookingSettings, bookingSettings } from '@/lib/db/schema/booking';
 
 export function OfferSection({ settings }: { settings: BookingSettings }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const updateSettings = useUpdateBookingSettings();
+  const updateSettings = useUpdateSettings(bookingSettings);
   const services = useServices().data?.filter((service) => !service.archived) ?? [];
   const schedules = useSchedules().data?.filter((schedule) => !schedule.archived) ?? [];
   const serviceCounts = {

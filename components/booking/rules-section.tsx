@@ -8,9 +8,9 @@ import { OptionRow } from '@/components/ui/option-row';
 import type { Option } from '@/components/ui/option-sheet';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/settings-row';
-import { useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { BookingSettings } from '@/lib/db/schema/booking';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { type BookingSettings, bookingSettings } from '@/lib/db/schema/booking';
 
 const NOTICE_PERIODS_MIN = [0, 30, 60, 120, 240, 720, 1440, 2880, 4320, 10_080];
 const ADVANCE_DAYS = [7, 14, 30, 60, 90, 180, 365];
@@ -28,7 +28,7 @@ function buildOptions(
 export function RulesSection({ settings }: { settings: BookingSettings }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const updateSettings = useUpdateBookingSettings();
+  const updateSettings = useUpdateSettings(bookingSettings);
 
   const formatDays = (count: number): string => t('booking.rules.days', { count });
   function formatMinutes(minutes: number): string {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/card';
 import { ScreenContent } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/settings-row';
-import { useUpdateBookingSettings } from '@/hooks/booking/use-booking-settings';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { listOfferedServiceIds } from '@/lib/booking/settings';
-import type { BookingSettings } from '@/lib/db/schema/booking';
+import { type BookingSettings, bookingSettings } from '@/lib/db/schema/booking';
 import type { Service } from '@/lib/db/schema/services';
 
 interface ServiceSwitchesProps {
@@ -19,7 +19,7 @@ interface ServiceSwitchesProps {
 export function ServiceSwitches({ settings, services }: ServiceSwitchesProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatMoney } = useFormatter();
-  const updateSettings = useUpdateBookingSettings();
+  const updateSettings = useUpdateSettings(bookingSettings);
   const offeredIds = listOfferedServiceIds(settings, services);
   return (
     <ScreenContent>

@@ -7,14 +7,14 @@ import {
 } from '@/lib/balances/payment-form';
 import type { Payment } from '@/lib/balances/payments';
 import type { Account } from '@/lib/db/schema/finance';
-import { findDefaultAccount, LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
+import { findDefaultAccount, LAST_ACCOUNT_ID_SETTING } from '@/lib/finance/accounts';
 
 /** Returns `buildPaymentFormValues`, with the saved payment's account or else the default one. */
 export function useBuildPaymentValues(
   accounts: Account[],
 ): (terms: PaymentTerms, savedPayment?: Payment | null) => PaymentFormValues {
   const { locale } = useFormatter();
-  const [lastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID);
+  const [lastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID_SETTING);
   return (terms, savedPayment) => {
     const account =
       accounts.find(({ id }) => id === savedPayment?.account_id) ??

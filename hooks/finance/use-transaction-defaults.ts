@@ -8,7 +8,7 @@ import { useWorkspace } from '@/hooks/use-workspace';
 import { findRow } from '@/lib/db/find-row';
 import { transactions } from '@/lib/db/schema/finance';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
-import { findDefaultAccount, LAST_ACCOUNT_ID, listAccounts } from '@/lib/finance/accounts';
+import { findDefaultAccount, LAST_ACCOUNT_ID_SETTING, listAccounts } from '@/lib/finance/accounts';
 import {
   buildNewTransactionValues,
   buildTransactionFormValues,
@@ -30,7 +30,10 @@ export function useTransactionDefaults(
     async read(db) {
       const accounts = await listAccounts(db);
       if (!transactionId) {
-        const account = findDefaultAccount(accounts, deviceSettings.getValue(LAST_ACCOUNT_ID));
+        const account = findDefaultAccount(
+          accounts,
+          deviceSettings.getValue(LAST_ACCOUNT_ID_SETTING),
+        );
         return buildNewTransactionValues(account ?? { id: '', currency: baseCurrency }, today);
       }
       const transaction = await findRow(db, transactions, transactionId);

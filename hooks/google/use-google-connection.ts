@@ -8,7 +8,7 @@ import { describeError } from '@/lib/errors/describe-error';
 import { connectGoogle } from '@/lib/google/connect-google';
 import {
   disconnectGoogle,
-  GOOGLE_STATUSES,
+  GOOGLE_STATUSES_SETTING,
   type GoogleScope,
   type GoogleStatus,
 } from '@/lib/google/connection';
@@ -24,7 +24,7 @@ interface GoogleConnection {
 export function useGoogleConnection(scope: GoogleScope): GoogleConnection {
   const workspace = useWorkspace();
   const runAction = useRunAction();
-  const [statuses] = useDeviceSetting(GOOGLE_STATUSES);
+  const [statuses] = useDeviceSetting(GOOGLE_STATUSES_SETTING);
   const connection = useMutation({
     mutationFn: () => connectGoogle(workspace, scope),
     onError: (error) => showSnackbar({ text: describeError(error) }),

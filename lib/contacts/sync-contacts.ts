@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { clients } from '@/lib/db/schema/clients';
 import type { ContactSource } from '@/lib/db/schema/contacts';
 import { describeError, isUnexpectedError } from '@/lib/errors/describe-error';
-import { disconnectGoogle, GOOGLE_STATUSES } from '@/lib/google/connection';
+import { disconnectGoogle, GOOGLE_STATUSES_SETTING } from '@/lib/google/connection';
 import type { Workspace, WorkspaceJob } from '@/lib/workspace/types';
 
 import { addSyncedGoogleLinks, countLinks, deleteLinks } from './links';
@@ -77,7 +77,7 @@ export function stopContactSync(workspace: Workspace, source: ContactSource): Pr
 
 export const contactSyncJob: WorkspaceJob = {
   tables: [],
-  settings: [GOOGLE_STATUSES, ...Object.values(WRITE_BACK_SINCE)],
+  settings: [GOOGLE_STATUSES_SETTING, ...Object.values(WRITE_BACK_SINCE)],
   async run(workspace) {
     for (const source of CONTACT_SOURCES) await syncContacts(workspace, source);
   },

@@ -5,7 +5,7 @@ import { listDeletedFiles } from '@/lib/attachments/queries';
 import { attachments } from '@/lib/db/schema/attachments';
 import { syncState } from '@/lib/db/schema/sync';
 import { isUnexpectedError } from '@/lib/errors/describe-error';
-import { getGoogleStatus, GOOGLE_STATUSES } from '@/lib/google/connection';
+import { getGoogleStatus, GOOGLE_STATUSES_SETTING } from '@/lib/google/connection';
 import type { Store } from '@/lib/sync/store';
 import type { Workspace, WorkspaceJob } from '@/lib/workspace/types';
 
@@ -28,7 +28,7 @@ async function clearFailure({ deviceSettings }: Workspace): Promise<void> {
 /** Every sync triggers this job, so the sync's timer and its reconnect trigger drive the retries. */
 export const driveSyncJob: WorkspaceJob = {
   tables: [attachments, syncState],
-  settings: [GOOGLE_STATUSES, WIFI_ONLY_SETTING, DRIVE_FAILURE_SETTING],
+  settings: [GOOGLE_STATUSES_SETTING, WIFI_ONLY_SETTING, DRIVE_FAILURE_SETTING],
   async run(workspace) {
     const { store, deviceSettings, ports, closeSignal } = workspace;
     if (getGoogleStatus(workspace, 'drive.file') !== 'connected') return clearFailure(workspace);

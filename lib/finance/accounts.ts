@@ -15,7 +15,7 @@ export interface AccountWithBalance extends Account {
   hasHistory: boolean;
 }
 
-export const LAST_ACCOUNT_ID: DeviceSetting<string | null> = {
+export const LAST_ACCOUNT_ID_SETTING: DeviceSetting<string | null> = {
   key: 'finance.lastAccountId',
   defaultValue: null,
 };

@@ -5,7 +5,7 @@ import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { t } from '@/lib/i18n';
 import type { Workspace } from '@/lib/workspace/types';
 
-import { GOOGLE_STATUSES, type GoogleScope, type GoogleStatus } from './connection';
+import { GOOGLE_STATUSES_SETTING, type GoogleScope, type GoogleStatus } from './connection';
 import { saveGoogleTokens } from './token-storage';
 
 /** The server's HTTPS callback redirects here. */
@@ -53,9 +53,9 @@ export async function connectGoogle(workspace: Workspace, scope: GoogleScope): P
   await saveGoogleTokens(workspace, data);
   // The owner may have chosen another account, which has not granted the other scopes in use.
   const statuses = mapValues(
-    { ...deviceSettings.getValue(GOOGLE_STATUSES), [scope]: 'connected' },
+    { ...deviceSettings.getValue(GOOGLE_STATUSES_SETTING), [scope]: 'connected' },
     (_status, name): GoogleStatus => (data.scopes.includes(name) ? 'connected' : 'revoked'),
   );
-  await deviceSettings.setValue(GOOGLE_STATUSES, statuses);
+  await deviceSettings.setValue(GOOGLE_STATUSES_SETTING, statuses);
   return true;
 }

@@ -12,7 +12,7 @@ import { useEditorForm } from '@/hooks/forms/use-editor-form';
 import { useDeviceSetting } from '@/hooks/use-device-setting';
 import { useFormatter } from '@/hooks/use-formatter';
 import { transactions } from '@/lib/db/schema/finance';
-import { LAST_ACCOUNT_ID } from '@/lib/finance/accounts';
+import { LAST_ACCOUNT_ID_SETTING } from '@/lib/finance/accounts';
 import { saveTransaction } from '@/lib/finance/save-transaction';
 import type { TransactionFormValues } from '@/lib/finance/transaction-form';
 import { createTransactionSchema } from '@/lib/finance/transaction-schema';
@@ -36,7 +36,7 @@ export function TransactionEditor({
   const { t } = useTranslation();
   const photos = usePhotoDraft('transaction', transactionId);
   const formatter = useFormatter();
-  const [, setLastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID);
+  const [, setLastAccountId] = useDeviceSetting(LAST_ACCOUNT_ID_SETTING);
   const editor = useEditorForm({
     schema: (values: TransactionFormValues) => createTransactionSchema(values, formatter),
     defaultValues: props.defaultValues,

@@ -5,10 +5,9 @@ import { CHANNEL_ICONS } from '@/components/messaging/channel-icons';
 import { RowGroup } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/settings-row';
-import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder-settings';
 import { useIntegrations } from '@/hooks/settings/use-integrations';
-import { useRunAction } from '@/hooks/use-run-action';
-import type { ReminderSettings } from '@/lib/db/schema/messaging';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { type ReminderSettings, reminderSettings } from '@/lib/db/schema/messaging';
 import {
   isChannelEnabled,
   REMINDER_CHANNELS,
@@ -18,8 +17,7 @@ import {
 export function ChannelsSection({ settings }: { settings: ReminderSettings }): ReactElement {
   const { t } = useTranslation();
   const integrations = useIntegrations();
-  const runAction = useRunAction();
-  const updateSettings = useUpdateReminderSettings();
+  const updateSettings = useUpdateSettings(reminderSettings);
 
   function describeChannel(channel: ReminderChannel): string {
     const limit = integrations.sms_daily_limit;
@@ -39,7 +37,7 @@ export function ChannelsSection({ settings }: { settings: ReminderSettings }): R
             description={describeChannel(channel)}
             disabled={integrations[channel] === false}
             value={isChannelEnabled(channel, { settings, integrations })}
-            onChange={(value) => runAction(() => updateSettings({ [`${channel}_enabled`]: value }))}
+            onChange={(value) => updateSettings({ [`${channel}_enabled`]: value })}
           />
         ))}
       </RowGroup>

@@ -6,8 +6,8 @@ import { RowGroup } from '@/components/ui/card';
 import { OptionRow } from '@/components/ui/option-row';
 import type { Option } from '@/components/ui/option-sheet';
 import { Section } from '@/components/ui/section';
-import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder-settings';
-import { useRunAction } from '@/hooks/use-run-action';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { reminderSettings } from '@/lib/db/schema/messaging';
 import { formatLeadTime, LEAD_TIME_CHOICES_MIN } from '@/lib/reminders/lead-times';
 
 /** Minutes, or undefined for a reminder that is off. */
@@ -15,8 +15,7 @@ type LeadTime = number | undefined;
 
 export function LeadTimesSection({ leadTimesMin }: { leadTimesMin: number[] }): ReactElement {
   const { t } = useTranslation();
-  const runAction = useRunAction();
-  const updateSettings = useUpdateReminderSettings();
+  const updateSettings = useUpdateSettings(reminderSettings);
   const [first, second] = leadTimesMin;
   // The API allows lead times outside the presets.
   const choices = union(LEAD_TIME_CHOICES_MIN, leadTimesMin);
@@ -26,7 +25,7 @@ export function LeadTimesSection({ leadTimesMin }: { leadTimesMin: number[] }): 
   }
 
   function saveLeadTimes(leadTimes: LeadTime[]): void {
-    void runAction(() => updateSettings({ lead_times_min: uniq(compact(leadTimes)) }));
+    updateSettings({ lead_times_min: uniq(compact(leadTimes)) });
   }
 
   return (

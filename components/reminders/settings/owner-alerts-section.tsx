@@ -6,16 +6,14 @@ import { OwnerLinkRow } from '@/components/telegram/owner-link-row';
 import { RowGroup } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/settings-row';
-import { useUpdateReminderSettings } from '@/hooks/reminders/use-update-reminder-settings';
 import { useIntegrations } from '@/hooks/settings/use-integrations';
-import { useRunAction } from '@/hooks/use-run-action';
-import type { ReminderSettings } from '@/lib/db/schema/messaging';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { type ReminderSettings, reminderSettings } from '@/lib/db/schema/messaging';
 
 export function OwnerAlertsSection({ settings }: { settings: ReminderSettings }): ReactElement {
   const { t } = useTranslation();
   const { telegram } = useIntegrations();
-  const runAction = useRunAction();
-  const updateSettings = useUpdateReminderSettings();
+  const updateSettings = useUpdateSettings(reminderSettings);
   return (
     <Section title={t('reminders.alerts.section')}>
       <RowGroup>
@@ -25,7 +23,7 @@ export function OwnerAlertsSection({ settings }: { settings: ReminderSettings })
           title={t('reminders.alerts.sent')}
           description={t('reminders.alerts.sentDescription')}
           value={settings.sent_alerts_enabled}
-          onChange={(value) => runAction(() => updateSettings({ sent_alerts_enabled: value }))}
+          onChange={(value) => updateSettings({ sent_alerts_enabled: value })}
         />
       </RowGroup>
       <AlertPermissionBanner />
