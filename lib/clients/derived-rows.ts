@@ -3,10 +3,12 @@ import { and, eq, max, sql, type Table } from 'drizzle-orm';
 import type { Db } from '@/lib/db/database';
 import { appointments } from '@/lib/db/schema/appointments';
 import { ledgerEntries, type LedgerEntry } from '@/lib/db/schema/balances';
-import { clients, staleClients } from '@/lib/db/schema/clients';
+import { clients, staleClients, visitDates } from '@/lib/db/schema/clients';
 import { isAnyOf } from '@/lib/db/sql';
 import { refreshVisitIntervals } from '@/lib/insights/visit-intervals';
-import { IS_VISIT_ENTRY } from '@/lib/insights/visitors';
+
+/** Every completed appointment has one ledger entry, dated in the business's time zone. */
+const IS_VISIT_ENTRY = eq(ledgerEntries.kind, 'appointment');
 
 export async function refreshLastVisits(db: Db, clientIds: string[]): Promise<void> {
   const lastVisitStart = db
@@ -17,6 +19,17 @@ export async function refreshLastVisits(db: Db, clientIds: string[]): Promise<vo
     .update(clients)
     .set({ last_visit_at: sql`${lastVisitStart}` })
     .where(isAnyOf(clients.id, clientIds));
+}
+
+/** Several appointments on one date are one visit. */
+async function refreshVisitDates(db: Db, clientIds: string[]): Promise<void> {
+  await db.delete(visitDates).where(isAnyOf(visitDates.client_id, clientIds));
+  await db.run(sql`
+    insert into ${visitDates} (client_id, date, previous_date)
+    select client_id, date, lag(date) over (partition by client_id order by date)
+    from ${ledgerEntries} where ${and(isAnyOf(ledgerEntries.client_id, clientIds), IS_VISIT_ENTRY)}
+    group by client_id, date
+  `);
 }
 
 /** Marks the clients of the stored visits of `sourceIds`, and of the visits that replace them. */
@@ -41,6 +54,7 @@ export async function refreshStaleClients(db: Db): Promise<Table[]> {
   if (rows.length === 0) return [];
   const clientIds = rows.map((row) => row.client_id);
   await refreshLastVisits(db, clientIds);
+  await refreshVisitDates(db, clientIds);
   await refreshVisitIntervals(db, clientIds);
   return [appointments];
 }

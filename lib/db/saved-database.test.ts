@@ -15,14 +15,14 @@ import {
 } from '@/dev/testing/read-reports';
 import expectedFigures from '@/dev/testing/saved-databases/version-1-figures.json';
 import { TEST_USER } from '@/dev/testing/test-store';
+import { refreshStaleClients } from '@/lib/clients/derived-rows';
 import { searchClients } from '@/lib/clients/queries';
 import { listWeekBirthdays } from '@/lib/insights/birthdays';
 import { listDueClients } from '@/lib/insights/due-clients';
-import { refreshVisitIntervals } from '@/lib/insights/visit-intervals';
 import { countOps } from '@/lib/sync/op-queue';
 import { getDatabaseFileName, openStore, type Store } from '@/lib/sync/store';
 
-import { clients, visitIntervals } from './schema/clients';
+import { clients, staleClients, visitDates, visitIntervals } from './schema/clients';
 
 const ROWS_PATH = path.join(PROJECT_DIRECTORY, 'dev/testing/saved-databases/version-1-rows.sql');
 
@@ -66,14 +66,16 @@ test('a database of schema version 1 gives the figures that its release calculat
   expect(await readFigures()).toEqual(expectedFigures);
 });
 
-test('the migrated visit intervals equal those of a refresh', async () => {
-  const listIntervals = () =>
-    store.db.select().from(visitIntervals).orderBy(visitIntervals.client_id);
-  const migratedIntervals = await listIntervals();
-  const clientIds = (await store.db.select().from(clients)).map((client) => client.id);
+test.each([
+  ['visit_dates', visitDates, 9],
+  ['visit_intervals', visitIntervals, 2],
+])('the migrated rows of %s equal those of a refresh', async (_name, table, expectedRowCount) => {
+  const migratedRows = await store.db.select().from(table);
+  const clientIds = await store.db.select({ client_id: clients.id }).from(clients);
+  await store.db.insert(staleClients).values(clientIds);
 
-  await refreshVisitIntervals(store.db, clientIds);
+  await refreshStaleClients(store.db);
 
-  expect(migratedIntervals).toHaveLength(2);
-  expect(await listIntervals()).toEqual(migratedIntervals);
+  expect(migratedRows).toHaveLength(expectedRowCount);
+  expect(new Set(await store.db.select().from(table))).toEqual(new Set(migratedRows));
 });

@@ -4,6 +4,7 @@ const MAX_CODE_POINT = '\u{10ffff}';
 
 /** Like `inArray`, but binds one parameter, so `values` may exceed SQLite's parameter limit. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+  if (values.length === 0) return sql`false`;
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 

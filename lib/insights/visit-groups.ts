@@ -1,9 +1,10 @@
-import { count, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { count, eq, type SQL, sql } from 'drizzle-orm';
 
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
-import { products, stockMovements } from '@/lib/db/schema/stock';
+import { stockMovements } from '@/lib/db/schema/stock';
 import { isAnyOf } from '@/lib/db/sql';
 import type { Money } from '@/lib/money/money';
+import { loadForeignProductCurrencies } from '@/lib/stock/products';
 
 import { matchFigure } from './appointment-filters';
 import type { PeriodContext } from './context';
@@ -36,18 +37,6 @@ const STORED_COSTS_JSON = sql`iif(${materials} = '[]', '[]', (
   from ${stockMovements} where ${eq(source_id, appointments.id)}
 ))`;
 
-/** Maps the id of each product that is not in the base currency to its currency. */
-async function loadForeignCurrencies({
-  db,
-  baseCurrency,
-}: PeriodContext): Promise<Record<string, string>> {
-  const rows = await db
-    .select({ id: products.id, currency: products.currency })
-    .from(products)
-    .where(ne(products.currency, baseCurrency));
-  return Object.fromEntries(rows.map((row) => [row.id, row.currency]));
-}
-
 function matchMaterials(productIds: string[]): SQL {
   if (productIds.length === 0) return sql`false`;
   return sql`exists (
@@ -62,27 +51,31 @@ function matchMaterials(productIds: string[]): SQL {
  */
 export async function listVisitGroups(context: PeriodContext): Promise<VisitGroup[]> {
   const { db, interval, baseCurrency } = context;
-  const foreignCurrencies = await loadForeignCurrencies(context);
+  const foreignCurrencies = await loadForeignProductCurrencies(db, baseCurrency);
   const hasForeignMaterial = matchMaterials(Object.keys(foreignCurrencies));
+  // SQLite sorts one text key and a rowid about twice as fast as whole rows by several columns.
+  const groupKey = sql`concat_ws(' ',
+    ${price_minor}, ${service_ids}, ${service_prices_minor}, ${STORED_COSTS_JSON},
+    unixepoch(${end_at}) - unixepoch(${start_at}),
+    iif(${currency} <> ${baseCurrency} or ${hasForeignMaterial}, ${appointments.id}, null)
+  )`;
+  const groups = db
+    .select({ rowId: sql`rowid`.as('row_id'), visitCount: count().as('visit_count') })
+    .from(appointments)
+    .where(matchFigure('visits', interval))
+    .groupBy(groupKey)
+    .as('visit_groups');
   const rows = await db
     .select({
       visit: { start_at, end_at, service_ids, service_prices_minor, price_minor, currency },
       usedMaterials: materials,
-      storedCosts: sql`${STORED_COSTS_JSON}`
-        .mapWith((json: string): StoredCost[] => JSON.parse(json))
-        .as('stored_costs'),
-      visitCount: count(),
+      storedCosts: sql`${STORED_COSTS_JSON}`.mapWith((json: string): StoredCost[] =>
+        JSON.parse(json),
+      ),
+      visitCount: groups.visitCount,
     })
-    .from(appointments)
-    .where(matchFigure('visits', interval))
-    .groupBy(({ storedCosts }) => [
-      price_minor,
-      service_ids,
-      service_prices_minor,
-      storedCosts,
-      sql`unixepoch(${end_at}) - unixepoch(${start_at})`,
-      sql`iif(${currency} <> ${baseCurrency} or ${hasForeignMaterial}, ${appointments.id}, '')`,
-    ]);
+    .from(groups)
+    .innerJoin(appointments, sql`${appointments}.rowid = ${groups.rowId}`);
 
   return rows.map(({ visit, usedMaterials, storedCosts, visitCount }) => {
     const currencies = usedMaterials.map((material) => foreignCurrencies[material.product_id]);

@@ -1,44 +1,29 @@
-import { and, between, count, eq, inArray, lt, not, type SQL, sql } from 'drizzle-orm';
+import { and, between, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db/database';
-import { ledgerEntries } from '@/lib/db/schema/balances';
-import { type Client, clients } from '@/lib/db/schema/clients';
+import { type Client, clients, visitDates } from '@/lib/db/schema/clients';
 import type { Period } from '@/lib/finance/period';
 
 export type VisitorFigure = 'newClients' | 'returningClients';
 
-const { client_id, date, kind } = ledgerEntries;
+const { client_id, date, previous_date } = visitDates;
 
-/** Every completed appointment has one ledger entry, dated in the business's time zone. */
-export const IS_VISIT_ENTRY = eq(kind, 'appointment');
-
-function matchVisitors(db: Db, { startDate, endDate }: Period): SQL {
-  const visitorIds = db
-    .select({ client_id })
-    .from(ledgerEntries)
-    .where(and(between(date, startDate, endDate), IS_VISIT_ENTRY));
-  return inArray(clients.id, visitorIds);
-}
-
-function matchEarlierVisitors({ startDate }: Period): SQL {
-  const earlierVisit = and(eq(client_id, clients.id), lt(date, startDate), IS_VISIT_ENTRY);
-  return sql`exists (select 1 from ${ledgerEntries} where ${earlierVisit})`;
+/** Matches one row for each client that `figure` counts: their first visit in the period. */
+function matchVisitors(figure: VisitorFigure, { startDate, endDate }: Period): SQL | undefined {
+  return and(
+    between(date, startDate, endDate),
+    figure === 'newClients' ? isNull(previous_date) : lt(previous_date, startDate),
+  );
 }
 
 export async function countVisitors(
   db: Db,
   period: Period,
 ): Promise<Record<VisitorFigure, number>> {
-  const row = await db
-    .select({
-      totalCount: count(),
-      returningCount: sql<number>`count(*) filter (where ${matchEarlierVisitors(period)})`,
-    })
-    .from(clients)
-    .where(matchVisitors(db, period))
-    .get();
-  const { totalCount = 0, returningCount = 0 } = row ?? {};
-  return { newClients: totalCount - returningCount, returningClients: returningCount };
+  return {
+    newClients: await db.$count(visitDates, matchVisitors('newClients', period)),
+    returningClients: await db.$count(visitDates, matchVisitors('returningClients', period)),
+  };
 }
 
 export function listVisitors(
@@ -47,11 +32,11 @@ export function listVisitors(
   period: Period,
   limit: number,
 ): Promise<Client[]> {
-  const isReturning = matchEarlierVisitors(period);
+  const visitorIds = db.select({ client_id }).from(visitDates).where(matchVisitors(figure, period));
   return db
     .select()
     .from(clients)
-    .where(and(matchVisitors(db, period), figure === 'newClients' ? not(isReturning) : isReturning))
+    .where(inArray(clients.id, visitorIds))
     .orderBy(clients.normalized_name, clients.id)
     .limit(limit);
 }

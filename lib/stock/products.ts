@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { invariant, sortBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
@@ -61,6 +61,16 @@ export async function getProduct(db: Db, productId: string): Promise<StockedProd
   const [product] = await selectProducts(db, eq(products.id, productId));
   invariant(product, `products has no row with id ${productId}`);
   return product;
+}
+
+/** Maps the id of each product that is not in `baseCurrency` to its currency. */
+export async function loadForeignProductCurrencies(
+  db: Db,
+  baseCurrency: string,
+): Promise<Record<string, string>> {
+  const { id, currency } = products;
+  const rows = await db.select({ id, currency }).from(products).where(ne(currency, baseCurrency));
+  return Object.fromEntries(rows.map((row) => [row.id, row.currency]));
 }
 
 export function searchProducts(

@@ -1,12 +1,15 @@
-import { and, between, eq, exists, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, between, eq, not, type SQL, sql } from 'drizzle-orm';
 import { groupBy, orderBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { type Product, products, stockMovements } from '@/lib/db/schema/stock';
+import { isAnyOf } from '@/lib/db/sql';
 import type { Period } from '@/lib/finance/period';
 import { type Money, sumByCurrency } from '@/lib/money/money';
 import { loadConverter } from '@/lib/rates/converter';
 import type { PlainDate } from '@/lib/time/plain-date';
+
+import { loadForeignProductCurrencies } from './products';
 
 /** In the base currency. Revenue counts every sale, paid or not. */
 export interface SalesAmounts {
@@ -26,13 +29,18 @@ export type DailySalesRow = SalesAmounts & { date: PlainDate };
 export type ProductSalesRow = SalesAmounts & { product: Product; qtyMilli: number };
 
 type SalesGroup = DailySalesRow & { productId: string; qtyMilli: number };
-type GroupColumn = typeof stockMovements.date | typeof stockMovements.product_id;
 
 interface StoredGroup extends Omit<SalesGroup, 'profitMinor'> {
-  /** The currency of `revenueMinor`. `costMinor` is in `productCurrency`. */
+  /** The currency of `revenueMinor`. `costMinor` is in the product's currency. */
   currency: string;
-  productCurrency: string;
 }
+
+const GROUP_KEYS = {
+  date: sql`${stockMovements.date}`,
+  // The unary plus keeps SQLite from scanning the whole product index to avoid a sort.
+  product: sql`+${stockMovements.product_id}`,
+  currency: sql`${stockMovements.currency}`,
+};
 
 function sumAmounts(groups: SalesAmounts[]): SalesAmounts {
   const revenueMinor = sumBy(groups, (group) => group.revenueMinor);
@@ -40,55 +48,52 @@ function sumAmounts(groups: SalesAmounts[]): SalesAmounts {
   return { revenueMinor, costMinor, profitMinor: revenueMinor - costMinor };
 }
 
-/**
- * Lines that need conversion are grouped by date and product whatever `groupColumn` is, so both
- * reports round the same amounts and have equal totals.
- */
-function listStoredGroups(
+function sumSaleLines(
   db: Db,
   period: Period,
-  baseCurrency: string,
-  groupColumn: GroupColumn,
+  condition: SQL,
+  groupKeys: SQL[],
 ): Promise<StoredGroup[]> {
   const { date, product_id, currency, kind } = stockMovements;
-  const foreignProductIds = db
-    .select({ id: products.id })
-    .from(products)
-    .where(ne(products.currency, baseCurrency));
-  const needsConversion = or(ne(currency, baseCurrency), inArray(product_id, foreignProductIds));
-  const productCurrency = db
-    .select({ currency: products.currency })
-    .from(products)
-    .where(eq(products.id, product_id));
   return db
     .select({
       date,
       productId: product_id,
       currency,
-      productCurrency: sql<string>`${productCurrency}`,
       qtyMilli: sql<number>`-sum(${stockMovements.qty_change_milli})`,
       revenueMinor: sql<number>`sum(${stockMovements.total_minor})`,
       costMinor: sql<number>`-sum(${stockMovements.value_change_minor})`,
     })
     .from(stockMovements)
-    .where(and(between(date, period.startDate, period.endDate), eq(kind, 'sale')))
-    .groupBy(groupColumn, sql`iif(${needsConversion}, ${date} || ${product_id} || ${currency}, '')`)
-    .having(exists(productCurrency));
+    .where(and(between(date, period.startDate, period.endDate), eq(kind, 'sale'), condition))
+    .groupBy(...groupKeys);
 }
 
+/**
+ * Lines that need conversion are grouped by date and product whatever `groupKey` is, so both
+ * reports round the same amounts and have equal totals.
+ */
 async function listSalesGroups(
   db: Db,
   period: Period,
   baseCurrency: string,
-  groupColumn: GroupColumn,
+  groupKey: SQL,
 ): Promise<SalesReport<SalesGroup>> {
   const convert = await loadConverter(db, baseCurrency, period);
+  const foreignCurrencies = await loadForeignProductCurrencies(db, baseCurrency);
+  const isForeignProduct = isAnyOf(stockMovements.product_id, Object.keys(foreignCurrencies));
+  const needsConversion = sql`(${stockMovements.currency} <> ${baseCurrency} or ${isForeignProduct})`;
+  const storedGroups = [
+    ...(await sumSaleLines(db, period, not(needsConversion), [groupKey])),
+    ...(await sumSaleLines(db, period, needsConversion, Object.values(GROUP_KEYS))),
+  ];
+
   const rows: SalesGroup[] = [];
   const unconvertedGroups: StoredGroup[] = [];
-  for (const group of await listStoredGroups(db, period, baseCurrency, groupColumn)) {
+  for (const group of storedGroups) {
     const { date, productId, qtyMilli } = group;
     const revenueMinor = convert(group.revenueMinor, group.currency, date);
-    const costMinor = convert(group.costMinor, group.productCurrency, date);
+    const costMinor = convert(group.costMinor, foreignCurrencies[productId] ?? baseCurrency, date);
     if (revenueMinor === null || costMinor === null) {
       unconvertedGroups.push(group);
     } else {
@@ -111,7 +116,7 @@ export async function getSalesProfitReport(
   period: Period,
   baseCurrency: string,
 ): Promise<SalesReport<DailySalesRow>> {
-  const report = await listSalesGroups(db, period, baseCurrency, stockMovements.date);
+  const report = await listSalesGroups(db, period, baseCurrency, GROUP_KEYS.date);
   const rows = Object.entries(groupBy(report.rows, (group) => group.date)).map(
     ([date, groups]) => ({ date, ...sumAmounts(groups) }),
   );
@@ -124,7 +129,7 @@ export async function getProductSalesReport(
   period: Period,
   baseCurrency: string,
 ): Promise<SalesReport<ProductSalesRow>> {
-  const report = await listSalesGroups(db, period, baseCurrency, stockMovements.product_id);
+  const report = await listSalesGroups(db, period, baseCurrency, GROUP_KEYS.product);
   const groupsByProductId = groupBy(report.rows, (group) => group.productId);
   const allProducts = await db.select().from(products).orderBy(products.id);
   const rows = allProducts.flatMap((product) => {

@@ -19,7 +19,7 @@ export const ledgerEntries = sqliteTable(
   },
   (table) => [
     index('ledger_entries_client').on(table.client_id, table.date, table.occurred_at),
-    // Covers the visit history of due and returning clients.
+    // Covers the refresh of visit_dates.
     index('ledger_entries_visits')
       .on(table.client_id, table.kind, table.date)
       .where(sql`kind = 'appointment'`),

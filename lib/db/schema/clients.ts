@@ -47,7 +47,22 @@ export const clientSearchTokens = sqliteTable(
   ],
 );
 
-/** Derived from ledger_entries, for each client with visits on three or more dates. */
+/** Derived from ledger_entries: one row for each date on which a client had a visit. */
+export const visitDates = sqliteTable(
+  'visit_dates',
+  {
+    client_id: text().notNull(),
+    date: text().notNull(),
+    /** The date of the client's visit before this one. Null for the first visit. */
+    previous_date: text(),
+  },
+  (table) => [
+    index('visit_dates_client').on(table.client_id),
+    index('visit_dates_date').on(table.date, table.previous_date),
+  ],
+);
+
+/** Derived from visit_dates, for each client with visits on three or more dates. */
 export const visitIntervals = sqliteTable(
   'visit_intervals',
   {
@@ -60,7 +75,7 @@ export const visitIntervals = sqliteTable(
   (table) => [index('visit_intervals_due').on(table.due_epoch_day)],
 );
 
-/** Clients whose visits changed, and whose `last_visit_at` and visit interval await a refresh. */
+/** Clients whose visits changed, and whose `last_visit_at` and visit rows await a refresh. */
 export const staleClients = sqliteTable('stale_clients', { client_id: text().primaryKey() });
 
 export type Client = typeof clients.$inferSelect;
