@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CURRENCY_OPTIONS } from '@/components/ui/currency-options';
 import { FormDateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field';
 import { SelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
 import { useAccounts } from '@/hooks/finance/use-accounts';
 import type { PaymentForm } from '@/lib/balances/payment-form';
 import { findDefaultAccount } from '@/lib/finance/accounts';
@@ -38,7 +38,7 @@ export function DateAndCurrencyFields({
   }
 
   return (
-    <Row gap="sm" align="flex-start">
+    <FieldRow>
       <FormDateTimeField fill control={control} name="date" mode="date" label={t('common.date')} />
       <SelectField
         fill
@@ -47,6 +47,6 @@ export function DateAndCurrencyFields({
         value={field.value}
         onChange={selectCurrency}
       />
-    </Row>
+    </FieldRow>
   );
 }

@@ -14,7 +14,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 import { WrappingRow } from './wrapping-row';
 
-const MIN_TITLE_WIDTH = 84;
+const MIN_TITLE_WIDTH = 96;
 /** A wider amount does not fit beside `leading`, so it takes a full line of its own. */
 const MAX_AMOUNT_WIDTH_RATIO = 0.7;
 

@@ -10,6 +10,9 @@ import { WrappingRow } from '@/components/ui/wrapping-row';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
+import { toPlainSpaces } from '@/lib/text/plain-spaces';
+
+const MIN_NAME_WIDTH = 96;
 
 /** Each service at its booked price, and the difference to a price that the owner edited. */
 export function ServiceLines({ appointment }: { appointment: AppointmentSummary }): ReactElement {
@@ -29,7 +32,10 @@ export function ServiceLines({ appointment }: { appointment: AppointmentSummary 
         <Row key={id} gap="sm">
           {service && <ColorDot color={service.color} />}
           <WrappingRow
-            trailing={<Text tabular>{formatMoney(priceMinor, appointment.currency)}</Text>}
+            minTextWidth={MIN_NAME_WIDTH}
+            trailing={
+              <Text tabular>{toPlainSpaces(formatMoney(priceMinor, appointment.currency))}</Text>
+            }
           >
             <Row wrap style={{ columnGap: SPACING.sm }}>
               <Text variant="rowTitle">{service?.name ?? t('appointments.deletedService')}</Text>

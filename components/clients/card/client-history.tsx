@@ -5,8 +5,10 @@ import { ScrollView } from 'react-native';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SIZES } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useLocalQuery } from '@/hooks/use-local-query';
+import { useMaxFontScale } from '@/hooks/use-max-font-scale';
 import { createStyles } from '@/hooks/use-theme';
 import type { Client } from '@/lib/db/schema/clients';
 
@@ -15,6 +17,8 @@ import { CLIENT_TABS } from './client-tabs';
 export function ClientHistory({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const maxFontScale = useMaxFontScale();
   const [selectedTab, setSelectedTab] = useState(CLIENT_TABS[0]);
   const { data: counts = [] } = useLocalQuery({
     key: ['clients', 'tabCounts', client.id],
@@ -43,11 +47,13 @@ export function ClientHistory({ client }: { client: Client }): ReactElement {
               onPress={() => setSelectedTab(tab)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Text variant="control" color={color}>
+              <Text variant="control" color={color} maxFontSizeMultiplier={maxFontScale}>
                 {t(tab.labelKey)}
-                <Text variant="caption" color={color}>
-                  {countText}
-                </Text>
+                {!isNarrow && (
+                  <Text variant="caption" color={color}>
+                    {countText}
+                  </Text>
+                )}
               </Text>
             </Touchable>
           );
@@ -63,7 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,
