@@ -17,6 +17,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-now';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
+import { getAppointmentFee } from '@/lib/balances/appointment-postings';
 import { isConfirmed } from '@/lib/reminders/confirmation';
 import { getDurationMin } from '@/lib/time/instant';
 import { isSameYear } from '@/lib/time/plain-date';
@@ -52,7 +53,8 @@ export function AppointmentRow({
   const dateText = formatter.formatDate(date, isCurrentYear ? 'monthDay' : 'medium');
   const timeText = formatter.formatWallTime(time);
   const durationText = formatter.formatDuration(getDurationMin(appointment));
-  const priceText = formatter.formatMoney(appointment.price_minor, appointment.currency);
+  const priceMinor = getAppointmentFee(appointment) || appointment.price_minor;
+  const priceText = formatter.formatMoney(priceMinor, appointment.currency);
   const hasConfirmation = isConfirmed(appointment);
   const statusText = t(hasConfirmation ? 'reminders.confirmed' : `appointments.statuses.${status}`);
   const serviceNames = formatServiceNames(appointment);

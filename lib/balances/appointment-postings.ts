@@ -17,9 +17,13 @@ export function canChargeFee({ status }: Pick<Appointment, 'status'>): boolean {
   return status === 'no_show' || status === 'cancelled';
 }
 
+export function getAppointmentFee(appointment: Appointment): number {
+  return canChargeFee(appointment) ? appointment.fee_minor : 0;
+}
+
 export function getAppointmentCharge(appointment: Appointment): number {
   if (appointment.status === 'completed') return appointment.price_minor;
-  return canChargeFee(appointment) ? appointment.fee_minor : 0;
+  return getAppointmentFee(appointment);
 }
 
 function buildEntry(appointment: DatedAppointment): LedgerEntry {

@@ -62,3 +62,15 @@ test("a day's totals are per currency, without no-shows and cancellations", asyn
     { currency: 'EUR', amountMinor: 2500 },
   ]);
 });
+
+test.each(['no_show', 'cancelled'])(
+  "a day's total includes the fee of a %s appointment",
+  async (status) => {
+    const { store } = await openCalendarWorkspace();
+    await insertAppointment(store, { status, price_minor: 2500, fee_minor: 1000 });
+
+    const [day] = await listCalendarDays(store.db, RANGE);
+
+    expect(calculateDayTotals(day).amounts).toEqual([{ currency: 'USD', amountMinor: 1000 }]);
+  },
+);

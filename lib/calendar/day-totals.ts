@@ -1,3 +1,4 @@
+import { canChargeFee, getAppointmentFee } from '@/lib/balances/appointment-postings';
 import { type Money, sumByCurrency } from '@/lib/money/money';
 
 import type { CalendarDay } from './calendar-days';
@@ -8,13 +9,17 @@ interface DayTotals {
   amounts: Money[];
 }
 
-/** Totals the appointments that start on `day` and are not cancelled. A no-show earns nothing. */
+/** Totals the appointments that start on `day`. A no-show or a cancellation earns only its fee. */
 export function calculateDayTotals(day: CalendarDay): DayTotals {
-  const counted = day.appointments.filter(
-    ({ status, start_at }) => status !== 'cancelled' && start_at >= day.start_at,
-  );
-  const prices = counted
-    .filter(({ status }) => status !== 'no_show')
-    .map(({ currency, price_minor }) => ({ currency, amountMinor: price_minor }));
-  return { appointmentCount: counted.length, amounts: sumByCurrency(prices) };
+  const appointments = day.appointments.filter(({ start_at }) => start_at >= day.start_at);
+  const amounts = appointments
+    .filter((row) => !canChargeFee(row) || row.fee_minor > 0)
+    .map((row) => ({
+      currency: row.currency,
+      amountMinor: getAppointmentFee(row) || row.price_minor,
+    }));
+  return {
+    appointmentCount: appointments.filter(({ status }) => status !== 'cancelled').length,
+    amounts: sumByCurrency(amounts),
+  };
 }

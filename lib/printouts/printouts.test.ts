@@ -26,14 +26,14 @@ import { buildStatement } from './statement';
 const formatter = createTestFormatter();
 const toLines = ({ tables }) => renderCsv({ tables }, 'en-US').trim().split('\r\n');
 
-let store, client, sale, saveSale;
+let store, client, sale, saveSale, buildPayment;
 
 // Ten bottles are bought for 20.00. Ana buys two for 12.00 and pays 5.00.
 beforeEach(async () => {
   const fixture = await openStockFixture();
-  ({ store, client, saveSale } = fixture);
+  ({ store, client, saveSale, buildPayment } = fixture);
   await fixture.savePurchase('10', 2000);
-  sale = await saveSale('2', 1200, { client_id: client.id, payment: fixture.buildPayment(500) });
+  sale = await saveSale('2', 1200, { client_id: client.id, payment: buildPayment(500) });
 });
 
 test.each([
@@ -68,7 +68,18 @@ test('a sale receipt shows what was paid and what went on the balance', async ()
     'Total,,12.00,USD',
     'Paid,,5.00,USD',
     'Charged to your balance,,7.00,USD',
+    'Your balance due today,,7.00,USD',
   ]);
+});
+
+test('the receipt of a sale that credit covered shows the remaining credit', async () => {
+  await saveSale('1', 600, { client_id: client.id, payment: buildPayment(5000) });
+  const { id } = await saveSale('1', 600, { client_id: client.id, payment: null });
+  const [summary] = await listDocuments(store.db, { documentId: id }, 1);
+
+  const receipt = await buildSaleReceipt(store.db, summary, formatter);
+
+  expect(toLines(receipt).at(-1)).toBe('Your credit today,,31.00,USD');
 });
 
 test('an appointment receipt shows a changed price as an adjustment', async () => {

@@ -1,5 +1,6 @@
 import { compact, sumBy } from 'es-toolkit';
 
+import { findBalance, getBalancesByClient } from '@/lib/balances/balances';
 import { getUnpaidAmount } from '@/lib/balances/payment-form';
 import {
   listLinkedTransactions,
@@ -39,20 +40,31 @@ interface Charge {
   lines: ReceiptLine[];
 }
 
-async function listTotalLines(db: Db, { link, lines, client_id }: Charge): Promise<ReceiptLine[]> {
+/** Without this line, a charge that credit or a later payment covered would read as unpaid. */
+async function buildBalanceLine(db: Db, clientId: string, currency: string): Promise<ReceiptLine> {
+  const balanceMinor = findBalance(await getBalancesByClient(db), clientId, currency);
+  return {
+    name: t(balanceMinor < 0 ? 'reports.receipt.currentCredit' : 'reports.receipt.currentDebt'),
+    amountMinor: Math.abs(balanceMinor),
+  };
+}
+
+async function listTotalLines(db: Db, charge: Charge): Promise<ReceiptLine[]> {
+  const { link, lines, client_id, currency } = charge;
   const payment = summarizePayment(await listLinkedTransactions(db, link));
   const totalMinor = sumBy(lines, (line) => line.amountMinor);
   const [paidMinor, tipMinor] = [payment?.amount_minor ?? 0, payment?.tip_minor ?? 0];
   const unpaidMinor = getUnpaidAmount(totalMinor, payment);
+  const changesBalance = client_id !== null && unpaidMinor !== 0;
   return compact([
     { name: t('common.total'), amountMinor: totalMinor },
     tipMinor > 0 && { name: t('reports.receipt.tip'), amountMinor: tipMinor },
     { name: t('reports.receipt.paid'), amountMinor: paidMinor },
-    client_id !== null &&
-      unpaidMinor !== 0 && {
-        name: t(unpaidMinor > 0 ? 'reports.receipt.charged' : 'reports.receipt.credited'),
-        amountMinor: Math.abs(unpaidMinor),
-      },
+    changesBalance && {
+      name: t(unpaidMinor > 0 ? 'reports.receipt.charged' : 'reports.receipt.credited'),
+      amountMinor: Math.abs(unpaidMinor),
+    },
+    changesBalance && (await buildBalanceLine(db, client_id, currency)),
   ]);
 }
 

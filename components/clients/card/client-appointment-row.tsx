@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRelativeDate } from '@/hooks/use-relative-date';
 import { formatServiceNames, getAppointmentColor } from '@/lib/appointments/summary-text';
+import { canChargeFee, getAppointmentFee } from '@/lib/balances/appointment-postings';
 import type { ClientAppointment } from '@/lib/clients/history';
 import { toWallClock } from '@/lib/time/zoned-time';
 
@@ -27,8 +28,9 @@ export function ClientAppointmentRow({
   const title = formatServiceNames(appointment) || t('appointments.detailTitle');
   const day = formatRelativeDate(date);
   const subtitle = group === 'upcoming' ? `${day}, ${formatWallTime(time)}` : day;
-  const price = formatMoney(appointment.price_minor, appointment.currency);
-  const isUncharged = status === 'no_show' || status === 'cancelled';
+  const feeMinor = getAppointmentFee(appointment);
+  const price = formatMoney(feeMinor || appointment.price_minor, appointment.currency);
+  const isUncharged = canChargeFee(appointment) && feeMinor === 0;
 
   return (
     <ListRow
@@ -37,7 +39,6 @@ export function ClientAppointmentRow({
       edgeColor={getAppointmentColor(appointment)}
       trailing={
         <>
-          {' '}
           <OverLimitBadge rowId={id} />
           <AppointmentStatusBadge status={status} />
           <Text
