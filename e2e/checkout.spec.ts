@@ -12,6 +12,7 @@ import {
 import { bookAppointment } from './support/appointments';
 import { createClient } from './support/clients';
 import { expect, FIXED_NOW, test } from './support/fixtures';
+import { checkOutWithAmount, openSettle } from './support/payments';
 import { createService } from './support/services';
 import {
   addLine,
@@ -78,6 +79,26 @@ test('a payment kept after reopening covers the next checkout', async ({ page })
 
   await pressButton(page, 'Complete');
   await expect(getButton(page, 'Complete and record $60.00')).toBeVisible();
+});
+
+test('reopening says that the tip goes with the payment', async ({ page }) => {
+  await openAppointment(page);
+  await checkOutWithAmount(page, '100', 'Tip');
+
+  await pressButton(page, 'Mark as booked again');
+
+  await expect(page.getByRole('alertdialog')).toContainText('The $10.00 tip is deleted or kept');
+});
+
+test('a refund of a paid visit warns that its charge remains', async ({ page }) => {
+  await openAppointment(page);
+  await checkOutWithAmount(page, '90');
+  await openSettle(page, 'Ana');
+
+  await pressButton(page, 'Refund');
+  await fillField(page, 'Amount', '20');
+
+  await expect(getText(page, 'A refund doesn’t remove the charge')).toBeVisible();
 });
 
 test('a no-show fee is charged to the client', async ({ page }) => {

@@ -12,6 +12,7 @@ import {
 } from './support/app';
 import {
   addAccount,
+  addLabel,
   dragTreeRow,
   openReport,
   openSetting,
@@ -168,10 +169,7 @@ test('categories nest by dragging and by Move to', async ({ page, openApp }) => 
 test('a project added in the editor reaches the CSV export as text', async ({ page, openApp }) => {
   await openApp();
   await startTransaction(page, 'Expense', '5');
-  await pressButton(page, /^Project:/);
-  await fillField(page, 'Search or add', '=1+1');
-  await pressButton(page, 'Add “=1+1”');
-  await expect(getButton(page, 'Project: =1+1')).toBeVisible();
+  await addLabel(page, 'Project', '=1+1');
   await saveEditor(page);
   await openReport(page, 'By project');
 

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { fillField, openTab, pressButton, saveEditor } from './app';
+import { fillField, getButton, openTab, pressButton, saveEditor } from './app';
 
 export async function startTransaction(page: Page, type: string, amount: string) {
   await openTab(page, 'Finance');
@@ -13,6 +13,14 @@ export async function selectCurrency(page: Page, buttonName: RegExp, currency: s
   await pressButton(page, buttonName);
   await fillField(page, 'Search', currency);
   await page.getByRole('radio', { name: currency, exact: true }).click();
+}
+
+/** Creates a project or a place from the open transaction's picker. */
+export async function addLabel(page: Page, fieldLabel: 'Project' | 'Place', name: string) {
+  await pressButton(page, new RegExp(`^${fieldLabel}:`));
+  await fillField(page, 'Search or add', name);
+  await pressButton(page, `Add “${name}”`);
+  await expect(getButton(page, `${fieldLabel}: ${name}`)).toBeVisible();
 }
 
 export async function openSetting(page: Page, title: string) {
