@@ -56,6 +56,20 @@ test('a sale beyond the counted stock warns and is saved', async ({ page, openAp
   await expect(getFigure(page, '−1 piece in stock')).toBeVisible();
 });
 
+test('an archived product leaves the picker', async ({ page, openApp }) => {
+  await openApp();
+  await createProduct(page, SHAMPOO);
+  await createProduct(page, { Name: 'Mask' });
+  await pressButton(page, /^Shampoo/);
+
+  await pressButton(page, 'Archive');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New sale');
+  await pressButton(page, 'Add product');
+  await expect(getButton(page, /^(Mask|Shampoo)/)).toHaveText([/Mask/]);
+});
+
 test.describe('a 20.00 sale to a client', () => {
   test.beforeEach(async ({ page, openApp }) => {
     await openApp();
