@@ -1,5 +1,6 @@
 """The API's one error format."""
 
+from contextlib import suppress
 from typing import Any
 
 import redis
@@ -7,6 +8,8 @@ from apiflask import APIFlask, HTTPError
 from flask import current_app
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import OperationalError
+
+from tallyday.extensions import db
 
 ERROR_CODES_BY_STATUS = {
     400: "malformed_request",
@@ -70,7 +73,14 @@ def render_redis_outage(error: redis.RedisError) -> ErrorResult:
     return {"error": "unavailable", "detail": "Redis is unavailable"}, 503
 
 
+def close_database_session(_error: BaseException | None) -> None:
+    """Runs before Flask-SQLAlchemy's teardown, whose failed rollback would become a 500."""
+    with suppress(OperationalError):
+        db.session.close()
+
+
 def register_error_handlers(app: APIFlask) -> None:
+    app.teardown_appcontext(close_database_session)
     app.register_error_handler(OperationalError, render_database_outage)
     app.register_error_handler(redis.RedisError, render_redis_outage)
     app.register_error_handler(ApiError, render_api_error)

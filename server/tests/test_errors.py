@@ -1,6 +1,11 @@
 import pytest
+from flask import request_finished
+from sqlalchemy import func, select
 
+from tallyday.extensions import db
 from tests.support.factories import build_client, build_upsert
+
+TERMINATION_TIMEOUT_MS = 5000
 
 
 @pytest.mark.parametrize("body", [b"{not json", b"\xff\xfe\xfd", b"[" * 100_000], ids=len)
@@ -43,3 +48,14 @@ def test_invalid_cursor_is_named(owner, since):
 
 def test_unknown_path_uses_the_error_format(http_client):
     assert http_client.get("/unknown").json == {"error": "not_found", "detail": "Not Found"}
+
+
+def terminate_request_connection(_app, **_extra):
+    backend_pid = db.session.scalar(select(func.pg_backend_pid()))
+    with db.engine.connect() as connection:
+        connection.execute(select(func.pg_terminate_backend(backend_pid, TERMINATION_TIMEOUT_MS)))
+
+
+def test_response_survives_a_connection_that_is_lost_before_teardown(app, http_client):
+    with request_finished.connected_to(terminate_request_connection, app):
+        assert http_client.get("/ready").status_code == 204
