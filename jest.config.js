@@ -23,6 +23,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker grows past 1 GB otherwise, and then needs more than the 500 ms that Jest allows to exit.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       ...sharedConfig,
