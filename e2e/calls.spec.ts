@@ -1,7 +1,7 @@
-import { fillField, getButton, getField, getText, pressButton } from './support/app';
+import { fillField, getButton, getField, getText, openMoreRow, pressButton } from './support/app';
 import { createClient } from './support/clients';
 import { expect, test } from './support/fixtures';
-import { openEditorWithCallLog, openMoreRow, toggleSwitch } from './support/phone';
+import { openEditorWithCallLog, toggleSwitch } from './support/phone';
 
 test('the call in progress selects its client', async ({ page, openApp }) => {
   await openApp();

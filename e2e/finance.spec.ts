@@ -4,6 +4,7 @@ import {
   getButton,
   getField,
   getText,
+  openMoreRow,
   openTab,
   pickDateOrTime,
   pressButton,
@@ -15,7 +16,6 @@ import {
   addLabel,
   dragTreeRow,
   openReport,
-  openSetting,
   selectCurrency,
   startTransaction,
 } from './support/finance';
@@ -54,7 +54,7 @@ test('acceptance 8: 100 USD of income at 0.9 is 90.00 EUR in the category report
   await pickDateOrTime(page, 'Date', '2020-06-10');
   await selectOption(page, 'Category', 'Other income');
   await saveEditor(page);
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
   await selectCurrency(page, /^Base currency/, 'EUR');
   await pressButton(page, 'Back');
 
@@ -91,7 +91,7 @@ test('a transfer between currencies moves both amounts', async ({ page, openApp 
   await expect(getText(page, '1 USD = 0.915 EUR')).toBeVisible();
   await saveEditor(page);
 
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
 
   await expect(getButton(page, 'Cash, USD, −$100.00')).toBeVisible();
   await expect(getButton(page, /^Travel card, EUR, €91.50/)).toBeVisible();
@@ -151,7 +151,7 @@ test('deleting a transaction removes it from the list', async ({ page, openApp }
 
 test('categories nest by dragging and by Move to', async ({ page, openApp }) => {
   await openApp();
-  await openSetting(page, 'Categories, projects, places');
+  await openMoreRow(page, 'Categories, projects, places');
   await dragTreeRow(page, 'Marketing', { x: 36, y: -52 });
   await page.mouse.up();
   await pressButton(page, 'Transport');
@@ -197,7 +197,7 @@ test('a payment opens the appointment that it belongs to', async ({ page, openDe
 test.describe('a starter category of a new account', () => {
   test.beforeEach(async ({ page, openApp }) => {
     await openApp();
-    await openSetting(page, 'Categories, projects, places');
+    await openMoreRow(page, 'Categories, projects, places');
     await pressButton(page, 'Rent');
   });
 

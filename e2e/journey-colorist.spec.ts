@@ -5,12 +5,13 @@ import {
   fillField,
   getButton,
   getText,
+  openMoreRow,
   pressButton,
   saveEditor,
 } from './support/app';
 import { fillAppointment } from './support/appointments';
 import { createClient, openClientCard } from './support/clients';
-import { openReport, openSetting, startTransaction } from './support/finance';
+import { openReport, startTransaction } from './support/finance';
 import { expect, test } from './support/fixtures';
 import {
   advanceToDate,
@@ -198,7 +199,7 @@ test('expenses follow the corrected purchase', async () => {
 
 test('the account holds every payment and tip, less the refund and the expenses', async () => {
   const { page } = journey;
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
 
   await expectRow(page, 'Cash', '$77.50'); // 515 − 177.50 − 260
 });
@@ -252,7 +253,7 @@ test('the client’s history lists a no-show at its fee', async () => {
 });
 
 test.describe('Insights', () => {
-  test.beforeEach(() => openSetting(journey.page, 'Insights'));
+  test.beforeEach(() => openMoreRow(journey.page, 'Insights'));
 
   test('revenue is every charge, paid or not', async () => {
     const { page } = journey;

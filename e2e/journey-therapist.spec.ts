@@ -4,6 +4,7 @@ import {
   confirmDialog,
   fillField,
   getField,
+  openMoreRow,
   openTab,
   pressButton,
   saveEditor,
@@ -14,7 +15,6 @@ import {
   addAccount,
   addLabel,
   openReport,
-  openSetting,
   selectCurrency,
   startTransaction,
 } from './support/finance';
@@ -189,7 +189,7 @@ test('expenses by place have the same converted amounts', async () => {
 
 test('each account’s balance is in its own currency', async () => {
   const { page } = journey;
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
 
   await expectRow(page, 'Cash', 'CA$348.80'); // 140 + 128.40 + 80.40
   await expectRow(page, 'US bank', '$4.04'); // 95.55 − 71.50 + 20 + 50 − 60 − 30.01
@@ -240,7 +240,7 @@ test('the corrected payment keeps its date', async () => {
 });
 
 test.describe('Insights', () => {
-  test.beforeEach(() => openSetting(journey.page, 'Insights'));
+  test.beforeEach(() => openMoreRow(journey.page, 'Insights'));
 
   test('revenue converts each visit at the rate of its date', async () => {
     await expectRow(journey.page, 'Visits', 'CA$536.53'); // 140 + 2 × 133.77 + 128.99

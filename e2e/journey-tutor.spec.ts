@@ -4,6 +4,7 @@ import {
   confirmDialog,
   fillField,
   getButton,
+  openMoreRow,
   openTab,
   pickDateOrTime,
   pressButton,
@@ -11,7 +12,7 @@ import {
 } from './support/app';
 import { fillAppointment } from './support/appointments';
 import { createClient, openClientCard } from './support/clients';
-import { openReport, openSetting, startTransaction } from './support/finance';
+import { openReport, startTransaction } from './support/finance';
 import { expect, test } from './support/fixtures';
 import {
   advanceToDate,
@@ -161,7 +162,7 @@ test('the expense report excludes the personal expense', async () => {
 
 test('the account balance includes the personal expense', async () => {
   const { page } = journey;
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
 
   await expectRow(page, 'Cash', '£437.01'); // 510 − 12.99 − 60
 });
@@ -205,7 +206,7 @@ test('the server accepts every document after the upgrade', async () => {
 });
 
 test.describe('Insights', () => {
-  test.beforeEach(() => openSetting(journey.page, 'Insights'));
+  test.beforeEach(() => openMoreRow(journey.page, 'Insights'));
 
   test('revenue counts the lessons taught, not the prepayments', async () => {
     await expectRow(journey.page, 'Visits', '£320.00'); // (4 + 3 + 1) × 40

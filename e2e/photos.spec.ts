@@ -5,6 +5,7 @@ import {
   fillField,
   getButton,
   getText,
+  openMoreRow,
   openTab,
   pressButton,
   saveEditor,
@@ -18,7 +19,6 @@ import {
   connectDrive,
   countImageFiles,
   openClientPhotos,
-  openMoreRow,
   revokeDriveAccess,
 } from './support/phone';
 import { createService } from './support/services';

@@ -3,6 +3,7 @@ import {
   fillField,
   getButton,
   getText,
+  openMoreRow,
   openTab,
   pickDateOrTime,
   pressButton,
@@ -37,8 +38,7 @@ test('books a weekly series without the date that is taken', async ({ page }) =>
 
 test('the preview marks a date in time off', async ({ page }) => {
   await saveEditor(page);
-  await openTab(page, 'More');
-  await pressButton(page, /^Work schedules/);
+  await openMoreRow(page, 'Work schedules');
   await pressButton(page, 'Add time off or special hours');
   await pickDateOrTime(page, 'Last day', '2027-01-20');
   await saveEditor(page);

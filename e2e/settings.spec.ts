@@ -5,6 +5,7 @@ import {
   fillField,
   getButton,
   getText,
+  openMoreRow,
   openTab,
   pressButton,
   saveEditor,
@@ -35,8 +36,7 @@ test('the business profile saves and syncs', async ({ page, openApp }) => {
 
 test('the chosen theme survives a restart', async ({ page, openApp }) => {
   await openApp();
-  await openTab(page, 'More');
-  await pressButton(page, /^Theme/);
+  await openMoreRow(page, 'Theme');
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await page.reload();

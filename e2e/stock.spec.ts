@@ -4,13 +4,14 @@ import {
   getButton,
   getField,
   getText,
+  openMoreRow,
   openTab,
   pressButton,
   saveEditor,
   selectOption,
 } from './support/app';
 import { createClient, pickClient } from './support/clients';
-import { openReport, openSetting } from './support/finance';
+import { openReport } from './support/finance';
 import { expect, test } from './support/fixtures';
 import {
   addLine,
@@ -161,6 +162,6 @@ test('discarding an over-limit purchase deletes its expense', async ({ page, ope
   await confirmDialog(page, 'Discard');
 
   await pressButton(page, 'Back');
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
   await expect(getButton(page, 'Cash, USD, $0.00')).toBeVisible();
 });

@@ -1,4 +1,11 @@
-import { confirmDialog, fillField, getText, openTab, pressButton } from '../support/app';
+import {
+  confirmDialog,
+  fillField,
+  getText,
+  openMoreRow,
+  openTab,
+  pressButton,
+} from '../support/app';
 import { captureLoadingAndError, captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
@@ -46,8 +53,7 @@ test('booking settings and requests', async ({ page, openDemoApp }) => {
 
 test('booking settings of a new account', async ({ page, context, openApp }) => {
   await openApp();
-  await openTab(page, 'More');
-  await pressButton(page, /^Online booking/);
+  await openMoreRow(page, 'Online booking');
   await captureScreen(page, 'booking-settings-off');
   await context.setOffline(true);
   await page.getByRole('switch', { name: 'Let clients book online' }).click();
@@ -63,8 +69,7 @@ test(
   { tag: '@screenshots-only' },
   async ({ page, openApp }) => {
     await openApp();
-    await openTab(page, 'More');
-    await pressButton(page, /^Online booking/);
+    await openMoreRow(page, 'Online booking');
     await captureLoadingAndError(page, 'booking-requests', () =>
       pressButton(page, /^Booking requests/),
     );

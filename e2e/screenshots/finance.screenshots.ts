@@ -3,13 +3,14 @@ import {
   fillField,
   getButton,
   getText,
+  openMoreRow,
   openTab,
   pressButton,
   saveEditor,
   selectOption,
 } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { dragTreeRow, openSetting, selectCurrency, startTransaction } from '../support/finance';
+import { dragTreeRow, selectCurrency, startTransaction } from '../support/finance';
 import { expect, FIXED_NOW, test } from '../support/fixtures';
 
 test('finance of a new account', async ({ page, openApp }) => {
@@ -87,7 +88,7 @@ test('finance of the demo business', async ({ page, openDemoApp }) => {
 
 test('accounts, rates and categories of the demo business', async ({ page, openDemoApp }) => {
   await openDemoApp();
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
   await expect(getButton(page, /^Travel card/)).toBeVisible();
   await captureScreen(page, 'accounts-list');
   await pressButton(page, /^Travel card/);
@@ -98,7 +99,7 @@ test('accounts, rates and categories of the demo business', async ({ page, openD
   await captureScreen(page, 'rates-list');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await openSetting(page, 'Categories, projects, places');
+  await openMoreRow(page, 'Categories, projects, places');
   await expect(getButton(page, 'Training')).toBeVisible();
   await captureScreen(page, 'trees-list');
   await dragTreeRow(page, 'Training', { x: 32, y: -150 });
@@ -114,7 +115,7 @@ test('accounts, rates and categories of the demo business', async ({ page, openD
 
 test('projects of a new account', async ({ page, openApp }) => {
   await openApp();
-  await openSetting(page, 'Categories, projects, places');
+  await openMoreRow(page, 'Categories, projects, places');
   await pressButton(page, 'Projects');
   await captureScreen(page, 'trees-empty');
 });

@@ -1,6 +1,5 @@
-import { getButton, getText, openTab, pressButton } from '../support/app';
+import { getButton, getText, openMoreRow, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { openSetting } from '../support/finance';
 import { test } from '../support/fixtures';
 import { LONG_CONTENT_ACCOUNT, openLongContentApp } from '../support/long-content';
 import { openCatalog } from '../support/stock';
@@ -60,16 +59,16 @@ test('long names and amounts in finance', async ({ page }) => {
 });
 
 test('long names and amounts in insights and settings', async ({ page }) => {
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
   await captureScreen(page, 'long-accounts');
   await pressButton(page, 'Back');
-  await openSetting(page, 'Categories, projects, places');
+  await openMoreRow(page, 'Categories, projects, places');
   await captureScreen(page, 'long-trees');
   await pressButton(page, 'Back');
-  await openSetting(page, 'Profile');
+  await openMoreRow(page, 'Profile');
   await captureScreen(page, 'long-profile');
   await pressButton(page, 'Back');
-  await openSetting(page, 'Insights');
+  await openMoreRow(page, 'Insights');
   await captureScreen(page, 'long-insights');
   const serviceRow = getButton(page, /^Full balayage/);
   await captureScreen(page, 'long-insights-services', { scrollTarget: serviceRow });

@@ -1,6 +1,6 @@
 import { openTestDrive } from '@/dev/testing/test-drive';
 
-import { getButton, getText, pressButton } from '../support/app';
+import { getButton, getText, openMoreRow, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { createClient } from '../support/clients';
 import { expect, test } from '../support/fixtures';
@@ -9,7 +9,6 @@ import {
   countImageFiles,
   openClientPhotos,
   openEditorWithCallLog,
-  openMoreRow,
   revokeDriveAccess,
   toggleSwitch,
 } from '../support/phone';

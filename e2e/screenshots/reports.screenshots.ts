@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openTab, pressButton } from '../support/app';
+import { getButton, openMoreRow, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { openSetting } from '../support/finance';
 import { test } from '../support/fixtures';
 
 /** Prints the HTML that the app exported last to screenshots/pdf/<name>.pdf. */
@@ -28,7 +27,7 @@ test('reports and PDFs of the demo business', async ({ page, openDemoApp }) => {
   await openTab(page, 'Catalog');
   await pressButton(page, 'Share price list');
   await capturePdf(page, 'price-list');
-  await openSetting(page, 'Reports');
+  await openMoreRow(page, 'Reports');
   await captureScreen(page, 'reports-list');
 
   await pressButton(page, 'By category');

@@ -28,6 +28,11 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+export async function openMoreRow(page: Page, title: string) {
+  await openTab(page, 'More');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
 export async function confirmDialog(page: Page, buttonName: string) {
   await page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
 }

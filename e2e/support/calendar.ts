@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { DeviceEvent } from '@/lib/ports/personal-calendars';
 
-import { openTab, pressButton } from './app';
+import { openMoreRow, pressButton } from './app';
 
 export const HOUR_HEIGHT = 72;
 const LONG_PRESS_DURATION_MS = 700;
@@ -41,8 +41,7 @@ export async function enablePersonalCalendars(page: Page) {
   await page.evaluate((events) => {
     window.fakePorts.personalCalendars.eventsByCalendarId = events;
   }, PERSONAL_EVENTS);
-  await openTab(page, 'More');
-  await pressButton(page, /^Personal calendars/);
+  await openMoreRow(page, 'Personal calendars');
   await page.getByRole('switch', { name: 'Show personal events' }).click();
 }
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fillField, getButton, openTab, pressButton, saveEditor } from './app';
+import { fillField, getButton, openMoreRow, openTab, pressButton, saveEditor } from './app';
 
 export async function startTransaction(page: Page, type: string, amount: string) {
   await openTab(page, 'Finance');
@@ -23,13 +23,8 @@ export async function addLabel(page: Page, fieldLabel: 'Project' | 'Place', name
   await expect(getButton(page, `${fieldLabel}: ${name}`)).toBeVisible();
 }
 
-export async function openSetting(page: Page, title: string) {
-  await openTab(page, 'More');
-  await pressButton(page, new RegExp(`^${title}`));
-}
-
 export async function addAccount(page: Page, name: string, currency: string) {
-  await openSetting(page, 'Accounts and currency');
+  await openMoreRow(page, 'Accounts and currency');
   await pressButton(page, 'New account');
   await fillField(page, 'Name', name);
   await selectCurrency(page, /^Currency:/, currency);
@@ -38,7 +33,7 @@ export async function addAccount(page: Page, name: string, currency: string) {
 }
 
 export async function openReport(page: Page, title: string) {
-  await openSetting(page, 'Reports');
+  await openMoreRow(page, 'Reports');
   await pressButton(page, title);
 }
 

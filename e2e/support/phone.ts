@@ -2,12 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { TestDrive } from '@/dev/testing/test-drive';
 
-import { getButton, openTab, pressButton } from './app';
-
-export async function openMoreRow(page: Page, title: string) {
-  await openTab(page, 'More');
-  await pressButton(page, new RegExp(`^${title}`));
-}
+import { getButton, openMoreRow, openTab, pressButton } from './app';
 
 export async function toggleSwitch(page: Page, name: string) {
   await page.getByRole('switch', { name }).click();

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from './app';
+import { openMoreRow, pressButton } from './app';
 import { openClientCard } from './clients';
 
 export async function openReminderSettings(page: Page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Reminders/);
+  await openMoreRow(page, 'Reminders');
 }
 
 export async function chooseLeadTime(page: Page, rowTitle: string, optionName: string) {

@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openTab, pressButton } from './app';
+import { openMoreRow, pressButton } from './app';
 
 export async function openProfile(page: Page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Profile/);
+  await openMoreRow(page, 'Profile');
 }
 
 export async function pressSignOut(page: Page) {
