@@ -10,13 +10,16 @@ import { loadExportContext } from './export-context';
 import { buildSheets, type Sheet } from './export-sheets';
 import { loadTableLayout, readRowBatches } from './read-table';
 
+/** A hash table smaller than the default compresses CSV faster, into a file about 1% larger. */
+const DEFLATE_OPTIONS = { level: 1, mem: 4 } as const;
+
 interface SheetFile {
   appendRows(tableRows: ExportRow[]): void;
   close(): void;
 }
 
 function openSheetFile(zip: Zip, { name, columns, listRows }: Sheet, locale: string): SheetFile {
-  const file = new ZipDeflate(`${name}.csv`, { level: 1 });
+  const file = new ZipDeflate(`${name}.csv`, DEFLATE_OPTIONS);
   zip.add(file);
   file.push(strToU8(formatCsv([columns.map((column) => column.header)], locale)));
   return {
