@@ -52,6 +52,8 @@ class DocumentQuota:
 
     def reserve_document(self, created_at: datetime) -> bool:
         """Count one more document in the month of `created_at`, unless that month is full."""
+        if self.is_exempt(created_at):
+            return True
         local_time = created_at.astimezone(self.time_zone)
         month_start = datetime(local_time.year, local_time.month, 1, tzinfo=self.time_zone)
         if month_start not in self.counts_by_month:

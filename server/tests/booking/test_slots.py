@@ -3,10 +3,13 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
+from sqlalchemy import update
 
+from tallyday.extensions import db
 from tallyday.models.schedules import WorkSchedule
 from tallyday.models.services import Service
-from tallyday.models.users import Profile
+from tallyday.models.users import Profile, User
+from tallyday.sync.document_limit import FREE_DOCUMENT_LIMIT
 from tests.support.booking import DATE, build_instant, load_cases
 from tests.support.factories import build_document, build_row, build_service, build_upsert
 
@@ -123,3 +126,12 @@ def test_document_limit_closes_page(page):
 )
 def test_query_is_validated(page, query, expected_status):
     assert page.request_slots(**query).status_code == expected_status
+
+
+def test_paid_plan_offers_slots_above_the_free_limit(page):
+    db.session.execute(update(User).values(plan="paid"))
+    db.session.commit()
+    for _ in range(FREE_DOCUMENT_LIMIT):
+        page.add_appointment()
+
+    assert build_instant("11:00") in page.list_slots()
