@@ -1,18 +1,21 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { DARK_THEME, FONT_FAMILIES, LIGHT_THEME, type Theme } from '@/constants/theme';
 
-export function buildPaperTheme({ isDark, colors, getTint }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+/** Names every color: importing one of Paper's own themes would bundle all of its components. */
+export function buildPaperTheme({
+  isDark,
+  colors,
+  getTint,
+}: Theme): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const { primary, onPrimary, surface, surfaceVariant, text } = colors;
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
       ...colors,
       primaryContainer: getTint(primary),
       onPrimaryContainer: primary,
@@ -24,6 +27,13 @@ export function buildPaperTheme({ isDark, colors, getTint }: Theme): MD3Theme {
       onTertiary: onPrimary,
       tertiaryContainer: surfaceVariant,
       onTertiaryContainer: primary,
+      onError: onPrimary,
+      errorContainer: getTint(colors.error),
+      onErrorContainer: colors.error,
+      surfaceDisabled: getTint(text),
+      onSurfaceDisabled: getTint(text, 0.38),
+      shadow: colors.backdrop,
+      scrim: colors.backdrop,
       onBackground: text,
       onSurface: text,
       onSurfaceVariant: colors.secondaryText,

@@ -66,11 +66,12 @@ export function DayAgenda({
           </Text>
         )}
       </Row>
-      {sortBy(entries, ['start_at']).map((entry) =>
+      {/* Keyed by position, so that another day reuses the rows' views. */}
+      {sortBy(entries, ['start_at']).map((entry, index) =>
         'clientName' in entry ? (
-          <AppointmentRow key={entry.id} appointment={entry} />
+          <AppointmentRow key={index} appointment={entry} />
         ) : (
-          <EventRow key={entry.id} event={entry} day={day} />
+          <EventRow key={index} event={entry} day={day} />
         ),
       )}
       {day.appointments.length === 0 && (
