@@ -62,9 +62,11 @@ function moveStart(
   const time = oldStart.time === newStart.time ? rowStart.time : newStart.time;
   if (oldStart.date === newStart.date) return toInstant(rowStart.date, time, timeZone);
 
+  const monthCount = countSeriesMonths(previous, row, timeZone);
+  // A row that was postponed beyond the edited one must not return to its earlier month.
   const date =
-    frequency === 'monthly'
-      ? addMonths(newStart.date, countSeriesMonths(previous, row, timeZone))
+    frequency === 'monthly' && monthCount > 0
+      ? addMonths(newStart.date, monthCount)
       : addDays(newStart.date, countDaysBetween(oldStart.date, rowStart.date));
   return toInstant(date, time, timeZone);
 }

@@ -76,6 +76,14 @@ test('an edited appointment that was moved into the next month stays a month ahe
   expect(await moveSeries(series, '2027-02-03')).toEqual(['2027-03-03', '2027-04-03']);
 });
 
+test('an appointment that was postponed beyond the edited one stays after it', async () => {
+  const series = buildSeries('monthly', ['2027-02-10', '2027-01-10'], {
+    '2027-01-10': '2027-02-20',
+  });
+
+  expect(await moveSeries(series, '2027-02-11')).toEqual(['2027-02-21']);
+});
+
 describe('a series without a stored frequency', () => {
   test('is weekly when an earlier date shows that it repeats every four weeks', async () => {
     const series: Values[] = [
