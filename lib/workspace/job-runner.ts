@@ -30,6 +30,11 @@ export function startJobRunner(workspace: Workspace, job: WorkspaceJob): JobRunn
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   function scheduleJob(): void {
+    // In the background, the system pauses timers until the app returns.
+    if (!ports.appLifecycle.isForeground()) {
+      void runJob();
+      return;
+    }
     timer ??= setTimeout(() => {
       timer = undefined;
       void runJob();
