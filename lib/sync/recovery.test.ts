@@ -5,14 +5,17 @@ import { createDiskDatabaseFiles } from '@/dev/testing/node-sqlite';
 import { backUpServer } from '@/dev/testing/server-backup';
 import { createTestPorts, openTestDevice } from '@/dev/testing/test-device';
 import { startTestServer } from '@/dev/testing/test-server';
+import { openTestStore } from '@/dev/testing/test-store';
 import { mergeClients } from '@/lib/clients/merge-clients';
 import { findRow } from '@/lib/db/find-row';
 import { appointments } from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
 import { accounts } from '@/lib/db/schema/finance';
+import { syncOps } from '@/lib/db/schema/sync';
 import { createSession } from '@/lib/session/session';
 import { requestSignInCode } from '@/lib/session/sign-in';
 
+import { startRecovery } from './recovery';
 import { listRejectedOps } from './rejected-ops';
 
 let server;
@@ -117,6 +120,18 @@ describe('after a restore from a backup that lacks synced changes', () => {
     expect(await readRows(phone.store.db)).toEqual(expectedRows);
     expect(await readRows(tablet.store.db)).toEqual(expectedRows);
   });
+});
+
+test('a merge is queued after its target', async () => {
+  const store = await openTestStore();
+  const source = await insertRow(store, clients, { name: 'Bo' });
+  const target = await insertRow(store, clients, { name: 'Bo Lee' });
+  await mergeClients(store, { sourceId: source.id, targetId: target.id });
+
+  await startRecovery(store, 1);
+
+  const ops = await store.db.select().from(syncOps).orderBy(syncOps.id).limit(2);
+  expect(ops.map((op) => op.row_id)).toEqual([target.id, source.id]);
 });
 
 test('a document that was over the limit stays rejected after a restore', async () => {

@@ -61,10 +61,12 @@ export function startRecovery(store: Store, epoch: number): Promise<void> {
   return store.runSyncTransaction(async (db, changes) => {
     // The ops span many pushes, so they follow the order in which the server applies one push.
     for (const table of without(tables, clients)) await enqueueTombstones(db, table, now);
+    // A merge moves the Telegram link only to a client that the server has.
+    await enqueueAllRows(db, clients);
     await enqueueTombstones(db, clients, now, IS_MERGE);
     // Messages tell the server which changes of an appointment it has already announced.
     await enqueueAllRows(db, messages);
-    for (const table of without(tables, messages)) await enqueueAllRows(db, table);
+    for (const table of without(tables, clients, messages)) await enqueueAllRows(db, table);
     await enqueueTombstones(db, clients, now, not(IS_MERGE));
 
     await db.update(syncState).set({ epoch, cursor: 0 });

@@ -13,6 +13,7 @@ from tallyday.accounts.schemas import RegionalSettings
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.models.users import User
+from tallyday.sync.epoch import REVISION_GAP
 from tallyday.sync.synced_table import Row
 from tallyday.sync.writer import UserWriter, open_user_writer
 
@@ -42,6 +43,8 @@ def initialize_account(
     timestamps: Row = {}
     if lost_account:
         writer.user.restored_at = get_current_time()
+        # A device that sends no epoch keeps its cursor.
+        writer.user.revision = REVISION_GAP
         # The devices' copies of the default rows must win.
         timestamps = {"created_at": lost_account.signed_in_at, "updated_at": EARLIEST_INSTANT}
     for model, rows in build_default_rows(writer.user.id, regional_settings).items():

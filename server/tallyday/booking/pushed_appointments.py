@@ -32,6 +32,12 @@ def handle_pushed_appointments(
                 delete_booking_requests(writer, [row["id"]])
                 revoke_booking_invites(writer.user.id, row["id"])
             announce_outcome(writer, previous, row)
+    report_new_collisions(writer, previous_rows, rows)
+
+
+def report_new_collisions(
+    writer: UserWriter, previous_rows: Mapping[UUID, Row], rows: Collection[Row]
+) -> None:
     now = get_current_time()
     placed_rows = [
         row

@@ -6,9 +6,7 @@ from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.messaging.restore_hold import hold_pending_deliveries
 from tallyday.models.users import User
-
-# More revisions than any user allocates between a backup and its restore.
-REVISION_GAP = 10**9
+from tallyday.sync.epoch import REVISION_GAP
 
 blueprint = APIBlueprint("sync_commands", __name__, cli_group="sync", enable_openapi=False)
 

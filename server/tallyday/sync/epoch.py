@@ -3,6 +3,9 @@
 from tallyday.errors import ApiError
 from tallyday.models.users import User
 
+# More revisions than any user allocates between a backup and its restore.
+REVISION_GAP = 10**9
+
 
 def get_epoch(user: User) -> int:
     return round(user.restored_at.timestamp() * 1000) if user.restored_at else 0

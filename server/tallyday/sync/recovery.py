@@ -9,7 +9,9 @@ from uuid import uuid4
 
 from pydantic import ValidationError
 
+from tallyday.booking.recovered_changes import recover_client_changes
 from tallyday.messaging.reminder_status import refresh_reminder_statuses
+from tallyday.models.appointments import Appointment
 from tallyday.models.booking import BookingRequest
 from tallyday.models.messaging import Message
 from tallyday.models.notifications import Notification
@@ -22,6 +24,7 @@ from tallyday.sync.writer import Model, UserWriter
 def recover_server_rows(writer: UserWriter, upserts: list[Upsert]) -> None:
     if writer.user.restored_at is None:
         return
+    recover_client_changes(writer, list_recoverable_rows(writer, Appointment, upserts))
     recover_messages(writer, list_recoverable_rows(writer, Message, upserts))
     store_missing_rows(writer, Notification, list_recoverable_rows(writer, Notification, upserts))
     # `request_id` is unique, and the visitor may have sent it again since the restore.
@@ -46,17 +49,15 @@ def list_recoverable_rows(writer: UserWriter, model: Model, upserts: list[Upsert
     rows_by_id = {
         row["id"]: row for row in rows if writer.user.is_restored_after(row["created_at"])
     }
-    if not rows_by_id:
-        return []
-    deleted_ids = writer.find_deleted_ids(model, rows_by_id)
-    return [row for row_id, row in rows_by_id.items() if row_id not in deleted_ids]
+    return list(rows_by_id.values())
 
 
 def store_missing_rows(writer: UserWriter, model: Model, rows: list[Row]) -> None:
     if not rows:
         return
-    stored_rows = writer.load_rows(model, [row["id"] for row in rows])
-    writer.store_rows(model, [row for row in rows if row["id"] not in stored_rows])
+    row_ids = [row["id"] for row in rows]
+    known_ids = writer.load_rows(model, row_ids).keys() | writer.find_deleted_ids(model, row_ids)
+    writer.store_rows(model, [row for row in rows if row["id"] not in known_ids])
 
 
 def recover_messages(writer: UserWriter, rows: list[Row]) -> None:
@@ -73,6 +74,8 @@ def recover_messages(writer: UserWriter, rows: list[Row]) -> None:
             # Its delivery is lost. Without the message, the planner queues a new reminder.
             unsent_ids.append(row["id"])
     redirect_merged_clients(writer.user.id, {Message: finished_rows})
+    # A device that lacks the outcome may have pushed the message first, which deleted it.
+    writer.delete_tombstones(Message, [row["id"] for row in finished_rows])
     writer.store_rows(Message, finished_rows)
     writer.delete_rows(Message, unsent_ids)
     appointment_ids = {row["appointment_id"] for row in finished_rows if row["appointment_id"]}

@@ -98,6 +98,13 @@ class UserWriter:
         ]
         db.session.execute(insert(Tombstone), tombstones)
 
+    def delete_tombstones(self, model: Model, row_ids: Collection[UUID]) -> None:
+        db.session.execute(
+            delete(Tombstone)
+            .filter_by(user_id=self.user.id, table_name=model.__tablename__)
+            .where(Tombstone.row_id == match_any_id(row_ids))
+        )
+
     def find_row(self, model: Model, row_id: UUID) -> Row | None:
         return self.load_rows(model, [row_id]).get(row_id)
 

@@ -29,6 +29,12 @@ def test_refused_token_returns_the_id_of_a_lost_account(app, lost_owner):
     assert sign_in_owner(app, "owner@example.com", refused_token=token).id == lost_owner.id
 
 
+def test_pull_from_an_earlier_cursor_returns_the_rows_of_a_recreated_account(app, lost_owner):
+    owner = sign_in_owner(app, "owner@example.com", refused_token=get_refresh_token(lost_owner))
+
+    assert owner.pull_page(since=1_000)["changes"] == owner.pull_page()["changes"]
+
+
 def test_token_of_an_existing_account_gives_a_new_id(app, owner):
     token = get_refresh_token(owner)
 

@@ -83,6 +83,21 @@ def test_lost_reminder_is_sent_unless_a_device_has_its_outcome(
     assert len(bot_api.list_calls()) == expected_call_count
 
 
+def test_outcome_is_recovered_after_another_device_pushed_the_reminder_as_queued(
+    business, due_appointment, restore_server, end_hold, bot_api
+):
+    reminder = build_lost_reminder(due_appointment, "queued")
+    restore_server()
+
+    business.save_row("messages", reminder)
+    business.save_row("messages", reminder | {"status": "sent"})
+    end_hold()
+
+    changes = business.owner.pull_page()["changes"]
+    assert [change["op"] for change in changes if change["row_id"] == reminder["id"]] == ["upsert"]
+    assert bot_api.list_calls() == []
+
+
 @pytest.mark.usefixtures("due_appointment")
 def test_delivery_in_the_backup_is_dropped_when_a_device_has_its_outcome(
     business, restore_server, end_hold, bot_api
