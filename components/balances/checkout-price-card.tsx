@@ -3,11 +3,10 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceLines } from '@/components/appointments/detail/service-lines';
-import { AmountLine } from '@/components/ui/amount-line';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
-import { Row } from '@/components/ui/stack';
 import { FormAmountField } from '@/components/ui/text-field';
+import { TotalRow } from '@/components/ui/total-row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
@@ -37,19 +36,14 @@ export function CheckoutPriceCard({
           currency={currency}
         />
       ) : (
-        <Row gap="md" justify="space-between" wrap>
+        <TotalRow emphasis="amount" amount={formatMoney(price_minor, currency)}>
           <Button
             compact
             variant="text"
             label={t('balances.checkout.changePrice')}
             onPress={() => setIsEditing(true)}
           />
-          <AmountLine
-            emphasis="amount"
-            label={t('common.total')}
-            amount={formatMoney(price_minor, currency)}
-          />
-        </Row>
+        </TotalRow>
       )}
     </Card>
   );

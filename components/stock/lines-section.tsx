@@ -1,13 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AmountLine } from '@/components/ui/amount-line';
 import { InlineNotice } from '@/components/ui/banner';
 import { Card, Divider } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { Column, Row } from '@/components/ui/stack';
+import { TotalRow } from '@/components/ui/total-row';
 import { useProducts } from '@/hooks/stock/use-products';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { StockDocument } from '@/lib/db/schema/stock';
@@ -58,16 +56,11 @@ export function LinesSection({ totalText, savedSale }: LinesSectionProps): React
             </Fragment>
           );
         })}
-        <Row gap="md" wrap>
+        <TotalRow emphasis="section" amount={totalText}>
           <AddProductButton label={t('stock.products.add')} onSelect={addLine} />
-          <Column style={styles.total}>
-            <AmountLine emphasis="section" label={t('common.total')} amount={totalText} />
-          </Column>
-        </Row>
+        </TotalRow>
         {error ? <InlineNotice color="error" icon="alert-circle-outline" title={error} /> : null}
       </Card>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ total: { maxWidth: '100%', marginLeft: 'auto' } });
