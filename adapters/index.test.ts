@@ -23,10 +23,11 @@ jest.mock('@/app/root', () => ({}));
 jest.mock('@/modules/billing');
 jest.mock('@/widgets/ios-agenda', () => ({}));
 
-describe('loading the production entry on Android, without mounting a component', () => {
+describe.each(['@/index', '@/dev/phone-entry'])('a background launch of %s on Android', (entry) => {
   beforeAll(() => {
+    jest.clearAllMocks();
     jest.replaceProperty(Platform, 'OS', 'android');
-    jest.requireActual('@/index');
+    jest.requireActual(entry);
   });
 
   test.each([
