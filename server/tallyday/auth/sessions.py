@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token
 from sqlalchemy import delete, select, update
 
-from tallyday.accounts.lost_accounts import find_lost_account
+from tallyday.accounts.lost_accounts import RECORDED_DELETIONS_CLAIM, find_lost_account
 from tallyday.accounts.schemas import UserResponse
 from tallyday.accounts.service import find_or_create_user
 from tallyday.auth.codes import consume_code
@@ -17,12 +17,16 @@ from tallyday.auth.schemas import (
     VerifyRequest,
     VerifyResponse,
 )
-from tallyday.auth.tokens import SESSION_ID_CLAIM
+from tallyday.auth.tokens import SESSION_ID_CLAIM, Claims
 from tallyday.clock import get_current_time
 from tallyday.extensions import db
 from tallyday.models.users import DeviceSession
 
 SESSION_LIFETIME = timedelta(days=90)
+
+
+def build_claims(session_id: UUID) -> Claims:
+    return {SESSION_ID_CLAIM: str(session_id), RECORDED_DELETIONS_CLAIM: True}
 
 
 def create_session(request: VerifyRequest) -> VerifyResponse:
@@ -36,7 +40,7 @@ def create_session(request: VerifyRequest) -> VerifyResponse:
     )
     db.session.add(session)
     db.session.commit()
-    claims = {SESSION_ID_CLAIM: str(session.id)}
+    claims = build_claims(session.id)
     return VerifyResponse(
         access_token=create_access_token(str(user.id), additional_claims=claims),
         refresh_token=create_refresh_token(str(user.id), additional_claims=claims),
@@ -52,7 +56,7 @@ def extend_session(user_id: UUID, session_id: UUID) -> RefreshResponse:
         .values(last_active_at=now, expires_at=now + SESSION_LIFETIME)
     )
     db.session.commit()
-    claims = {SESSION_ID_CLAIM: str(session_id)}
+    claims = build_claims(session_id)
     return RefreshResponse(access_token=create_access_token(str(user_id), additional_claims=claims))
 
 

@@ -9,10 +9,11 @@ from apiflask import APIBlueprint
 from flask_jwt_extended import JWTManager, get_jwt, jwt_required
 from sqlalchemy import bindparam, select
 
+from tallyday.accounts.lost_accounts import is_account_deleted
 from tallyday.clock import get_current_time
 from tallyday.errors import ErrorResult
 from tallyday.extensions import db
-from tallyday.models.users import DeletedAccount, DeviceSession, User
+from tallyday.models.users import DeviceSession, User
 
 SESSION_ID_CLAIM = "sid"
 # Every private request runs this statement, so it is built once.
@@ -75,6 +76,6 @@ def render_expired_token(_header: Claims, _claims: Claims) -> ErrorResult:
 @jwt_manager.user_lookup_error_loader
 def render_ended_session(_header: Claims, claims: Claims) -> ErrorResult:
     # This error erases the device's data, which is the only copy when a restore lost the account.
-    if db.session.get(DeletedAccount, UUID(claims["sub"])):
+    if is_account_deleted(claims):
         return {"error": "account_deleted", "detail": "the token's user was deleted"}, 401
     return {"error": "unauthorized", "detail": "session is revoked or expired"}, 401

@@ -1,11 +1,15 @@
+from uuid import uuid4
+
 import jwt
 import pytest
+from flask_jwt_extended import create_refresh_token
 from sqlalchemy import delete
 
 from tallyday.extensions import db
 from tallyday.models.users import User
 from tests.support.account_deletion import delete_account, request_deletion_code
 from tests.support.owner import sign_in_owner
+from tests.support.restore import mark_restored
 
 
 @pytest.fixture
@@ -52,3 +56,23 @@ def test_wrongly_signed_token_gives_a_new_id(app, lost_owner):
     token = jwt.encode({"sub": lost_owner.id}, "another-deployment-secret-key-0123456789")
 
     assert sign_in_owner(app, "owner@example.com", refused_token=token).id != lost_owner.id
+
+
+def refresh_with_token_older_than_deletion_records(http_client):
+    token = create_refresh_token(str(uuid4()), additional_claims={"sid": str(uuid4())})
+    return http_client.post("/auth/refresh", headers={"Authorization": f"Bearer {token}"})
+
+
+def test_unrecorded_deletion_is_reported_when_no_restore_happened(http_client):
+    response = refresh_with_token_older_than_deletion_records(http_client)
+
+    assert response.json["error"] == "account_deleted"
+
+
+@pytest.mark.usefixtures("other_owner")
+def test_unrecorded_deletion_is_not_assumed_after_a_restore(app, http_client):
+    mark_restored(app)
+
+    response = refresh_with_token_older_than_deletion_records(http_client)
+
+    assert response.json["error"] == "unauthorized"
