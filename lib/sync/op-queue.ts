@@ -1,5 +1,5 @@
 import { and, count, eq, getTableName, type SQL, sql } from 'drizzle-orm';
-import { omit, pick } from 'es-toolkit';
+import { keyBy, omit, pick } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { type SyncOp, syncOps, tombstones } from '@/lib/db/schema/sync';
@@ -10,6 +10,9 @@ import type { Instant } from '@/lib/time/instant';
 import { getTableConfig } from './registry';
 
 type NewOp = Pick<SyncOp, 'row_id' | 'op' | 'payload' | 'created_at'>;
+
+/** The omitted columns of the synced version that an op edits, for a server that has lost it. */
+type BaseVersion = Record<string, unknown> & { updated_at: Instant };
 
 export interface OpCounts {
   pendingOpCount: number;
@@ -33,6 +36,10 @@ function buildUpsert(table: SyncedTable, row: SyncedRow, omittedColumns: string[
   return { row_id: row.id, op: 'upsert', payload, created_at: row.updated_at };
 }
 
+function findBase(op: SyncOp | undefined): BaseVersion | undefined {
+  return op?.payload?.base as BaseVersion | undefined;
+}
+
 export function enqueueInserts(db: Db, table: SyncedTable, rows: SyncedRow[]): Promise<void> {
   const ops = rows.map((row) => buildUpsert(table, row));
   return replaceOps(db, table, ops);
@@ -41,17 +48,34 @@ export function enqueueInserts(db: Db, table: SyncedTable, rows: SyncedRow[]): P
 export async function enqueueUpdate(
   db: Db,
   table: SyncedTable,
-  row: SyncedRow,
-  writtenColumns: string[],
+  previousRow: SyncedRow,
+  changes: Partial<SyncedRow>,
 ): Promise<void> {
   const { explicitColumns = [] } = getTableConfig(table);
   const [replacedOp] = await db
     .select()
     .from(syncOps)
-    .where(matchOpsOfRows(table, [row.id]));
-  const includedColumns = [...writtenColumns, ...Object.keys(replacedOp?.payload ?? {})];
+    .where(matchOpsOfRows(table, [previousRow.id]));
+  const includedColumns = Object.keys({ ...replacedOp?.payload, ...changes });
   const omittedColumns = explicitColumns.filter((column) => !includedColumns.includes(column));
+  const row = { ...previousRow, ...changes };
+  const syncedVersion = replacedOp ? findBase(replacedOp) : previousRow;
+  if (syncedVersion && omittedColumns.length > 0) {
+    row.base = { ...pick(previousRow, omittedColumns), updated_at: syncedVersion.updated_at };
+  }
   await replaceOps(db, table, [buildUpsert(table, row, omittedColumns)]);
+}
+
+/** Moves `rows` to the end of the queue. A pending edit keeps omitting the columns it did not set. */
+export async function requeueRows(db: Db, table: SyncedTable, rows: SyncedRow[]): Promise<void> {
+  const rowIds = rows.map((row) => row.id);
+  const pendingOps = await db.select().from(syncOps).where(matchOpsOfRows(table, rowIds));
+  const editsByRowId = keyBy(pendingOps.filter(findBase), (op) => op.row_id);
+  const payloads = rows.map((row) => {
+    const edit = editsByRowId[row.id]?.payload;
+    return edit?.updated_at === row.updated_at ? edit : row;
+  });
+  await enqueueInserts(db, table, payloads);
 }
 
 async function storeDeletes(db: Db, table: SyncedTable, ops: NewOp[]): Promise<void> {

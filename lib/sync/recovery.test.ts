@@ -48,7 +48,10 @@ describe('after a restore from a backup that lacks synced changes', () => {
     rows.mergeTarget = await addClient('Bo Lee');
     rows.completed = await addAppointment();
     rows.deleted = await addAppointment();
+    rows.cancelled = await addAppointment();
     await syncDevices(phone, tablet);
+    await updateRow(phone.store, appointments, rows.cancelled.id, { status: 'cancelled' });
+    await syncDevices(phone);
   }
 
   async function writeAfterBackup(account) {
@@ -56,6 +59,7 @@ describe('after a restore from a backup that lacks synced changes', () => {
     await syncDevices(lostDevice);
     await deleteRow(lostDevice.store, appointments, rows.deleted.id);
     rows.created = await addClient('Cy');
+    rows.lost = await addAppointment();
     await updateRow(phone.store, clients, rows.contested.id, { name: 'Earlier edit' });
     await updateRow(phone.store, appointments, rows.completed.id, { status: 'completed' });
     await mergeClients(phone.store, {
@@ -66,6 +70,8 @@ describe('after a restore from a backup that lacks synced changes', () => {
   }
 
   async function writeOffline() {
+    await updateRow(tablet.store, appointments, rows.cancelled.id, { note: 'Offline' });
+    await updateRow(phone.store, appointments, rows.lost.id, { note: 'Offline' });
     await updateRow(phone.store, appointments, rows.completed.id, { note: 'Offline' });
     await updateRow(tablet.store, clients, rows.contested.id, { name: 'Later edit' });
     const values = buildAppointment({ client_id: rows.mergeSource.id });
@@ -92,6 +98,17 @@ describe('after a restore from a backup that lacks synced changes', () => {
   test('a lost status returns together with a pending edit that omits it', async () => {
     expect(await findRow(serverDb, appointments, rows.completed.id)).toMatchObject({
       status: 'completed',
+      note: 'Offline',
+    });
+  });
+
+  test('a lost row returns together with a pending edit', async () => {
+    expect((await findRow(serverDb, appointments, rows.lost.id)).note).toBe('Offline');
+  });
+
+  test('a pending edit does not revert a status that its device had not pulled', async () => {
+    expect(await findRow(serverDb, appointments, rows.cancelled.id)).toMatchObject({
+      status: 'cancelled',
       note: 'Offline',
     });
   });
@@ -151,7 +168,8 @@ test('an account that is newer than the backup returns at the next sign-in', asy
   const backup = await backUpServer(server);
   const account = await server.createAccount();
   const ports = createTestPorts(server.url, createDiskDatabaseFiles());
-  const session = createSession({ ...ports, reportError: jest.fn() });
+  const launchApp = () => createSession({ ...ports, reportError: jest.fn() });
+  let session = launchApp();
   async function signInAndSync() {
     await requestSignInCode(ports, account.email);
     await session.signIn(account.email, account.code);
@@ -162,8 +180,10 @@ test('an account that is newer than the backup returns at the next sign-in', asy
   const [cash] = await store.db.select().from(accounts);
   await updateRow(store, accounts, cash.id, { name: 'Till' });
   await session.runBackgroundWork();
+  await session.state.getState().handle.close();
 
   await backup.restore();
+  session = launchApp();
   await Promise.allSettled([session.runBackgroundWork()]);
   await signInAndSync();
   await session.signOut();

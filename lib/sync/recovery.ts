@@ -9,7 +9,7 @@ import { isAnyOf } from '@/lib/db/sql';
 import type { SyncedRow, SyncedTable } from '@/lib/db/synced-columns';
 import type { Instant } from '@/lib/time/instant';
 
-import { enqueueInserts, replaceOps } from './op-queue';
+import { replaceOps, requeueRows } from './op-queue';
 import { TABLE_CONFIGS } from './registry';
 import { listRejectedOps } from './rejected-ops';
 import type { Store } from './store';
@@ -46,7 +46,7 @@ async function enqueueAllRows(db: Db, table: SyncedTable): Promise<void> {
       .where(and(gt(table.id, lastId), not(isAnyOf(table.id, rejectedIds))))
       .orderBy(table.id)
       .limit(OPS_PER_STATEMENT)) as SyncedRow[];
-    if (rows.length > 0) await enqueueInserts(db, table, rows);
+    if (rows.length > 0) await requeueRows(db, table, rows);
     lastId = rows.at(-1)?.id;
   }
 }

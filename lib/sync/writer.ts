@@ -65,10 +65,9 @@ export class Writer {
       updated_at: new Date(updatedAtMs).toISOString(),
     };
     await this.db.update<SyncedTable>(table).set(values).where(eq(table.id, id));
-    const row = { ...previousRow, ...values };
-    await enqueueUpdate(this.db, table, row, Object.keys(values));
+    await enqueueUpdate(this.db, table, previousRow, values);
     this.recordRows(table, [id]);
-    return row;
+    return { ...previousRow, ...values };
   }
 
   /** Updates the row `id`, or inserts a new row when `id` is undefined. */

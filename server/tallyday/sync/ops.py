@@ -25,8 +25,15 @@ class OpRejectedError(Exception):
         )
 
 
+class BaseVersion(BaseModel, extra="allow"):
+    """The synced version that a device edited, with the columns that its op omits."""
+
+    updated_at: Instant
+
+
 class PayloadFields(BaseModel):
     updated_at: Instant
+    base: BaseVersion | None = None
     merged_into_id: UUID | None = None
 
 
@@ -51,6 +58,7 @@ class Upsert:
     row_id: UUID
     updated_at: datetime
     values: Row
+    base_values: Row | None
 
 
 def parse_op(op: SyncOp, user_id: UUID) -> Upsert | Delete:
@@ -72,9 +80,15 @@ def parse_op(op: SyncOp, user_id: UUID) -> Upsert | Delete:
         raise OpRejectedError("invalid", "payload: required for an upsert")
     if table.is_singleton and fields.row_id != user_id:
         raise OpRejectedError("invalid", f"row_id: must be the user's id in {table.name}")
-    values = {
+    values = omit_server_owned_columns(table, op.payload)
+    base = fields.payload.base
+    base_values = omit_server_owned_columns(table, dict(base)) if base else None
+    return Upsert(op, table, fields.row_id, fields.payload.updated_at, values, base_values)
+
+
+def omit_server_owned_columns(table: SyncedTable, values: Row) -> Row:
+    return {
         column: value
-        for column, value in op.payload.items()
+        for column, value in values.items()
         if column not in table.server_owned_columns
     }
-    return Upsert(op, table, fields.row_id, fields.payload.updated_at, values)

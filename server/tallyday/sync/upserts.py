@@ -45,9 +45,18 @@ class TableBatch:
         self.current_rows[upsert.row_id] = self.changed_rows[upsert.row_id] = row
 
 
+def get_lost_values(current_row: Row | None, base_values: Row | None) -> Row:
+    """Return `base_values` when a restore has lost the version that the device edited."""
+    if base_values is None:
+        return {}
+    is_lost = current_row is None or current_row["updated_at"] < base_values["updated_at"]
+    return base_values if is_lost else {}
+
+
 def merge_row(current_row: Row | None, upsert: Upsert) -> Row:
     """Overlay the pushed values on `current_row`, so omitted columns keep their stored values."""
-    values = {**(current_row or {}), **upsert.values, "id": upsert.row_id}
+    lost_values = get_lost_values(current_row, upsert.base_values)
+    values = {**(current_row or {}), **lost_values, **upsert.values, "id": upsert.row_id}
     if current_row is not None:
         values["created_at"] = current_row["created_at"]
     try:
