@@ -28,4 +28,5 @@ export function WrappingRow({
   );
 }
 
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });
+// With flexShrink, Yoga would set the basis of this only flexible child to 0, and never wrap.
+const styles = StyleSheet.create({ text: { flexGrow: 1, maxWidth: '100%' } });

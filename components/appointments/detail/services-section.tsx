@@ -40,4 +40,6 @@ export function ServicesSection({
   );
 }
 
-const styles = StyleSheet.create({ total: { flexGrow: 1, flexShrink: 1, columnGap: SPACING.sm } });
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, maxWidth: '100%', columnGap: SPACING.sm },
+});
