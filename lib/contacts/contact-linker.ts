@@ -23,6 +23,8 @@ export interface PushContext extends Pick<Workspace, 'api' | 'closeSignal' | 'st
 interface AddressBookSnapshot {
   expiresAtMs: number;
   unlinkedContacts: DuplicateIndex<Contact>;
+  /** Includes the contacts that were linked after the snapshot was taken. */
+  linkedIds: Set<string>;
   /** Rejects while another writer may have created contacts that the snapshot lacks. */
   acquireLease: () => Promise<unknown>;
 }
@@ -37,7 +39,14 @@ async function loadSnapshot(context: PushContext): Promise<AddressBookSnapshot> 
   }
   const body: ApiSchemas['ContactLeaseRequest'] = { source };
   const acquireLease = once(() => api.post('/contacts/lease', body, { signal: closeSignal }));
-  return { expiresAtMs, unlinkedContacts, acquireLease };
+  return { expiresAtMs, unlinkedContacts, linkedIds, acquireLease };
+}
+
+/** Whether `snapshot` has expired, or would give `client` the contact of another client. */
+function isSnapshotStale(snapshot: AddressBookSnapshot, client: Client, nowMs: number): boolean {
+  if (snapshot.expiresAtMs <= nowMs) return true;
+  const contact = snapshot.unlinkedContacts.findExact(client);
+  return contact !== undefined && snapshot.linkedIds.has(contact.id);
 }
 
 /** Returns a function that links a client to its contact, which it creates if there is none. */
@@ -46,7 +55,7 @@ export function createContactLinker(context: PushContext): (client: Client) => P
   let snapshot: AddressBookSnapshot | undefined;
 
   return async (client) => {
-    if (!snapshot || snapshot.expiresAtMs <= store.getDeviceTime()) {
+    if (!snapshot || isSnapshotStale(snapshot, client, store.getDeviceTime())) {
       snapshot = await loadSnapshot(context);
     }
     let contact = snapshot.unlinkedContacts.findExact(client);
@@ -56,5 +65,6 @@ export function createContactLinker(context: PushContext): (client: Client) => P
       contact = { ...values, id: await addressBook.createContact(values) };
     }
     await store.write((writer) => linkContacts(writer, source, [{ client, contact }]));
+    snapshot.linkedIds.add(contact.id);
   };
 }

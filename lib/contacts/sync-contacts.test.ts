@@ -5,6 +5,7 @@ import { mergeClients } from '@/lib/clients/merge-clients';
 import { type Client, clients } from '@/lib/db/schema/clients';
 import type { Contact } from '@/lib/ports/address-book';
 
+import { countLinks } from './links';
 import { stopContactSync, syncContacts } from './sync-contacts';
 import { PUSH_FAILURE, setWriteBack } from './sync-settings';
 
@@ -157,6 +158,16 @@ describe('with writing turned on', () => {
     await runSync();
 
     expect(listContacts()).toHaveLength(2);
+  });
+
+  test('two new clients with one name do not share a contact', async () => {
+    listContacts().push(buildContact({ id: 'ben', name: 'Ben', phones: [], emails: [] }));
+    await insertRow(workspace.store, clients, { name: 'Ben' });
+    await insertRow(workspace.store, clients, { name: 'Ben' });
+
+    await runSync();
+
+    expect(await countLinks(workspace.store.db, 'phone')).toBe(3);
   });
 
   test('an edit keeps the values that the client does not hold', async () => {
