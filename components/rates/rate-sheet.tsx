@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { FormDateTimeField } from '@/components/ui/date-time-field';
 import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
-import { requestConfirmation } from '@/hooks/feedback/confirmation-store';
+import { confirmDeletion } from '@/hooks/feedback/confirmation-store';
 import { useSaveForm } from '@/hooks/forms/use-save-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRunAction } from '@/hooks/use-run-action';
@@ -37,11 +37,9 @@ export function RateSheet({ rate, onDismiss }: RateSheetProps): ReactElement {
   });
 
   async function deleteRate(rateId: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('rates.typed.deleteTitle', { currency, date: formatDate(date) }),
       message: t('common.deleteItem.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const isDeleted = await runAction(() =>
