@@ -10,6 +10,7 @@ import {
   getAmountDue,
   getExcessAmount,
   getPaidAmount,
+  getSuggestedAmount,
   getTipAmount,
   type PaymentForm,
   type PaymentTerms,
@@ -44,7 +45,11 @@ export function PaymentFields({
   const values = useWatch({ control, name: 'payment' });
   const { currency, totalMinor } = terms;
   const dueMinor = getAmountDue(terms);
-  useSuggestedAmount('payment.amount', formatAmountInput(dueMinor, currency, locale));
+  const suggestedMinor = getSuggestedAmount(terms);
+  useSuggestedAmount(
+    'payment.amount',
+    suggestedMinor === null ? null : formatAmountInput(suggestedMinor, currency, locale),
+  );
 
   const paidMinor = getPaidAmount(values, terms, locale);
   const conversion = { paidMinor, currency, date };

@@ -156,6 +156,21 @@ describe('income', () => {
   });
 });
 
+test('a settlement corrected to another currency no longer pays a sale in the first', async () => {
+  await sellOnCredit(2000);
+  const settlement = await settleAmount(5000);
+
+  const { splits } = await fixture.store.write((writer) =>
+    saveSettlement(
+      writer,
+      { ...settlement, client_id: fixture.client.id, currency: 'EUR' },
+      settlement.id,
+    ),
+  );
+
+  expect(splits).toMatchObject([{ category_id: 'services', amount_minor: 5000 }]);
+});
+
 describe('correcting a settlement of 500.00 to 50.00, after a 20.00 sale on credit', () => {
   let id: string;
 

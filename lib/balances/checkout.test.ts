@@ -102,6 +102,17 @@ test.each([
   },
 );
 
+test('a price corrected upward takes back the part of the payment that covered a sale', async () => {
+  await fixture.saveSale('1', 2000, { client_id: fixture.client.id, payment: null });
+  await runCheckout(fixture.buildPayment(11_000));
+
+  await runCheckout(fixture.buildPayment(11_000), 11_000);
+
+  expect(await readTransactions()).toMatchObject([
+    { splits: [{ category_id: 'services', amount_minor: 11_000 }] },
+  ]);
+});
+
 test('the payment follows the appointment to another client', async () => {
   await runCheckout(fixture.buildPayment(9000));
   const otherClient = await insertRow(fixture.store, clients, { name: 'Ben' });

@@ -30,6 +30,7 @@ export interface PaymentTerms {
   priorBalanceMinor: number | null;
   /** The credit that a saved payment with a tip used, so that a later balance cannot resize the tip. */
   savedCreditMinor?: number;
+  hasSavedPayment?: boolean;
 }
 
 interface PaymentDefaults {
@@ -45,6 +46,15 @@ export function getAmountDue({ totalMinor, priorBalanceMinor }: PaymentTerms): n
   return Math.max(0, totalMinor + Math.min(0, priorBalanceMinor ?? 0));
 }
 
+/**
+ * Returns the amount that the payment follows as the total changes. It is null for a saved payment
+ * of a client in debt: the debt may be a refund of that payment, which would then count twice.
+ */
+export function getSuggestedAmount(terms: PaymentTerms): number | null {
+  const hasPriorDebt = (terms.priorBalanceMinor ?? 0) > 0;
+  return terms.hasSavedPayment && hasPriorDebt ? null : getAmountDue(terms);
+}
+
 /** Returns the part of `chargeMinor` that `payment` leaves on the client's balance. */
 export function getUnpaidAmount(chargeMinor: number, payment: Payment | null): number {
   return payment ? chargeMinor - payment.amount_minor + payment.tip_minor : chargeMinor;
@@ -55,11 +65,12 @@ export function buildBalanceTerms(
   balanceMinor: number,
   savedChargeMinor: number,
   savedPayment: Payment | null,
-): Pick<PaymentTerms, 'priorBalanceMinor' | 'savedCreditMinor'> {
+): Pick<PaymentTerms, 'priorBalanceMinor' | 'savedCreditMinor' | 'hasSavedPayment'> {
   const unpaidMinor = getUnpaidAmount(savedChargeMinor, savedPayment);
   return {
     priorBalanceMinor: balanceMinor - unpaidMinor,
     savedCreditMinor: savedPayment?.tip_minor ? unpaidMinor : undefined,
+    hasSavedPayment: savedPayment !== null,
   };
 }
 

@@ -46,6 +46,21 @@ async function getUnpaidSalesAmount(
   return sumBy(sales, (sale) => sale.amountMinor) - paidMinor;
 }
 
+/** Whether the splits of `previous` can be reused unchanged for its correction, `settlement`. */
+function canReuseSplits(
+  previous: Transaction,
+  { client_id, currency, amount_minor, chargeMinor }: Settlement,
+  chargeCategoryId: string | null,
+): boolean {
+  if (previous.amount_minor !== amount_minor) return false;
+  if (previous.client_id !== client_id || previous.currency !== currency) return false;
+  // The owner may have chosen the category of a single split.
+  if (previous.splits.length === 1 || chargeMinor === 0) return true;
+  return previous.splits.some(
+    (split) => split.category_id === chargeCategoryId && split.amount_minor >= chargeMinor,
+  );
+}
+
 /**
  * Divides a settlement between Services and Product sales. It pays its own charge, then unpaid
  * sales, then services. A correction of `previous` keeps the labels that the owner chose.
@@ -61,7 +76,8 @@ export async function buildSettlementSplits(
   const hasCustomCategory = previous?.splits.some(
     ({ category_id }) => category_id !== servicesId && category_id !== salesId,
   );
-  if (previous && (hasCustomCategory || previous.amount_minor === amount_minor)) {
+  const chargeCategoryId = document_id ? salesId : servicesId;
+  if (previous && (hasCustomCategory || canReuseSplits(previous, settlement, chargeCategoryId))) {
     return rescaleSplits(previous.splits, amount_minor);
   }
 
