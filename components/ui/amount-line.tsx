@@ -36,6 +36,6 @@ export function AmountLine({ label, amount, color, emphasis }: AmountLineProps):
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: SPACING.md },
+  line: { flexShrink: 1, columnGap: SPACING.md },
   amount: { marginLeft: 'auto' },
 });

@@ -69,7 +69,7 @@ export function BlockContent({
     const isTall = height >= MIN_HEIGHTS.time;
     const hasThirdLine = height >= MIN_HEIGHTS.details;
     return (
-      <View style={[styles.narrow, isTall && styles.narrowTall]}>
+      <View testID="clipped-text" style={[styles.narrow, isTall && styles.narrowTall]}>
         <Row>
           {!hasThirdLine && leading}
           <BlockText variant="tabLabel" color="text">

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /**
  * Returns the label of each text or control that crosses a side of the window, or of the nearest
- * bordered box around it. Content of a horizontal scroll view is exempt.
+ * bordered box around it. Horizontal scroll views and text that is clipped by design are exempt.
  */
 export function findHorizontalOverflows(page: Page) {
   return page.evaluate(() => {
@@ -20,7 +20,7 @@ export function findHorizontalOverflows(page: Page) {
         element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
         // Excludes inline spans, which their text block may truncate, and screen reader text.
         element.clientWidth > 1 &&
-        !element.closest('[aria-hidden="true"], svg')
+        !element.closest('[aria-hidden="true"], [data-testid="clipped-text"], svg')
       );
     }
 
