@@ -106,8 +106,8 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: SPACING.sm },
-  text: { columnGap: SPACING.sm, marginRight: -SPACING.sm },
+  text: { columnGap: SPACING.sm },
   lines: { flexShrink: 1 },
-  value: { flexShrink: 0, maxWidth: '100%' },
+  value: { flexShrink: 0, maxWidth: '100%', marginRight: -SPACING.sm },
   disabledSwitch: { opacity: 0.5 },
 });

@@ -29,5 +29,7 @@ export async function findAccessibilityViolations(page: Page) {
 
 /** Checks only the WCAG rules whose result depends on the color scheme. */
 export async function findColorViolations(page: Page) {
-  return listViolations((await createAxeBuilder(page)).withRules(['color-contrast', 'link-in-text-block']));
+  return listViolations(
+    (await createAxeBuilder(page)).withRules(['color-contrast', 'link-in-text-block']),
+  );
 }
