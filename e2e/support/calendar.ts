@@ -3,9 +3,9 @@ import type { Locator, Page } from '@playwright/test';
 import type { DeviceEvent } from '@/lib/ports/personal-calendars';
 
 import { openMoreRow, pressButton } from './app';
+import { waitUntilIdle } from './capture/wait-until-idle';
 
 export const HOUR_HEIGHT = 72;
-const LONG_PRESS_DURATION_MS = 700;
 
 /** Events in the week of FIXED_NOW. */
 const PERSONAL_EVENTS: Record<string, DeviceEvent[]> = {
@@ -58,10 +58,13 @@ export async function openSchedules(page: Page) {
 
 /** Long-presses `block` and moves it, without releasing. */
 export async function startDrag(page: Page, block: Locator, distanceX: number, distanceY: number) {
+  // If a closing overlay still covered the block, `hover` would scroll it to the timeline's edge.
+  await page.getByTestId('drag-preview').waitFor({ state: 'detached' });
+  await waitUntilIdle(page);
   await block.hover();
   const { x, y, width, height } = (await block.boundingBox())!;
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  await page.getByTestId('drag-preview').waitFor();
   await page.mouse.move(x + width / 2 + distanceX, y + height / 2 + distanceY, { steps: 8 });
 }
 

@@ -69,7 +69,7 @@ export function DragPreview({
   }));
 
   return (
-    <Animated.View aria-hidden style={[styles.preview, verticalStyle]}>
+    <Animated.View testID="drag-preview" aria-hidden style={[styles.preview, verticalStyle]}>
       <View style={styles.time}>
         <BlockText variant="badge" color="onPrimary" align="center" tabular>
           {formatShortTime(toWallClock(start, formatter.timeZone).time, formatter)}
