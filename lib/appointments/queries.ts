@@ -1,11 +1,10 @@
 import { and, asc, desc, eq, getTableColumns, gt, lt, ne, or, type SQL } from 'drizzle-orm';
-import { keyBy, uniq } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 
 import type { Db } from '@/lib/db/database';
 import { type Appointment, appointments } from '@/lib/db/schema/appointments';
 import { clients } from '@/lib/db/schema/clients';
 import { type Service, services } from '@/lib/db/schema/services';
-import { isAnyOf } from '@/lib/db/sql';
 import { t } from '@/lib/i18n';
 import { addMinutes, type Interval } from '@/lib/time/instant';
 import { getBoundingInterval } from '@/lib/time/intervals';
@@ -53,10 +52,10 @@ export async function listAppointmentSummaries(
     .leftJoin(clients, eq(clients.id, appointments.client_id))
     .where(filter)
     .orderBy(order === 'asc' ? asc(appointments.start_at) : desc(appointments.start_at));
-  const rows = await (limit === undefined ? statement : statement.limit(limit));
-  if (rows.length === 0) return [];
-  const serviceIds = uniq(rows.flatMap((row) => row.service_ids));
-  const serviceRows = await db.select().from(services).where(isAnyOf(services.id, serviceIds));
+  const [rows, serviceRows] = await Promise.all([
+    limit === undefined ? statement : statement.limit(limit),
+    db.select().from(services),
+  ]);
   const servicesById = keyBy(serviceRows, (service) => service.id);
   return rows.map((row) => ({
     ...row,

@@ -11,10 +11,12 @@ import type { WorkSchedule } from '@/lib/db/schema/schedules';
 import { getProfile } from '@/lib/profile/profile';
 import { listOverrides, listSchedules } from '@/lib/schedules/queries';
 import { findOverride, getWorkingIntervals } from '@/lib/schedules/working-hours';
-import type { Interval } from '@/lib/time/instant';
+import { addMinutes, type Interval } from '@/lib/time/instant';
 import { hasOverlap, mergeIntervals } from '@/lib/time/intervals';
 import { addDays, listDates, type PlainDate } from '@/lib/time/plain-date';
 import { getDateInterval, toInstant } from '@/lib/time/zoned-time';
+
+const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 export interface CalendarRange {
   startDate: PlainDate;
@@ -41,20 +43,24 @@ export interface CalendarDay extends Interval {
 export async function listCalendarDays(db: Db, range: CalendarRange): Promise<CalendarDay[]> {
   const { startDate, dayCount, scheduleId } = range;
   const endDate = addDays(startDate, dayCount - 1);
-  const [{ time_zone }, overrides, allSchedules] = await Promise.all([
+  // Covers the dates in every time zone, so that this query need not wait for the profile.
+  const widestInterval = {
+    start_at: addMinutes(toInstant(startDate, '00:00', 'UTC'), -MAX_UTC_OFFSET_MIN),
+    end_at: addMinutes(toInstant(endDate, '24:00', 'UTC'), MAX_UTC_OFFSET_MIN),
+  };
+  const filter = and(
+    matchInterval(widestInterval),
+    scheduleId ? eq(appointments.schedule_id, scheduleId) : undefined,
+  );
+  const [{ time_zone }, overrides, allSchedules, summaries] = await Promise.all([
     getProfile(db),
     listOverrides(db, startDate, endDate),
     listSchedules(db),
+    listAppointmentSummaries(db, { filter }),
   ]);
   const schedules = allSchedules.filter(
     ({ id, archived }) => !archived && (!scheduleId || id === scheduleId),
   );
-  const summaries = await listAppointmentSummaries(db, {
-    filter: and(
-      matchInterval(getDateInterval(startDate, endDate, time_zone)),
-      scheduleId ? eq(appointments.schedule_id, scheduleId) : undefined,
-    ),
-  });
 
   return listDates(startDate, dayCount).map((date) => {
     const interval = getDateInterval(date, date, time_zone);
