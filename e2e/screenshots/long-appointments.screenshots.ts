@@ -1,6 +1,13 @@
 import type { TestAccount } from '@/dev/testing/test-server';
 
-import { confirmDialog, getButton, getField, getText, pickDateOrTime, pressButton } from '../support/app';
+import {
+  confirmDialog,
+  getButton,
+  getField,
+  getText,
+  pickDateOrTime,
+  pressButton,
+} from '../support/app';
 import { chooseTime, enableBooking, sendRequest } from '../support/booking';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
