@@ -41,19 +41,23 @@ function PriceOrStatus({ appointment }: { appointment: AppointmentSummary }): Re
   );
 }
 
-interface AppointmentBlockViewProps {
+interface AppointmentBlockViewProps extends BlockFrame {
   appointment: AppointmentSummary;
   day: CalendarDay;
-  frame: BlockFrame;
   createGesture: () => PanGesture;
 }
 
 export function AppointmentBlockView({
   appointment,
   day,
-  frame,
   createGesture,
+  top,
+  left,
+  width,
+  height,
 }: AppointmentBlockViewProps): ReactElement {
+  // Built from numbers, so that the content of a block that has not moved stays memoized.
+  const frame = { top, left, width, height };
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors, getTint, isDark } = useTheme();

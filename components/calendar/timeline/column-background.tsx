@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import { MINUTE_HEIGHT } from '@/constants/timeline';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createStyles } from '@/hooks/use-theme';
+import type { Span } from '@/lib/calendar/assign-lanes';
 import {
   listCells,
   listHourOffsets,
@@ -18,6 +19,30 @@ function getSpanStyle(startMin: number, endMin: number): ViewStyle {
   return { position: 'absolute', left: 0, right: 0, top: startMin * MINUTE_HEIGHT, height };
 }
 
+interface BookingCellProps extends Span, ReturnType<typeof proposeBooking> {
+  label: string;
+}
+
+/** Memoized, so that saving an appointment renders only the cells that it changes. */
+const BookingCell = memo(function BookingCell({
+  label,
+  startMin,
+  endMin,
+  startAt,
+  scheduleId,
+}: BookingCellProps): ReactElement {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => navigation.navigate('AppointmentEditor', { startAt, scheduleId })}
+      style={({ pressed }) => [getSpanStyle(startMin, endMin), pressed && styles.pressedCell]}
+    />
+  );
+});
+
 interface ColumnBackgroundProps {
   column: TimelineColumn;
   isOnlyColumn: boolean;
@@ -26,7 +51,6 @@ interface ColumnBackgroundProps {
 /** The working hours, the hour lines and the cells that start a booking. */
 export function ColumnBackground({ column, isOnlyColumn }: ColumnBackgroundProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const { formatDate, formatWallTime } = useFormatter();
   const { day, axis } = column;
@@ -47,18 +71,14 @@ export function ColumnBackground({ column, isOnlyColumn }: ColumnBackgroundProps
       ))}
       {!isOnlyColumn && <View style={styles.columnLine} />}
       {listCells(column).map((cell) => (
-        <Pressable
+        <BookingCell
           key={cell.startMin}
-          role="button"
-          aria-label={t('calendar.addAt', {
+          {...cell}
+          {...proposeBooking(column, cell)}
+          label={t('calendar.addAt', {
             time: formatWallTime(axis.toWallTime(cell.startMin)),
             date,
           })}
-          onPress={() => navigation.navigate('AppointmentEditor', proposeBooking(column, cell))}
-          style={({ pressed }) => [
-            getSpanStyle(cell.startMin, cell.endMin),
-            pressed && styles.pressedCell,
-          ]}
         />
       ))}
     </View>

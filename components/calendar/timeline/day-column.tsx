@@ -53,7 +53,7 @@ export function DayColumn({
             key={block.appointment.id}
             appointment={block.appointment}
             day={column.day}
-            frame={getFrame(block)}
+            {...getFrame(block)}
             createGesture={() => createGesture(block, columnIndex)}
           />
         ),
