@@ -76,7 +76,12 @@ export function ClientsScreen(): ReactElement {
       <QueryView query={resultsQuery}>
         {(clients) =>
           clients.length > 0 ? (
-            <ClientList clients={clients} sortOrder={sortOrder} onEndReached={loadMore} />
+            <ClientList
+              clients={clients}
+              sortOrder={sortOrder}
+              isSearching={query !== ''}
+              onEndReached={loadMore}
+            />
           ) : (
             <EmptyClientList
               query={query}

@@ -7,13 +7,22 @@ import { useVisitCaptions } from '@/hooks/clients/use-visit-captions';
 import type { ClientSortOrder } from '@/lib/clients/queries';
 import type { Client } from '@/lib/db/schema/clients';
 
+/** Each search keystroke renders every drawn row, so fewer are drawn beyond the window. */
+const DRAW_DISTANCES = { searching: 120, browsing: 250 };
+
 interface ClientListProps {
   clients: Client[];
   sortOrder: ClientSortOrder;
+  isSearching?: boolean;
   onEndReached: () => void;
 }
 
-export function ClientList({ clients, sortOrder, onEndReached }: ClientListProps): ReactElement {
+export function ClientList({
+  clients,
+  sortOrder,
+  isSearching,
+  onEndReached,
+}: ClientListProps): ReactElement {
   const navigation = useNavigation();
   const clientIds = clients.map((client) => client.id);
   const { describeLastVisit, describeNextVisit } = useVisitCaptions(clientIds);
@@ -27,6 +36,7 @@ export function ClientList({ clients, sortOrder, onEndReached }: ClientListProps
   return (
     <List
       data={clients}
+      drawDistance={isSearching ? DRAW_DISTANCES.searching : DRAW_DISTANCES.browsing}
       keyExtractor={(client) => client.id}
       onEndReached={onEndReached}
       renderItem={({ item: client }) => (

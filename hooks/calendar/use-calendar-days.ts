@@ -13,6 +13,9 @@ import { getDateInterval } from '@/lib/time/zoned-time';
 
 import { useCalendarQuery } from './use-calendar-query';
 
+/** One instance, so that an empty result does not render the calendar again. */
+const NO_EVENTS: PersonalEvent[] = [];
+
 export function useCalendarDays(range: CalendarRange): UseQueryResult<CalendarDay[]> {
   return useCalendarQuery(['days', range], ({ store }) => listCalendarDays(store.db, range));
 }
@@ -32,5 +35,5 @@ export function usePersonalEvents({ startDate, dayCount }: CalendarRange): Perso
   const { data } = useCalendarQuery(['personalEvents', interval], (workspace) =>
     listPersonalEvents(workspace, interval),
   );
-  return data ?? [];
+  return data?.length ? data : NO_EVENTS;
 }
