@@ -1,4 +1,4 @@
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 
 import { type AppointmentSummary, listAppointmentSummaries } from '@/lib/appointments/queries';
 import type { Db } from '@/lib/db/database';
@@ -12,7 +12,7 @@ export interface ClientAppointment extends AppointmentSummary {
   group: 'upcoming' | 'past';
 }
 
-/** Lists upcoming appointments, soonest first, then past ones, latest first. */
+/** Lists the appointments that have not ended, soonest first, then past ones, latest first. */
 export async function listClientAppointments(
   db: Db,
   clientId: string,
@@ -21,11 +21,11 @@ export async function listClientAppointments(
 ): Promise<ClientAppointment[]> {
   const isOfClient = eq(appointments.client_id, clientId);
   const upcoming = await listAppointmentSummaries(db, {
-    filter: and(isOfClient, gte(appointments.start_at, now)),
+    filter: and(isOfClient, gt(appointments.end_at, now)),
     limit,
   });
   const past = await listAppointmentSummaries(db, {
-    filter: and(isOfClient, lt(appointments.start_at, now)),
+    filter: and(isOfClient, lte(appointments.end_at, now)),
     order: 'desc',
     limit: limit - upcoming.length,
   });
