@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { FormTextField } from '@/components/ui/text-field';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ClientFormValues } from '@/lib/clients/client-form';
@@ -20,31 +20,32 @@ export function BirthdayFields(): ReactElement {
     label: formatDate(addMonths('2000-01-01', index), 'month'),
   }));
   return (
-    <Row gap="sm" align="flex-start">
+    <Column gap="md">
       <FormSelectField
-        fill
         control={control}
         name="birthday.month"
         label={t('clients.birthday.month')}
         options={[{ value: 0, label: t('common.none') }, ...monthOptions]}
       />
-      <FormTextField
-        fill
-        control={control}
-        name="birthday.day"
-        label={t('clients.birthday.day')}
-        inputMode="numeric"
-        maxLength={2}
-      />
-      <FormTextField
-        fill
-        control={control}
-        name="birthday.year"
-        label={t('clients.birthday.year')}
-        placeholder={t('clients.birthday.optional')}
-        inputMode="numeric"
-        maxLength={4}
-      />
-    </Row>
+      <Row gap="sm" align="flex-start">
+        <FormTextField
+          fill
+          control={control}
+          name="birthday.day"
+          label={t('clients.birthday.day')}
+          inputMode="numeric"
+          maxLength={2}
+        />
+        <FormTextField
+          fill
+          control={control}
+          name="birthday.year"
+          label={t('clients.birthday.year')}
+          placeholder={t('clients.birthday.optional')}
+          inputMode="numeric"
+          maxLength={4}
+        />
+      </Row>
+    </Column>
   );
 }

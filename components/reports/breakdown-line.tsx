@@ -90,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   name: { flex: 1 },
   figures: { maxWidth: '100%', marginLeft: 'auto', columnGap: SPACING.sm },

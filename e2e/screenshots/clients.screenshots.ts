@@ -61,6 +61,7 @@ test('importing clients into a new account', async ({ page, openApp }) => {
   await openImportSource(page, 'Spreadsheet');
   await pressButton(page, 'Choose a file');
   await expect(getText(page, '4 clients imported')).toBeHidden({ timeout: 10_000 });
+  await expect(getText(page, 'This file wasn’t read')).toBeVisible();
   await captureScreen(page, 'clients-import-refused');
   await pressButton(page, 'Back');
   await openImportSource(page, 'Phone contacts');

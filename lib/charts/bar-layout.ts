@@ -70,7 +70,7 @@ export function layOutBars({ groups, seriesCount, width, formatAmount }: LayoutO
   const axisLabels = groups.map((group) => group.axisLabel);
   const labelStep = Math.ceil(estimateLabelWidth(axisLabels) / groupWidth);
   const showsEveryLabel = groups.length <= TICK_COUNT;
-  const fittingScale = (groupWidth + LABEL_GAP) / estimateLabelWidth(axisLabels);
+  const fittingScale = (groupWidth + LABEL_GAP / 2) / estimateLabelWidth(axisLabels);
   const groupLabelScale = showsEveryLabel ? Math.min(1, fittingScale) : 1;
   const groupTicks = axisLabels
     .map((label, index) => ({ label, x: getCenterX(index) }))

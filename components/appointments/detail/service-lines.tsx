@@ -12,7 +12,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { AppointmentSummary } from '@/lib/appointments/queries';
 import { toPlainSpaces } from '@/lib/text/plain-spaces';
 
-const MIN_NAME_WIDTH = 96;
+const MIN_NAME_WIDTH = 140;
 
 /** Each service at its booked price, and the difference to a price that the owner edited. */
 export function ServiceLines({ appointment }: { appointment: AppointmentSummary }): ReactElement {

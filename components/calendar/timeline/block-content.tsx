@@ -95,7 +95,7 @@ export function BlockContent({
         <Column fill>
           <BlockText variant={height < MIN_HEIGHTS.largeTitle ? 'badge' : 'control'} color="text">
             {title}
-            {isSingleLine && <BlockText>{`\u2002${details}`}</BlockText>}
+            {isSingleLine && isWide && <BlockText>{`\u2002${details}`}</BlockText>}
           </BlockText>
         </Column>
         {isWide && (

@@ -1,5 +1,6 @@
 """Text that visitors read, in the business's time zone and locale."""
 
+import re
 from datetime import datetime, timedelta, timezone
 from decimal import Decimal
 from uuid import UUID
@@ -35,7 +36,9 @@ def get_minor_unit_digits(currency: str) -> int:
 def format_price(price_minor: int, currency: str, profile: Profile) -> str:
     amount = Decimal(price_minor).scaleb(-get_minor_unit_digits(currency))
     locale = resolve_locale(profile.locale)
-    return numbers.format_currency(amount, currency, locale=locale, decimal_quantization=False)
+    text = numbers.format_currency(amount, currency, locale=locale, decimal_quantization=False)
+    # Babel omits the space that browsers put between a currency code and its amount.
+    return re.sub(r"(?<=[A-Z])(?=\d)", "\N{NO-BREAK SPACE}", text)
 
 
 def format_time(instant: datetime, profile: Profile) -> str:

@@ -98,7 +98,7 @@
 
 /* Seven days share the width, so their names cannot grow with the text size without limit. */
 .days .caption {
-  font-size: min(0.75rem, 3.75vw);
+  font-size: min(0.75rem, 3.4vw);
 }
 
 .times {
